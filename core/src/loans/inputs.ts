@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import {
+  amountSchema,
+  createTextSchema,
+  dateSchema,
+  feeSchema,
+  idSchema,
+  percentSchema,
+} from '../api/schemas';
+import type { Refusal } from '../refusals/refusal';
+import { applyRule, refuseWith } from '../refusals/schema-issues';
+import { LOAN_PRODUCTS, MAX_LOAN_DOCUMENTS, MAX_TENOR, MIN_TENOR } from './limits';
+import { checkAmountLimits, checkApplicationAmount, checkTerms } from './rules';
+import { resolveTerms } from './simulation';
+
+const tenorSchema = z
+  .int()
+  .min(MIN_TENOR, refuseWith('tenor_out_of_range'))
+  .max(MAX_TENOR, refuseWith('tenor_out_of_range'));
+
+export const termsSchema = z.object({
+  annualRate: percentSchema,
+  originationRate: percentSchema,
+  adminFee: feeSchema,
+  insurance: feeSchema,
+});
+
+const loanRequestSchema = termsSchema
+  .partial()
+  .extend({ product: z.enum(LOAN_PRODUCTS), amount: amountSchema, tenor: tenorSchema });
+const LOAN_REQUEST_FIELDS = loanRequestSchema.keyof().options;
+const INVOICE_FIELDS = ['invoiceNo', 'clientName', 'invoiceValue', 'invoiceDue'] as const;
+
+function checkRequestedTerms(request: z.output<typeof loanRequestSchema>): Refusal | null {
+  return checkTerms({ ...request, ...resolveTerms(request) });
+}
+
+export const simulationInputSchema = loanRequestSchema.check(
+  applyRule(
+    LOAN_REQUEST_FIELDS,
+    (request) => checkAmountLimits(request) ?? checkRequestedTerms(request),
+  ),
+);
+export type SimulationInput = z.output<typeof simulationInputSchema>;
+
+/** The terms are the ones that the owner simulated. The reviewer sets the real ones. */
+export const applicationInputSchema = loanRequestSchema
+  .extend({
+    product: z.enum(['cash', 'invoice']),
+    /** A client-generated UUID. Resending it after a timeout returns the first application. */
+    requestId: idSchema.optional(),
+    purpose: createTextSchema(200),
+    docs: z.array(idSchema).min(1, refuseWith('statement_required')).max(MAX_LOAN_DOCUMENTS),
+    invoiceNo: createTextSchema(60).optional(),
+    clientName: createTextSchema(100).optional(),
+    invoiceValue: amountSchema.optional(),
+    invoiceDue: dateSchema.optional(),
+  })
+  .check(
+    applyRule(
+      [...LOAN_REQUEST_FIELDS, 'invoiceValue'],
+      (request) => checkApplicationAmount(request) ?? checkRequestedTerms(request),
+    ),
+    applyRule(['product'], (request) => {
+      const missingFields =
+        request.product === 'invoice'
+          ? INVOICE_FIELDS.filter((field) => request[field] === undefined)
+          : [];
+      return missingFields.map((field) => ({ code: 'field_required', field }));
+    }),
+  );
+export type ApplicationInput = z.output<typeof applicationInputSchema>;

@@ -1,0 +1,86 @@
+import { addMonths, type CalendarDate } from '../dates/calendar';
+import { ExactDecimal } from '../money/decimal';
+import { calculatePercentage, type Rupiah } from '../money/rupiah';
+import type { Refusal } from '../refusals/refusal';
+import { isHealthyBand, type Band } from '../score/bands';
+import {
+  FUNDING_UNIT,
+  MAX_INVESTOR_YIELD,
+  MAX_INVOICE_ADVANCE_RATE,
+  MAX_LOAN_AMOUNT,
+  MAX_TENOR,
+  MIN_ANNUAL_RATE,
+  MIN_LOAN_AMOUNTS,
+  MIN_ORIGINATION_RATE,
+  MIN_TENOR,
+  type LoanProduct,
+} from './limits';
+import { simulateLoan, type LoanParameters } from './simulation';
+
+interface RequestedAmount {
+  product: LoanProduct;
+  amount: Rupiah;
+  invoiceValue?: Rupiah;
+}
+
+export function getMaxInvoiceAdvance(invoiceValue: Rupiah): Rupiah {
+  return calculatePercentage(invoiceValue, MAX_INVOICE_ADVANCE_RATE).floor().toNumber();
+}
+
+export function roundDownToFundingUnit(amount: Rupiah): Rupiah {
+  return amount - (amount % FUNDING_UNIT);
+}
+
+function getMaxAmount({ product, invoiceValue }: RequestedAmount): Rupiah {
+  if (product !== 'invoice' || invoiceValue === undefined) return MAX_LOAN_AMOUNT;
+  return Math.min(getMaxInvoiceAdvance(invoiceValue), MAX_LOAN_AMOUNT);
+}
+
+/** The limits that also apply in the simulator. */
+export function checkAmountLimits(request: RequestedAmount): Refusal | null {
+  const minAmount = MIN_LOAN_AMOUNTS[request.product];
+  if (request.amount < minAmount)
+    return { code: 'loan_amount_too_small', figures: { minAmount }, field: 'amount' };
+  const maxAmount = getMaxAmount(request);
+  if (request.amount <= maxAmount) return null;
+  const code = maxAmount < MAX_LOAN_AMOUNT ? 'invoice_advance_too_large' : 'loan_amount_too_large';
+  return { code, figures: { maxAmount }, field: 'amount' };
+}
+
+/** The limits come first, so that theirs is the message shown. */
+export function checkApplicationAmount(request: RequestedAmount): Refusal | null {
+  const limitRefusal = checkAmountLimits(request);
+  if (limitRefusal || request.amount % FUNDING_UNIT === 0) return limitRefusal;
+  const nearestAmount = roundDownToFundingUnit(
+    Math.min(request.amount + FUNDING_UNIT / 2, getMaxAmount(request)),
+  );
+  return { code: 'loan_amount_not_multiple', figures: { nearestAmount }, field: 'amount' };
+}
+
+export function checkTerms(parameters: LoanParameters): Refusal | null {
+  if (new ExactDecimal(parameters.annualRate).lt(MIN_ANNUAL_RATE))
+    return { code: 'annual_rate_too_low', field: 'annualRate' };
+  if (new ExactDecimal(parameters.originationRate).lt(MIN_ORIGINATION_RATE)) {
+    return { code: 'origination_rate_too_low', field: 'originationRate' };
+  }
+  const { investorYield, yearlyCost } = simulateLoan(parameters);
+  if (new ExactDecimal(investorYield).gt(MAX_INVESTOR_YIELD)) {
+    return { code: 'yield_too_high', figures: { investorYield }, field: 'annualRate' };
+  }
+  return yearlyCost === null ? { code: 'fees_exceed_amount', field: 'amount' } : null;
+}
+
+export function checkInvoiceDue(invoiceDue: CalendarDate, today: CalendarDate): Refusal | null {
+  return invoiceDue > today ? null : { code: 'invoice_already_due', field: 'invoiceDue' };
+}
+
+/** Returns the shortest tenor whose last installment is not before `invoiceDue`. */
+export function suggestInvoiceTenor(invoiceDue: CalendarDate, today: CalendarDate): number {
+  let tenor = MIN_TENOR;
+  while (tenor < MAX_TENOR && addMonths(today, tenor) < invoiceDue) tenor += 1;
+  return tenor;
+}
+
+export function isFastTrack(product: LoanProduct, grade: Band): boolean {
+  return product === 'salary' || (product === 'cash' && isHealthyBand(grade));
+}
