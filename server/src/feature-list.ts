@@ -1,0 +1,39 @@
+import type { Feature } from './feature';
+import { accountsFeature } from './features/accounts/feature';
+import { auditFeature } from './features/audit/feature';
+import { authFeature } from './features/auth/feature';
+import { documentsFeature } from './features/documents/feature';
+import { incomingPaymentsFeature } from './features/incoming-payments/feature';
+import { loanReviewFeature } from './features/loan-review/feature';
+import { loansFeature } from './features/loans/feature';
+import { marketplaceFeature } from './features/marketplace/feature';
+import { messagesFeature } from './features/messages/feature';
+import { notificationsFeature } from './features/notifications/feature';
+import { operatorFeature } from './features/operator/feature';
+import { pinFeature } from './features/pin/feature';
+import { usersFeature } from './features/users/feature';
+import { verificationFeature } from './features/verification/feature';
+import { BASE_LEDGER_CHECKS, type LedgerCheck } from './ledger/checks';
+
+/** Sweeps run in this order, so messages come last and deliver what the others enqueue. */
+export const FEATURES: Feature[] = [
+  accountsFeature,
+  auditFeature,
+  authFeature,
+  documentsFeature,
+  incomingPaymentsFeature,
+  loanReviewFeature,
+  loansFeature,
+  marketplaceFeature,
+  notificationsFeature,
+  operatorFeature,
+  pinFeature,
+  usersFeature,
+  verificationFeature,
+  messagesFeature,
+];
+
+export const LEDGER_CHECKS: LedgerCheck[] = [
+  ...BASE_LEDGER_CHECKS,
+  ...FEATURES.flatMap((feature) => feature.ledgerChecks ?? []),
+];

@@ -1,0 +1,100 @@
+import { loanRoutes } from '@bekal/core/loans/routes';
+import { resolveTerms, simulateLoan } from '@bekal/core/loans/simulation';
+import { implementRoute, type Feature } from '../../feature';
+import type { TransactionContext } from '../../platform/context';
+import { runInTransaction } from '../../platform/database/transaction';
+import { cancelLoan, loanExpirySweep } from './application/cancellation';
+import { openListing } from './application/listing';
+import { submitApplication } from './application/submission';
+import { loanEventAnnouncementSweep, payoutAnnouncementSweep } from './funding/announcements';
+import { loanLedgerChecks } from './ledger-checks';
+import { getLoan, listBorrowerLoans, loadLoanDetail, lockLoan, requireBorrower } from './queries';
+import { autoPaySweep, setAutoPay } from './repayment/auto-pay';
+import { delinquencySweep } from './repayment/delinquency';
+import { reminderSweep } from './repayment/reminders';
+import { payInstallments } from './repayment/repayment';
+import type { LoanRow } from './tables';
+
+async function lockOwnLoan(
+  context: TransactionContext,
+  userId: string,
+  loanId: string,
+): Promise<LoanRow> {
+  return requireBorrower(await lockLoan(context, loanId), userId);
+}
+
+export const loansFeature: Feature = {
+  ledgerChecks: loanLedgerChecks,
+  // Auto-pay runs first, so that downtime on a due date does not make a covered loan late.
+  sweeps: [
+    autoPaySweep,
+    delinquencySweep,
+    reminderSweep,
+    loanExpirySweep,
+    payoutAnnouncementSweep,
+    loanEventAnnouncementSweep,
+  ],
+  routes: [
+    implementRoute(loanRoutes.simulateLoan, ({ body }) =>
+      simulateLoan({ ...body, ...resolveTerms(body) }),
+    ),
+
+    implementRoute(loanRoutes.applyForLoan, async ({ context, user, body }) => {
+      const loan = await runInTransaction(context, (transaction) =>
+        submitApplication(transaction, user.id, body),
+      );
+      return loadLoanDetail(context, loan);
+    }),
+
+    implementRoute(loanRoutes.listLoans, ({ context, user, query }) =>
+      listBorrowerLoans(context, user.id, query),
+    ),
+
+    implementRoute(loanRoutes.getLoan, async ({ context, user, params }) =>
+      loadLoanDetail(context, requireBorrower(await getLoan(context, params.id), user.id)),
+    ),
+
+    implementRoute(loanRoutes.acceptLoanOffer, async ({ context, user, params }) => {
+      const loan = await lockOwnLoan(context, user.id, params.id);
+      return loadLoanDetail(context, await openListing(context, loan));
+    }),
+
+    implementRoute(loanRoutes.withdrawLoan, ({ context, user, params }) =>
+      runInTransaction(context, async (transaction) => {
+        const loan = await lockOwnLoan(transaction, user.id, params.id);
+        const cause = loan.status === 'approved' ? 'offer_declined' : 'withdrawn';
+        return loadLoanDetail(transaction, await cancelLoan(transaction, loan, { cause }));
+      }),
+    ),
+
+    implementRoute(loanRoutes.repayInstallment, async ({ context, user, params, body }) => {
+      const loan = await lockOwnLoan(context, user.id, params.id);
+      return payInstallments(context, loan, {
+        firstInstallmentNo: body.installmentNo,
+        lastInstallmentNo: body.installmentNo,
+        isAutomatic: false,
+      });
+    }),
+
+    implementRoute(loanRoutes.payOffLoan, async ({ context, user, params, body }) => {
+      const loan = await lockOwnLoan(context, user.id, params.id);
+      return payInstallments(context, loan, {
+        firstInstallmentNo: body.installmentNo,
+        lastInstallmentNo: loan.tenor,
+        isAutomatic: false,
+      });
+    }),
+
+    implementRoute(loanRoutes.enableAutoPay, async ({ context, user, params }) => {
+      const loan = await lockOwnLoan(context, user.id, params.id);
+      return loadLoanDetail(context, await setAutoPay(context, loan, true));
+    }),
+
+    implementRoute(loanRoutes.disableAutoPay, ({ context, user, params }) =>
+      runInTransaction(context, async (transaction) => {
+        const loan = await lockOwnLoan(transaction, user.id, params.id);
+        return loadLoanDetail(transaction, await setAutoPay(transaction, loan, false));
+      }),
+    ),
+  ],
+};

@@ -1,0 +1,136 @@
+import type { Page } from '@bekal/core/api/schemas';
+import { countDaysLate, getInstallmentStatus } from '@bekal/core/loans/arrears';
+import type { LoanListQuery } from '@bekal/core/loans/routes';
+import type { LoanDetail, LoanSummary } from '@bekal/core/loans/schemas';
+import {
+  CLOSED_LOAN_STATUSES,
+  LOAN_STATUSES,
+  OUTSTANDING_LOAN_STATUSES,
+  PENDING_LOAN_STATUSES,
+} from '@bekal/core/loans/status';
+import type { Rupiah } from '@bekal/core/money/rupiah';
+import { getToday } from '../../platform/clock';
+import type { DatabaseContext, TransactionContext } from '../../platform/context';
+import { sumAmounts } from '../../platform/database/expressions';
+import { fetchPage, mapPage } from '../../platform/database/pagination';
+import { requireFound } from '../../platform/refusal-error';
+import { getOwnedDocuments } from '../documents/storage';
+import type { LoanChanges, LoanRow } from './tables';
+
+const STATUSES_BY_GROUP = {
+  pending: PENDING_LOAN_STATUSES,
+  outstanding: OUTSTANDING_LOAN_STATUSES,
+  closed: CLOSED_LOAN_STATUSES,
+};
+
+export async function getLoan({ db }: DatabaseContext, loanId: string): Promise<LoanRow> {
+  return requireFound(
+    await db.selectFrom('loans').selectAll().where('id', '=', loanId).executeTakeFirst(),
+  );
+}
+
+/** Every change to a loan starts with this lock. */
+export async function lockLoan({ db }: TransactionContext, loanId: string): Promise<LoanRow> {
+  return requireFound(
+    await db
+      .selectFrom('loans')
+      .selectAll()
+      .where('id', '=', loanId)
+      .forNoKeyUpdate()
+      .executeTakeFirst(),
+  );
+}
+
+/** Refuses with 404 unless `userId` is the borrower. */
+export function requireBorrower(loan: LoanRow, userId: string): LoanRow {
+  return requireFound(loan.borrowerId === userId ? loan : null);
+}
+
+export function updateLoan(
+  { db }: TransactionContext,
+  loanId: string,
+  changes: LoanChanges,
+): Promise<LoanRow> {
+  return db
+    .updateTable('loans')
+    .set(changes)
+    .where('id', '=', loanId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/** Returns each investor's total in the loan, in the fixed order that payouts rely on. */
+export function listStakes(
+  { db }: DatabaseContext,
+  loanId: string,
+): Promise<{ investorId: string; amount: Rupiah }[]> {
+  return db
+    .selectFrom('fundings')
+    .select(['investorId', sumAmounts('amount').as('amount')])
+    .where('loanId', '=', loanId)
+    .groupBy('investorId')
+    .orderBy('investorId')
+    .execute();
+}
+
+export function summarizeLoan<Row extends LoanRow>(
+  { clock }: DatabaseContext,
+  loan: Row,
+): Row & LoanSummary {
+  return { ...loan, daysLate: countDaysLate(loan.nextDueDate, getToday(clock)) };
+}
+
+export async function loadLoanDetail(context: DatabaseContext, loan: LoanRow): Promise<LoanDetail> {
+  const { db } = context;
+  const today = getToday(context.clock);
+  const links = await db
+    .selectFrom('loanDocuments')
+    .select('documentId')
+    .where('loanId', '=', loan.id)
+    .execute();
+  const installments = await db
+    .selectFrom('installments')
+    .selectAll()
+    .where('loanId', '=', loan.id)
+    .orderBy('no')
+    .execute();
+  return {
+    ...summarizeLoan(context, loan),
+    documents: await getOwnedDocuments(
+      context,
+      loan.borrowerId,
+      links.map((link) => link.documentId),
+    ),
+    installments: installments.map((installment) => ({
+      ...installment,
+      status: getInstallmentStatus(installment, today),
+    })),
+    repayments: await db
+      .selectFrom('repayments')
+      .selectAll()
+      .where('loanId', '=', loan.id)
+      .orderBy('firstInstallmentNo')
+      .execute(),
+    events: await db
+      .selectFrom('loanEvents')
+      .select(['action', 'status', 'at'])
+      .where('loanId', '=', loan.id)
+      .orderBy('id')
+      .execute(),
+  };
+}
+
+export async function listBorrowerLoans(
+  context: DatabaseContext,
+  borrowerId: string,
+  query: LoanListQuery,
+): Promise<Page<LoanSummary>> {
+  const statuses = query.group ? STATUSES_BY_GROUP[query.group] : LOAN_STATUSES;
+  const loanQuery = context.db
+    .selectFrom('loans')
+    .selectAll()
+    .where('borrowerId', '=', borrowerId)
+    .where('status', 'in', statuses);
+  const page = await fetchPage(loanQuery, query, { columns: ['id'], direction: 'desc' });
+  return mapPage(page, (loan) => summarizeLoan(context, loan));
+}

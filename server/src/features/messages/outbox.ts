@@ -1,0 +1,83 @@
+import { sql } from 'kysely';
+import type { ServerContext } from '../../feature';
+import type { Gateways } from '../../gateways/gateways';
+import type { Mail } from '../../gateways/mail';
+import type { Sms } from '../../gateways/sms';
+import type { TransactionContext } from '../../platform/context';
+import { decryptData, encryptData } from '../../platform/crypto';
+import { generateId } from '../../platform/ids';
+import { enqueueJobs, type JobPriority } from '../../platform/jobs/job';
+import type { Sweep } from '../../platform/jobs/sweep';
+
+export type OutboundMessage = ({ channel: 'mail' } & Mail) | ({ channel: 'sms' } & Sms);
+
+/** The retry interval doubles from one minute, so delivery is attempted for about 34 hours. */
+const MAX_DELIVERY_ATTEMPTS = 12;
+
+async function sendMessage({ mail, sms }: Gateways, message: OutboundMessage): Promise<void> {
+  if (message.channel === 'mail') return mail.sendMail(message);
+  if (!sms) throw new Error('cannot send an SMS: SMS_URL is not set');
+  return sms.sendSms(message);
+}
+
+async function deliverMessage(
+  { db, clock, settings, gateways, logger }: ServerContext,
+  id: string,
+): Promise<void> {
+  const now = clock.getNow();
+  const claimed = await db
+    .updateTable('outboundMessages')
+    .set({
+      attemptCount: sql`attempt_count + 1`,
+      nextAttemptAt: sql`${now}::timestamptz + interval '1 minute' * 2 ^ attempt_count`,
+    })
+    .where('id', '=', id)
+    .where('nextAttemptAt', '<=', now)
+    .returning(['encryptedPayload', 'attemptCount'])
+    .executeTakeFirst();
+  if (!claimed) return;
+
+  try {
+    const payload = decryptData(settings.encryptionKey, claimed.encryptedPayload).toString();
+    await sendMessage(gateways, JSON.parse(payload) as OutboundMessage);
+  } catch (error) {
+    logger.warn({ err: error, id, attemptCount: claimed.attemptCount }, 'message delivery failed');
+    if (claimed.attemptCount < MAX_DELIVERY_ATTEMPTS) return;
+  }
+  await db.deleteFrom('outboundMessages').where('id', '=', id).execute();
+}
+
+export const messageDeliverySweep: Sweep<ServerContext> = {
+  name: 'deliver_message',
+  concurrency: 8,
+  findDueItems: ({ db, clock }, limit) =>
+    db
+      .selectFrom('outboundMessages')
+      .select('id')
+      .where('nextAttemptAt', '<=', clock.getNow())
+      .orderBy('nextAttemptAt')
+      .limit(limit)
+      .execute(),
+  processItem: deliverMessage,
+};
+
+/** Stores `messages` for delivery after the transaction commits. */
+export async function enqueueMessages(
+  context: TransactionContext,
+  messages: OutboundMessage[],
+  priority: JobPriority,
+): Promise<void> {
+  if (messages.length === 0) return;
+  const rows = messages.map((message) => ({
+    id: generateId(),
+    encryptedPayload: encryptData(context.settings.encryptionKey, JSON.stringify(message)),
+    nextAttemptAt: context.clock.getNow(),
+  }));
+  await context.db.insertInto('outboundMessages').values(rows).execute();
+  await enqueueJobs(
+    context,
+    messageDeliverySweep.name,
+    rows.map((row) => row.id),
+    priority,
+  );
+}
