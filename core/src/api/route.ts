@@ -30,8 +30,12 @@ export type Routes = Record<string, Route>;
 
 type InputPart = 'params' | 'query' | 'body';
 
+export type UntypedRouteInput = Partial<Record<InputPart, object>>;
+
 /** What a caller supplies for `R`: only the parts that `R` declares. */
-export type RouteInput<R extends Route> = { [Part in InputPart & keyof R]: z.input<R[Part]> };
+export type RouteInput<R extends Route> = UntypedRouteInput & {
+  [Part in InputPart & keyof R]: z.input<R[Part]>;
+};
 
 /** What a handler receives for `R`, after validation and normalization. */
 export type ParsedRouteInput<R extends Route> = {
@@ -41,8 +45,9 @@ export type ParsedRouteInput<R extends Route> = {
 export type RouteResponse<R extends Route> = z.output<R['response']>;
 
 /** Substitutes `params` into the `:name` segments of the route's path. */
-export function buildRoutePath(route: Route, params: Record<string, unknown> = {}): string {
+export function buildRoutePath(route: Route, params: object = {}): string {
+  const valuesByName = new Map<string, unknown>(Object.entries(params));
   return route.path.replace(/:(\w+)/g, (_segment, name: string) =>
-    encodeURIComponent(String(params[name])),
+    encodeURIComponent(String(valuesByName.get(name))),
   );
 }

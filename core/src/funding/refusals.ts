@@ -16,6 +16,10 @@ export const fundingRefusals = {
     en: 'You cannot fund your own business.',
     id: 'Anda tidak dapat mendanai usaha sendiri.',
   },
+  risk_not_acknowledged: {
+    en: 'Confirm that you understand the risk first.',
+    id: 'Konfirmasi dulu bahwa Anda memahami risikonya.',
+  },
   listing_closed: {
     status: 409,
     en: 'This loan is no longer open for funding.',

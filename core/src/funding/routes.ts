@@ -58,7 +58,7 @@ export const fundingRoutes = {
     summary: 'Get a loan that is or was listed',
     access: ACCESS.verifiedInvestor,
     params: idParamsSchema,
-    response: listingSchema,
+    response: listingSchema.extend({ isFirstFunding: z.boolean() }),
   },
   fundLoan: {
     method: 'POST',
@@ -67,7 +67,11 @@ export const fundingRoutes = {
     access: ACCESS.verifiedInvestor,
     kind: 'money',
     params: idParamsSchema,
-    body: z.object({ amount: amountSchema }),
+    body: z.object({
+      amount: amountSchema,
+      /** Must be true in an investor's first funding. */
+      acknowledgesRisk: z.boolean().optional(),
+    }),
     response: fundingSchema,
   },
 } as const satisfies Routes;

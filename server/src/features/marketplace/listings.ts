@@ -47,3 +47,16 @@ export async function getListing(context: DatabaseContext, loanId: string): Prom
     await selectListings(context).where('loans.id', '=', loanId).executeTakeFirst(),
   );
 }
+
+export async function isFirstFunding(
+  { db }: DatabaseContext,
+  investorId: string,
+): Promise<boolean> {
+  const funding = await db
+    .selectFrom('fundings')
+    .select('id')
+    .where('investorId', '=', investorId)
+    .limit(1)
+    .executeTakeFirst();
+  return funding === undefined;
+}

@@ -1,0 +1,76 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createRequire } from 'node:module';
+import { runProgram, UsageError } from '@bekal/server/platform/program';
+import { assertDevelopmentDatabase, createDatabaseIfMissing, getDevDatabaseUrl } from './database';
+import { createDesk } from './desk/desk';
+import { startEnvironment, type Environment } from './environment';
+import { getHistoryStart, seedSampleData } from './sample-data/seed';
+import { extractCode, type ReceivedMessage } from './stand-ins/inbox';
+
+/** The API listens on `DEV_API_PORT`, and the desk on the port after it. */
+const API_PORT = Number(process.env.DEV_API_PORT ?? 4000);
+const APP_PORT = Number(process.env.DEV_APP_PORT ?? 8081);
+const APP_URL = `http://localhost:${APP_PORT}`;
+const MAX_CLOCK_LAG_MS = 60_000;
+
+function printCode(message: ReceivedMessage): void {
+  const code = extractCode(message);
+  if (code) console.log(`Code for ${message.to}: ${code}`);
+}
+
+async function seedOnce(environment: Environment): Promise<void> {
+  const existingUser = await environment.context.db
+    .selectFrom('users')
+    .select('id')
+    .limit(1)
+    .executeTakeFirst();
+  if (!existingUser) {
+    console.log('Creating six months of sample data. This happens once.');
+    await seedSampleData(environment);
+  } else if (Date.now() - Date.parse(environment.clock.getNow()) > MAX_CLOCK_LAG_MS) {
+    throw new UsageError('Creating the sample data was interrupted. Run `npm run dev:reset`.');
+  }
+}
+
+await runProgram(async () => {
+  const databaseUrl = getDevDatabaseUrl();
+  await createDatabaseIfMissing(databaseUrl);
+  await assertDevelopmentDatabase(databaseUrl);
+  const environment = await startEnvironment(databaseUrl, {
+    apiPort: API_PORT,
+    startsAt: getHistoryStart(),
+    variables: {
+      CORS_ORIGINS: `${APP_URL};http://127.0.0.1:${APP_PORT}`,
+      HOST: process.env.DEV_API_HOST ?? '',
+    },
+    onMessage: printCode,
+  });
+  await seedOnce(environment);
+  await environment.worker.start();
+  const desk = createDesk(environment, APP_URL);
+  const deskUrl = await desk.listen({ host: '127.0.0.1', port: API_PORT + 1 });
+  console.log(
+    `\n  App       ${APP_URL}\n  Dev desk  ${deskUrl}  (test logins and sign-in codes)\n  API       ${environment.apiUrl}\n`,
+  );
+
+  const expoCliPath = createRequire(import.meta.url).resolve('expo/bin/cli');
+  const bundler = spawn(
+    process.execPath,
+    [expoCliPath, 'start', '--port', String(APP_PORT), '--localhost'],
+    {
+      cwd: new URL('../web', import.meta.url),
+      env: {
+        ...process.env,
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        EXPO_PUBLIC_API_URL: environment.apiUrl,
+      },
+      stdio: ['ignore', 'inherit', 'inherit'],
+    },
+  );
+  for (const signal of ['SIGINT', 'SIGTERM'] as const)
+    process.on(signal, () => bundler.kill(signal));
+  await once(bundler, 'exit');
+  await Promise.all([desk.close(), environment.close()]);
+});

@@ -1,0 +1,67 @@
+import {
+  addDays,
+  addMilliseconds,
+  createJakartaInstant,
+  MINUTE_MS,
+  type Instant,
+} from '@bekal/core/dates/calendar';
+import { getToday, systemClock } from '@bekal/server/platform/clock';
+import type { Environment } from '../environment';
+import { createUser } from '../scenarios/users';
+import { TEST_LOGINS } from './logins';
+import { SAMPLE_SCRIPTS } from './scripts';
+import { HISTORY_DAY_COUNT, type Timeline } from './timeline';
+
+const STEP_INTERVAL_MS = 37 * MINUTE_MS;
+const UNREAD_DAY_COUNT = 2;
+
+function getMorning(daysAgo: number): Instant {
+  return createJakartaInstant(addDays(getToday(systemClock), -daysAgo), '09:05');
+}
+
+/** The `startsAt` of an environment that is to be seeded. */
+export function getHistoryStart(): Instant {
+  return getMorning(HISTORY_DAY_COUNT);
+}
+
+function limitToPresent(instant: Instant): Instant {
+  const now = systemClock.getNow();
+  return instant < now ? instant : now;
+}
+
+/** Plays six months of every sample script through the API, and leaves the clock at the real time. */
+export async function seedSampleData(environment: Environment): Promise<Timeline['users']> {
+  const { clock, worker, context } = environment;
+  const users = {
+    reviewer: await createUser(environment, TEST_LOGINS.reviewer),
+    secondReviewer: await createUser(environment, TEST_LOGINS.secondReviewer),
+    owner: await createUser(environment, TEST_LOGINS.owner),
+    investor: await createUser(environment, TEST_LOGINS.investor),
+    employee: await createUser(environment, TEST_LOGINS.employee),
+  };
+  const steps: { daysAgo: number; step: () => Promise<unknown> }[] = [];
+  for (const scheduleSamples of SAMPLE_SCRIPTS) {
+    scheduleSamples({
+      environment,
+      users,
+      scheduleStep: (daysAgo, step) => steps.push({ daysAgo, step }),
+    });
+  }
+
+  for (let daysAgo = HISTORY_DAY_COUNT; daysAgo >= 0; daysAgo -= 1) {
+    await environment.advanceClock(limitToPresent(getMorning(daysAgo)));
+    for (const { step } of steps.filter((candidate) => candidate.daysAgo === daysAgo)) {
+      await step();
+      await worker.drainJobs();
+      await clock.advanceTo(limitToPresent(addMilliseconds(clock.getNow(), STEP_INTERVAL_MS)));
+    }
+  }
+  await environment.advanceClock(systemClock.getNow());
+  await context.db
+    .updateTable('notifications')
+    .set({ isRead: true })
+    .where('createdAt', '<', getMorning(UNREAD_DAY_COUNT))
+    .execute();
+  environment.inbox.messages.length = 0;
+  return users;
+}
