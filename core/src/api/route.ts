@@ -34,7 +34,7 @@ export type UntypedRouteInput = Partial<Record<InputPart, object>>;
 
 /** What a caller supplies for `R`: only the parts that `R` declares. */
 export type RouteInput<R extends Route> = UntypedRouteInput & {
-  [Part in InputPart & keyof R]: z.input<R[Part]>;
+  [Part in keyof R as Extract<Part, InputPart>]: z.input<R[Part]>;
 };
 
 /** What a handler receives for `R`, after validation and normalization. */

@@ -99,7 +99,7 @@ export async function resetPin(
       isIdNumberCorrect ? reset.code : '',
     ))
   ) {
-    throw new RefusalError('pin_reset_mismatch');
+    throw new RefusalError('pin_reset_mismatch', {}, 'code');
   }
 
   const blockedUntil = addMilliseconds(context.clock.getNow(), PIN_RESET_BLOCK_DURATION_MS);

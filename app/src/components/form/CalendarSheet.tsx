@@ -1,0 +1,149 @@
+import {
+  addDays,
+  convertToJakartaTime,
+  getJakartaMonth,
+  shiftMonth,
+  type CalendarDate,
+  type CalendarMonth,
+} from '@bekal/core/dates/calendar';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Layout';
+import { Sheet, type SheetProps } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { RADII, SIZES, SPACING } from '@/constants/theme';
+import { useFormat, useLanguage } from '@/hooks/use-format';
+import { createStyles } from '@/hooks/use-palette';
+import { getServerToday } from '@/store/connection';
+
+export interface DateLimits {
+  minDate?: CalendarDate;
+  maxDate?: CalendarDate;
+}
+
+interface MonthGridProps extends DateLimits {
+  value: CalendarDate | null | undefined;
+  onSelect: (date: CalendarDate) => void;
+}
+
+const DAYS_PER_WEEK = 7;
+const WEEK_COUNT = 6;
+
+/** Returns six weeks of dates, from the Monday on or before the first of `month`. */
+function listGridDates(month: CalendarMonth): CalendarDate[] {
+  const leadingDayCount = convertToJakartaTime(month).isoWeekday() - 1;
+  return Array.from({ length: WEEK_COUNT * DAYS_PER_WEEK }, (_cell, index) =>
+    addDays(`${month}-01`, index - leadingDayCount),
+  );
+}
+
+function MonthGrid({
+  value,
+  onSelect,
+  minDate = '2000-01-01',
+  maxDate = '2099-12-31',
+}: MonthGridProps): ReactNode {
+  const styles = useStyles();
+  const language = useLanguage();
+  const { t } = useTranslation();
+  const { formatDate, formatMonth } = useFormat();
+  const today = getServerToday();
+  const [month, setMonth] = useState(getJakartaMonth(value ?? (minDate > today ? minDate : today)));
+  const dates = listGridDates(month);
+
+  function renderDay(date: CalendarDate): ReactNode {
+    if (!date.startsWith(month)) return <View key={date} style={styles.cell} />;
+    const isDisabled = date < minDate || date > maxDate;
+    const unselectedColor = isDisabled ? 'inputBorder' : 'text';
+    return (
+      <Touchable
+        key={date}
+        role="radio"
+        label={formatDate(date)}
+        aria-checked={date === value}
+        disabled={isDisabled}
+        onPress={() => onSelect(date)}
+        style={[styles.cell, date === today && styles.today, date === value && styles.selected]}
+      >
+        <Text
+          variant={isDisabled ? 'body' : 'strong'}
+          color={date === value ? 'onPrimary' : unselectedColor}
+          maxFontSizeMultiplier={1.4}
+        >
+          {Number(date.slice(-2))}
+        </Text>
+      </Touchable>
+    );
+  }
+
+  return (
+    <>
+      <Row justify="space-between">
+        <IconButton
+          label={t('previousMonth')}
+          icon="chevron-back"
+          isFilled
+          isDisabled={month <= getJakartaMonth(minDate)}
+          onPress={() => setMonth(shiftMonth(month, -1))}
+        />
+        <Text variant="section" aria-live="polite">
+          {formatMonth(month)}
+        </Text>
+        <IconButton
+          label={t('nextMonth')}
+          icon="chevron-forward"
+          isFilled
+          isDisabled={month >= getJakartaMonth(maxDate)}
+          onPress={() => setMonth(shiftMonth(month, 1))}
+        />
+      </Row>
+      <View role="radiogroup" aria-label={formatMonth(month)} style={styles.grid}>
+        {dates.slice(0, DAYS_PER_WEEK).map((date) => (
+          <Text
+            key={`weekday-${date}`}
+            aria-hidden
+            variant="caption"
+            color="secondaryText"
+            align="center"
+            maxFontSizeMultiplier={1.2}
+            style={styles.weekday}
+          >
+            {convertToJakartaTime(date).locale(language).format('ddd')}
+          </Text>
+        ))}
+        {dates.map(renderDay)}
+      </View>
+    </>
+  );
+}
+
+/** Picks a day in Jakarta's calendar. "Today" is the server's, whatever the phone's zone or clock. */
+export function CalendarSheet({
+  isOpen,
+  onClose,
+  title,
+  ...gridProps
+}: Pick<SheetProps, 'isOpen' | 'onClose' | 'title'> & MonthGridProps): ReactNode {
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={title}>
+      <MonthGrid {...gridProps} />
+    </Sheet>
+  );
+}
+
+const useStyles = createStyles((palette) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -14 },
+  weekday: { width: '14.28%', paddingBottom: SPACING.tiny },
+  cell: {
+    width: '14.28%',
+    height: SIZES.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.control,
+  },
+  today: { backgroundColor: palette.inset },
+  selected: { backgroundColor: palette.primary },
+}));

@@ -1,0 +1,40 @@
+import { getJakartaTime } from '@bekal/core/dates/calendar';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Avatar } from '@/components/ui/Avatar';
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
+import { getServerNow } from '@/store/connection';
+
+function getPartOfDay(time: string): 'morning' | 'midday' | 'afternoon' | 'evening' {
+  if (time < '12:00') return 'morning';
+  if (time < '15:00') return 'midday';
+  return time < '18:00' ? 'afternoon' : 'evening';
+}
+
+export function Greeting({ name }: { name: string }): ReactNode {
+  const { t } = useTranslation('home');
+  return (
+    <Row style={styles.header}>
+      <Avatar name={name} />
+      <Column fills gap="none">
+        <Text variant="caption" color="secondaryText">
+          {t(`greetings.${getPartOfDay(getJakartaTime(getServerNow()))}`)}
+        </Text>
+        <Text variant="section" role="heading" numberOfLines={1}>
+          {name}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    paddingHorizontal: SPACING.large,
+    paddingTop: SPACING.card,
+    paddingBottom: SPACING.small,
+  },
+});

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RADII, SPACING, type Tone } from '@/constants/theme';
+import { usePalette } from '@/hooks/use-palette';
+import { TextLink } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Column } from './Layout';
+import { Text } from './Text';
+
+const DEFAULT_ICONS: Record<Tone, IconName> = {
+  good: 'checkmark-circle',
+  waiting: 'warning',
+  bad: 'alert-circle',
+  info: 'information-circle',
+  purple: 'information-circle',
+  neutral: 'information-circle-outline',
+};
+
+interface NoticeProps {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: { label: string; onPress: () => void };
+}
+
+/** A tinted message: an explanation, a warning or an error. */
+export function Notice({
+  message,
+  title,
+  tone = 'neutral',
+  icon = DEFAULT_ICONS[tone],
+  action,
+}: NoticeProps): ReactNode {
+  return (
+    <View
+      role={tone === 'bad' ? 'alert' : undefined}
+      style={[styles.notice, { backgroundColor: usePalette()[`${tone}Tint`] }]}
+    >
+      <Icon name={icon} color={tone} />
+      <Column fills gap="none">
+        {title !== undefined && (
+          <Text variant="strong" color={tone}>
+            {title}
+          </Text>
+        )}
+        <Text variant="caption" color={tone}>
+          {message}
+        </Text>
+      </Column>
+      {action && <TextLink {...action} color={tone === 'neutral' ? 'good' : tone} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    padding: SPACING.medium,
+    borderRadius: RADII.control,
+  },
+});

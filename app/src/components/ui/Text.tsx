@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { TEXT_VARIANTS, type ColorName, type TextVariant } from '@/constants/theme';
+import { usePalette } from '@/hooks/use-palette';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+  /** Gives every digit the same width, for amounts in a column. */
+  isTabular?: boolean;
+}
+
+const MAX_FONT_SCALE = 2;
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  isTabular,
+  style,
+  ...props
+}: TextProps): ReactNode {
+  const palette = usePalette();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...props}
+      style={[
+        styles.base,
+        styles[variant],
+        isTabular && styles.tabular,
+        { color: palette[color], textAlign: align },
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...TEXT_VARIANTS,
+  base: { flexShrink: 1 },
+  tabular: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,25 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useRole } from '@/store/session';
+import { BottomTabBar } from './BottomTabBar';
+import { ScreenHost } from './ScreenHost';
+import { TABS_BY_ROLE } from './tabs';
+
+const Tabs = createBottomTabNavigator();
+
+export function RoleTabs(): ReactNode {
+  const role = useRole();
+  if (!role) return null;
+  const tabs = TABS_BY_ROLE[role];
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      backBehavior="history"
+      tabBar={(props) => <BottomTabBar {...props} tabs={tabs} />}
+    >
+      {tabs.map(({ screen }) => (
+        <Tabs.Screen key={screen} name={screen} component={ScreenHost} />
+      ))}
+    </Tabs.Navigator>
+  );
+}

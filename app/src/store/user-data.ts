@@ -1,0 +1,90 @@
+import type { Target } from '@bekal/core/api/targets';
+import { create } from 'zustand';
+import type { KeyValueStorage } from '@/services/device/device';
+import { readJson } from './storage';
+
+export interface QuerySnapshot {
+  data: unknown;
+  /** By the device's clock, as TanStack Query expects. */
+  updatedAtMs: number;
+}
+
+/** A money request that was sent and has no known outcome yet. It never holds the PIN hash. */
+export interface PendingRequest {
+  idempotencyKey: string;
+  summary: string;
+  /** What to open on success. A null id stands for the id in the response. */
+  target: Target | null;
+}
+
+interface UserData {
+  snapshots: Record<string, QuerySnapshot>;
+  drafts: Record<string, unknown>;
+  pendingRequest: PendingRequest | null;
+}
+
+const SECTIONS = ['snapshots', 'drafts', 'pendingRequest'] as const;
+const MAX_SNAPSHOT_COUNT = 60;
+
+/** The signed-in user's offline cache. Each section is saved under a key of its own. */
+export const useUserData = create<UserData>(() => ({
+  snapshots: {},
+  drafts: {},
+  pendingRequest: null,
+}));
+
+let owner: { userId: string; storage: KeyValueStorage } | null = null;
+
+function getStorageKey(userId: string, section: keyof UserData): string {
+  return `bekal.user.${userId}.${section}`;
+}
+
+async function saveSection<Section extends keyof UserData>(
+  section: Section,
+  value: UserData[Section],
+): Promise<void> {
+  if (!owner) return;
+  useUserData.setState({ [section]: value });
+  await owner.storage.setItem(getStorageKey(owner.userId, section), JSON.stringify(value));
+}
+
+export async function loadUserData(storage: KeyValueStorage, userId: string): Promise<void> {
+  const [snapshots, drafts, pendingRequest] = await Promise.all([
+    readJson<UserData['snapshots']>(storage, getStorageKey(userId, 'snapshots')),
+    readJson<UserData['drafts']>(storage, getStorageKey(userId, 'drafts')),
+    readJson<PendingRequest>(storage, getStorageKey(userId, 'pendingRequest')),
+  ]);
+  owner = { userId, storage };
+  useUserData.setState({ snapshots: snapshots ?? {}, drafts: drafts ?? {}, pendingRequest });
+}
+
+export async function eraseUserData(): Promise<void> {
+  if (!owner) return;
+  const { userId, storage } = owner;
+  owner = null;
+  useUserData.setState(useUserData.getInitialState());
+  await Promise.all(SECTIONS.map((section) => storage.removeItem(getStorageKey(userId, section))));
+}
+
+/** Keeps the most recently fetched queries. */
+export function saveSnapshot(queryHash: string, data: unknown): void {
+  const entries = Object.entries({
+    ...useUserData.getState().snapshots,
+    [queryHash]: { data, updatedAtMs: Date.now() },
+  });
+  entries.sort(([, first], [, second]) => second.updatedAtMs - first.updatedAtMs);
+  void saveSection('snapshots', Object.fromEntries(entries.slice(0, MAX_SNAPSHOT_COUNT)));
+}
+
+export function getDraft<Draft>(draftKey: string): Draft | undefined {
+  return useUserData.getState().drafts[draftKey] as Draft | undefined;
+}
+
+/** An undefined `draft` deletes it. */
+export function saveDraft(draftKey: string, draft: unknown): void {
+  void saveSection('drafts', { ...useUserData.getState().drafts, [draftKey]: draft });
+}
+
+export function savePendingRequest(pendingRequest: PendingRequest | null): Promise<void> {
+  return saveSection('pendingRequest', pendingRequest);
+}

@@ -1,0 +1,46 @@
+import { randomUUID } from 'node:crypto';
+import { addMilliseconds, DAY_MS } from '@bekal/core/dates/calendar';
+import { fundingRoutes, type Listing } from '@bekal/core/funding/routes';
+import { checkFundingAmount } from '@bekal/core/funding/rules';
+import {
+  debitBalance,
+  enforceRule,
+  fakeRoute,
+  SAMPLE_ID,
+  type FakeRoute,
+  type FakeState,
+} from './fake-route';
+
+export function createFundingRoutes(state: FakeState): FakeRoute[] {
+  const listing: Listing = {
+    id: SAMPLE_ID,
+    status: 'listed',
+    businessName: 'Katering Rasa',
+    businessType: 'food',
+    product: 'cash',
+    purpose: 'A second oven',
+    grade: 'A',
+    annualRate: '9',
+    investorYield: '4.49',
+    tenor: 3,
+    amount: 10_000_000,
+    fundedAmount: 0,
+    expiresAt: addMilliseconds(state.getNow(), 9 * DAY_MS),
+  };
+  return [
+    fakeRoute(fundingRoutes.listListings, () => ({ items: [listing], nextCursor: null })),
+    fakeRoute(fundingRoutes.getListing, () => ({ ...listing, isFirstFunding: false })),
+    fakeRoute(fundingRoutes.fundLoan, ({ body: { amount } }) => {
+      enforceRule(checkFundingAmount(amount, listing.amount - listing.fundedAmount));
+      debitBalance(state, amount);
+      listing.fundedAmount += amount;
+      return {
+        id: randomUUID(),
+        loanId: listing.id,
+        amount,
+        source: 'manual' as const,
+        createdAt: state.getNow(),
+      };
+    }),
+  ];
+}

@@ -1,0 +1,65 @@
+import { createSampleStatement } from '@bekal/dev/samples/statement';
+import { createUser } from '@bekal/dev/scenarios/users';
+import { getToday } from '@bekal/server/platform/clock';
+import { sumAmounts } from '@bekal/server/platform/database/expressions';
+import { findText } from './support/actions';
+import { acceptOffer, applyFromSimulator, repayInstallment } from './support/borrowing';
+import { expect, test } from './support/fixtures';
+import { fundLoan } from './support/funding';
+import { addMoney, chooseRole, signInWithCode, submitVerification } from './support/onboarding';
+import { approveApplication, approveVerification, disburseLoan } from './support/reviewing';
+
+const OWNER = { name: 'Wayan', idNumber: '9101010101900001', businessName: 'Batik Wayan' };
+// Each stake earns 0.75% interest, of which 15% is withheld.
+const STAKES = [
+  { amount: 6_000_000, expectedBalance: 'Rp 6,038,250' },
+  { amount: 4_000_000, expectedBalance: 'Rp 4,025,500' },
+];
+
+test('a cash loan goes from sign-up to paid through the screens alone', async ({
+  environment,
+  openApp,
+}) => {
+  test.slow();
+  const ownerPage = await openApp(null);
+  await signInWithCode(ownerPage, environment, 'wayan@example.test');
+  await chooseRole(ownerPage, 'For my business');
+  await submitVerification(ownerPage, OWNER);
+
+  const reviewerPage = await openApp(await createUser(environment, { role: 'reviewer' }));
+  await approveVerification(reviewerPage, OWNER.name);
+  await addMoney(ownerPage, environment, 500_000);
+  await applyFromSimulator(
+    ownerPage,
+    createSampleStatement(OWNER.businessName, getToday(environment.clock)),
+  );
+  await approveApplication(reviewerPage, OWNER.businessName, {
+    annualRate: '9',
+    adminFee: '100000',
+  });
+  await acceptOffer(ownerPage);
+
+  const investorPages = [];
+  for (const { amount } of STAKES) {
+    const investorPage = await openApp(await createUser(environment, { role: 'investor' }));
+    await addMoney(investorPage, environment, amount);
+    await fundLoan(investorPage, OWNER.businessName, String(amount));
+    investorPages.push(investorPage);
+  }
+  await disburseLoan(reviewerPage, OWNER.businessName);
+  for (let paidCount = 0; paidCount < 12; paidCount += 1) {
+    await expect(findText(ownerPage, `${paidCount} of 12 paid`)).toBeVisible();
+    await repayInstallment(ownerPage);
+  }
+
+  await expect(findText(ownerPage, /^Paid off$/)).toBeVisible();
+  for (const [index, { expectedBalance }] of STAKES.entries()) {
+    await investorPages[index].goto(`${environment.apiUrl}/app/home`);
+    await expect(findText(investorPages[index], expectedBalance)).toBeVisible();
+  }
+  const ledger = await environment.context.db
+    .selectFrom('ledgerEntries')
+    .select(sumAmounts('amount').as('total'))
+    .executeTakeFirstOrThrow();
+  expect(ledger.total).toBe(0);
+});

@@ -1,0 +1,57 @@
+import { formatMessage } from '@bekal/core/i18n/messages';
+import type { Environment } from '@bekal/dev/environment';
+import type { Timeline } from '@bekal/dev/sample-data/timeline';
+import type { TestUser } from '@bekal/dev/scenarios/users';
+import type { Page } from '@playwright/test';
+import { NAMESPACES } from '../../app/src/i18n/namespaces';
+import { loadApp } from '../e2e/support/web-app';
+
+export interface VisitContext {
+  page: Page;
+  /** Holds the sample data. A visit may add to it, but must be repeatable. */
+  environment: Environment;
+  users: Timeline['users'];
+  openPath(user: TestUser | null, path: string): Promise<void>;
+  /** Translates a key such as `common:continue` into the language of this visit. */
+  translate(key: string, figures?: object): string;
+}
+
+/** Brings the app to one state of one screen, keyed by the screenshot's name. */
+export type ScreenVisits = Record<string, (context: VisitContext) => Promise<unknown>>;
+
+/** Parses a variant such as `dark-id-320` into options for a browser context. */
+export function parseVariant(variant) {
+  const [colorScheme, language, width] = variant.split('-');
+  return {
+    colorScheme,
+    locale: language,
+    reducedMotion: 'reduce',
+    viewport: { width: Number(width), height: Number(width) <= 320 ? 640 : 844 },
+  };
+}
+
+/** Runs `visit` and waits until nothing on the screen is loading. */
+export async function runVisit(visit, { page, environment, users, language }) {
+  const translate = (key, figures = {}) => {
+    const [namespace, path] = key.split(':');
+    const text = path
+      .split('.')
+      .reduce((branch, name) => branch[name], NAMESPACES[namespace][language]);
+    return formatMessage({ [language]: text }, figures, language);
+  };
+  await visit({
+    page,
+    environment,
+    users,
+    translate,
+    openPath: (user, path) => loadApp(page, environment, user, path),
+  });
+  await page.locator('main, [role=main]').filter({ visible: true }).first().waitFor();
+  await page.waitForLoadState('networkidle');
+  await page.waitForFunction(
+    () =>
+      ![...document.querySelectorAll('[aria-busy=true]')].some((element) =>
+        element.checkVisibility(),
+      ),
+  );
+}
