@@ -32,6 +32,14 @@ export default defineConfig([
     },
   },
   {
+    files: ['{app,web}/*.config.js'],
+    languageOptions: {
+      sourceType: 'commonjs',
+      globals: { module: 'writable', require: 'readonly', __dirname: 'readonly' },
+    },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
     files: ['**/*.{ts,tsx}'],
     ignores: ['**/test/**', '*.config.ts'],
     extends: [typescript.configs.recommendedTypeCheckedOnly],
@@ -44,7 +52,9 @@ export default defineConfig([
     rules: {
       'max-lines': ['error', 350],
       '@typescript-eslint/consistent-type-imports': 'error',
-      '@typescript-eslint/explicit-function-return-type': 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      // `Instant | CalendarDate` documents a parameter, although both are strings.
+      '@typescript-eslint/no-duplicate-type-constituents': 'off',
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },

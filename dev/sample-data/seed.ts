@@ -30,7 +30,10 @@ function limitToPresent(instant: Instant): Instant {
 }
 
 /** Plays six months of every sample script through the API, and leaves the clock at the real time. */
-export async function seedSampleData(environment: Environment): Promise<Timeline['users']> {
+export async function seedSampleData(
+  environment: Environment,
+  scriptNames = Object.keys(SAMPLE_SCRIPTS),
+): Promise<Timeline['users']> {
   const { clock, worker, context } = environment;
   const users = {
     reviewer: await createUser(environment, TEST_LOGINS.reviewer),
@@ -40,8 +43,8 @@ export async function seedSampleData(environment: Environment): Promise<Timeline
     employee: await createUser(environment, TEST_LOGINS.employee),
   };
   const steps: { daysAgo: number; step: () => Promise<unknown> }[] = [];
-  for (const scheduleSamples of SAMPLE_SCRIPTS) {
-    scheduleSamples({
+  for (const scriptName of scriptNames) {
+    SAMPLE_SCRIPTS[scriptName]?.({
       environment,
       users,
       scheduleStep: (daysAgo, step) => steps.push({ daysAgo, step }),

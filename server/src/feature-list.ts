@@ -2,7 +2,13 @@ import type { Feature } from './feature';
 import { accountsFeature } from './features/accounts/feature';
 import { auditFeature } from './features/audit/feature';
 import { authFeature } from './features/auth/feature';
+import { autoFundingFeature } from './features/auto-funding/feature';
+import { bondsFeature } from './features/bonds/feature';
+import { cardsFeature } from './features/cards/feature';
 import { documentsFeature } from './features/documents/feature';
+import { employmentFeature } from './features/employment/feature';
+import { goldFeature } from './features/gold/feature';
+import { homeFeature } from './features/home/feature';
 import { incomingPaymentsFeature } from './features/incoming-payments/feature';
 import { loanReviewFeature } from './features/loan-review/feature';
 import { loansFeature } from './features/loans/feature';
@@ -10,7 +16,15 @@ import { marketplaceFeature } from './features/marketplace/feature';
 import { messagesFeature } from './features/messages/feature';
 import { notificationsFeature } from './features/notifications/feature';
 import { operatorFeature } from './features/operator/feature';
+import { paymentLinksFeature } from './features/payment-links/feature';
 import { pinFeature } from './features/pin/feature';
+import { portfolioFeature } from './features/portfolio/feature';
+import { reportsFeature } from './features/reports/feature';
+import { reviewOverviewFeature } from './features/review-overview/feature';
+import { scoreFeature } from './features/score/feature';
+import { statementsFeature } from './features/statements/feature';
+import { transfersFeature } from './features/transfers/feature';
+import { treasuryFeature } from './features/treasury/feature';
 import { usersFeature } from './features/users/feature';
 import { verificationFeature } from './features/verification/feature';
 import { BASE_LEDGER_CHECKS, type LedgerCheck } from './ledger/checks';
@@ -30,6 +44,20 @@ export const FEATURES: Feature[] = [
   pinFeature,
   usersFeature,
   verificationFeature,
+  reviewOverviewFeature,
+  employmentFeature,
+  transfersFeature,
+  treasuryFeature,
+  statementsFeature,
+  scoreFeature,
+  cardsFeature,
+  paymentLinksFeature,
+  autoFundingFeature,
+  portfolioFeature,
+  goldFeature,
+  bondsFeature,
+  reportsFeature,
+  homeFeature,
   messagesFeature,
 ];
 

@@ -14,6 +14,8 @@ const { values: options } = parseArgs({
     /** A regular expression over the names of the visits. */
     only: { type: 'string', default: '' },
     variants: { type: 'string', default: 'light-en-390,dark-id-320,light-en-1360' },
+    /** Seeds only these sample scripts, such as `accounts,loans`. */
+    samples: { type: 'string' },
     /** Grows the viewport to show what would need scrolling. */
     full: { type: 'boolean', default: false },
   },
@@ -43,7 +45,7 @@ const environment = await startTemporaryEnvironment({
 });
 const browser = await chromium.launch(CHROMIUM_LAUNCH_OPTIONS);
 try {
-  const users = await seedSampleData(environment);
+  const users = await seedSampleData(environment, options.samples?.split(','));
   const visits = Object.entries(SCREEN_VISITS).filter(([name]) =>
     new RegExp(options.only).test(name),
   );

@@ -84,8 +84,8 @@ export const FONT_FAMILIES = {
 } as const;
 
 export const TEXT_VARIANTS = {
-  amount: { fontFamily: FONT_FAMILIES.heavy, fontSize: 30, lineHeight: 38, letterSpacing: -0.5 },
-  title: { fontFamily: FONT_FAMILIES.heavy, fontSize: 22, lineHeight: 28, letterSpacing: -0.2 },
+  amount: { fontFamily: FONT_FAMILIES.heavy, fontSize: 30, lineHeight: 38 },
+  title: { fontFamily: FONT_FAMILIES.heavy, fontSize: 22, lineHeight: 28 },
   section: { fontFamily: FONT_FAMILIES.heavy, fontSize: 17, lineHeight: 23 },
   button: { fontFamily: FONT_FAMILIES.bold, fontSize: 15, lineHeight: 20 },
   strong: { fontFamily: FONT_FAMILIES.bold, fontSize: 14, lineHeight: 20 },

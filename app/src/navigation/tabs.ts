@@ -2,6 +2,7 @@ import type { Role } from '@bekal/core/users/roles';
 import type { IconName } from '@/components/ui/Icon';
 import type { commonText } from '@/i18n/text/common';
 import type { ScreenName } from './params';
+import { REVIEWER_TABS } from './reviewer-tabs';
 
 export interface TabDefinition {
   screen: ScreenName;
@@ -41,21 +42,31 @@ const PROFILE_TAB: TabDefinition = {
   activeIcon: 'person',
 };
 
+const PAYMENTS_TAB: TabDefinition = {
+  screen: 'PaymentsHub',
+  labelKey: 'payments',
+  icon: 'swap-horizontal-outline',
+  activeIcon: 'swap-horizontal',
+};
+const PORTFOLIO_TAB: TabDefinition = {
+  screen: 'Portfolio',
+  labelKey: 'portfolio',
+  icon: 'pie-chart-outline',
+  activeIcon: 'pie-chart',
+};
+const ADVANCES_TAB: TabDefinition = {
+  screen: 'Advances',
+  labelKey: 'advances',
+  icon: 'wallet-outline',
+  activeIcon: 'wallet',
+};
+
 /** A screen is a tab for the roles that list it here, and a pushed screen for the others. */
 export const TABS_BY_ROLE: Record<Role, TabDefinition[]> = {
-  business: [HOME_TAB, LOANS_TAB, INVEST_TAB, PROFILE_TAB],
-  investor: [HOME_TAB, INVEST_TAB, ACTIVITY_TAB, PROFILE_TAB],
-  employee: [HOME_TAB, ACTIVITY_TAB, PROFILE_TAB],
-  reviewer: [
-    {
-      screen: 'VerificationQueue',
-      labelKey: 'verifications',
-      icon: 'id-card-outline',
-      activeIcon: 'id-card',
-    },
-    { ...LOANS_TAB, screen: 'LoanQueue' },
-    PROFILE_TAB,
-  ],
+  business: [HOME_TAB, LOANS_TAB, PAYMENTS_TAB, INVEST_TAB, PROFILE_TAB],
+  investor: [HOME_TAB, INVEST_TAB, PORTFOLIO_TAB, ACTIVITY_TAB, PROFILE_TAB],
+  employee: [HOME_TAB, ADVANCES_TAB, ACTIVITY_TAB, PROFILE_TAB],
+  reviewer: [...REVIEWER_TABS, PROFILE_TAB],
 };
 
 export function isTabScreen(role: Role | null, name: string): boolean {

@@ -6,13 +6,16 @@ import {
 import type { Clock } from '@bekal/server/platform/clock';
 import type pg from 'pg';
 import type { BankContext, NoticeResponse } from './bank-context';
+import { startCollectionService, type CollectionService } from './collections';
 import { BANK_VARIABLES, generateBankCredentials } from './credentials';
 import { openOperatorBankAccount } from './operator-account';
+import { startPayoutService, type PayoutService } from './payouts';
 import { createSnapServer } from './snap-server';
 import { createVirtualAccountService, type VirtualAccountService } from './virtual-accounts';
 
 /** A SNAP server on loopback, so that development and tests run the real client. */
-export interface StandInBank extends BankContext, VirtualAccountService {
+export interface StandInBank
+  extends BankContext, VirtualAccountService, PayoutService, CollectionService {
   /** The `BANK_…` settings that point a server at this bank. */
   variables: Record<string, string>;
   close(): Promise<void>;
@@ -54,7 +57,11 @@ export async function startStandInBank(
     sendNotice,
     operatorAccount: await openOperatorBankAccount(pool),
   };
-  const services = { ...createVirtualAccountService(context) };
+  const services = {
+    ...createVirtualAccountService(context),
+    ...(await startPayoutService(context)),
+    ...(await startCollectionService(context)),
+  };
   const bankUrl = await snap.http.listen({ host: '127.0.0.1', port: 0 });
   return {
     ...context,

@@ -18,6 +18,13 @@ export interface SnapClient {
   callService(servicePath: string, body: object): Promise<SnapResult>;
 }
 
+/** What each group of bank services is built from. */
+export interface SnapConnection {
+  client: SnapClient;
+  settings: BankSettings;
+  clock: Clock;
+}
+
 interface AccessToken {
   value: string;
   expiresAt: Instant;

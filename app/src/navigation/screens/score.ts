@@ -1,0 +1,9 @@
+import type { ScreenDefinitions } from '../params';
+
+declare module '../params' {
+  interface ScreenParams {
+    CreditScore: undefined;
+  }
+}
+
+export const scoreScreens = {} satisfies ScreenDefinitions;

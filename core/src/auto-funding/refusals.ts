@@ -1,0 +1,3 @@
+import type { RefusalDefinitions } from '../refusals/definition';
+
+export const autoFundingRefusals = {} satisfies RefusalDefinitions;

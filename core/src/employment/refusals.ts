@@ -1,0 +1,3 @@
+import type { RefusalDefinitions } from '../refusals/definition';
+
+export const employmentRefusals = {} satisfies RefusalDefinitions;

@@ -1,0 +1,3 @@
+import type { DeskSection } from './action';
+
+export const goldSection: DeskSection = { title: 'Gold', actions: [] };

@@ -1,0 +1,3 @@
+import type { DeskSection } from './action';
+
+export const paymentLinksSection: DeskSection = { title: 'Payment links', actions: [] };

@@ -1,0 +1,3 @@
+import type { DeskSection } from './action';
+
+export const transfersSection: DeskSection = { title: 'Transfers', actions: [] };

@@ -1,0 +1,3 @@
+import type { Timeline } from './timeline';
+
+export function scheduleBondSamples(_timeline: Timeline): void {}

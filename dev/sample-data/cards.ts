@@ -1,0 +1,3 @@
+import type { Timeline } from './timeline';
+
+export function scheduleCardSamples(_timeline: Timeline): void {}

@@ -1,0 +1,3 @@
+import type { Timeline } from './timeline';
+
+export function scheduleGoldSamples(_timeline: Timeline): void {}

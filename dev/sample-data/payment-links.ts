@@ -1,0 +1,3 @@
+import type { Timeline } from './timeline';
+
+export function schedulePaymentLinkSamples(_timeline: Timeline): void {}

@@ -1,0 +1,3 @@
+import type { Timeline } from './timeline';
+
+export function scheduleScoreSamples(_timeline: Timeline): void {}

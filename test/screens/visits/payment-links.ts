@@ -1,0 +1,3 @@
+import type { ScreenVisits } from '../visit';
+
+export const paymentLinksVisits: ScreenVisits = {};
