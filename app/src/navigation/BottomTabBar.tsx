@@ -30,7 +30,7 @@ export function BottomTabBar({
               role="tab"
               label={label}
               aria-selected={isActive}
-              onPress={() => navigation.navigate(screen)}
+              onPress={() => navigation.navigate<string>(screen)}
               style={styles.tab}
             >
               <Icon name={isActive ? activeIcon : icon} size={22} color={color} />
