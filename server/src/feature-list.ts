@@ -10,6 +10,7 @@ import { employmentFeature } from './features/employment/feature';
 import { goldFeature } from './features/gold/feature';
 import { homeFeature } from './features/home/feature';
 import { incomingPaymentsFeature } from './features/incoming-payments/feature';
+import { createLedgerCheckFeature } from './features/ledger-check/feature';
 import { loanReviewFeature } from './features/loan-review/feature';
 import { loansFeature } from './features/loans/feature';
 import { marketplaceFeature } from './features/marketplace/feature';
@@ -29,8 +30,7 @@ import { usersFeature } from './features/users/feature';
 import { verificationFeature } from './features/verification/feature';
 import { BASE_LEDGER_CHECKS, type LedgerCheck } from './ledger/checks';
 
-/** Sweeps run in this order, so messages come last and deliver what the others enqueue. */
-export const FEATURES: Feature[] = [
+const DOMAIN_FEATURES: Feature[] = [
   accountsFeature,
   auditFeature,
   authFeature,
@@ -58,10 +58,16 @@ export const FEATURES: Feature[] = [
   bondsFeature,
   reportsFeature,
   homeFeature,
-  messagesFeature,
 ];
 
 export const LEDGER_CHECKS: LedgerCheck[] = [
   ...BASE_LEDGER_CHECKS,
-  ...FEATURES.flatMap((feature) => feature.ledgerChecks ?? []),
+  ...DOMAIN_FEATURES.flatMap((feature) => feature.ledgerChecks ?? []),
+];
+
+/** Sweeps run in this order, so messages come last and deliver what the others enqueue. */
+export const FEATURES: Feature[] = [
+  ...DOMAIN_FEATURES,
+  createLedgerCheckFeature(LEDGER_CHECKS),
+  messagesFeature,
 ];

@@ -37,6 +37,11 @@ CREATE TABLE ledger_entries (
 );
 CREATE INDEX ON ledger_entries (account_id, posted_at, id);
 
+CREATE TABLE ledger_check_runs (
+  date date PRIMARY KEY,
+  violation_count integer NOT NULL
+);
+
 CREATE FUNCTION check_journal_sums() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   IF EXISTS (SELECT FROM inserted_entries GROUP BY journal_id HAVING sum(amount) <> 0) THEN
