@@ -12,6 +12,7 @@ import { portfolioScreens } from './screens/portfolio';
 import { reportsScreens } from './screens/reports';
 import { reviewScreens } from './screens/review';
 import { scoreScreens } from './screens/score';
+import { settingsScreens } from './screens/settings';
 import { transfersScreens } from './screens/transfers';
 
 export const SCREENS: ScreenDefinitions = {
@@ -29,4 +30,5 @@ export const SCREENS: ScreenDefinitions = {
   ...goldScreens,
   ...bondsScreens,
   ...reportsScreens,
+  ...settingsScreens,
 };

@@ -1,11 +1,8 @@
 import { ACCESS } from '@bekal/core/api/access';
 import { ActivityScreen } from '@/screens/account/ActivityScreen';
 import { AddMoneyScreen } from '@/screens/account/AddMoneyScreen';
-import { DisclosuresScreen } from '@/screens/account/DisclosuresScreen';
 import { HomeScreen } from '@/screens/account/HomeScreen';
-import { PinResetScreen } from '@/screens/account/PinResetScreen';
-import { PinSetupScreen } from '@/screens/account/PinSetupScreen';
-import { ProfileScreen } from '@/screens/account/ProfileScreen';
+import { InboxScreen } from '@/screens/account/InboxScreen';
 import { IdentityCheckScreen } from '@/screens/account/verification/IdentityCheckScreen';
 import type { ScreenDefinitions } from '../params';
 
@@ -14,11 +11,8 @@ declare module '../params' {
     Home: undefined;
     Activity: undefined;
     AddMoney: undefined;
+    Inbox: undefined;
     Verification: undefined;
-    Profile: undefined;
-    PinSetup: undefined;
-    PinReset: undefined;
-    Disclosures: undefined;
   }
 }
 
@@ -26,9 +20,6 @@ export const accountScreens = {
   Home: { component: HomeScreen, path: 'home', access: ACCESS.customer },
   Activity: { component: ActivityScreen, path: 'activity', access: ACCESS.verifiedCustomer },
   AddMoney: { component: AddMoneyScreen, path: 'add-money', access: ACCESS.verifiedCustomer },
+  Inbox: { component: InboxScreen, path: 'inbox', access: ACCESS.signedIn },
   Verification: { component: IdentityCheckScreen, path: 'verification', access: ACCESS.customer },
-  Profile: { component: ProfileScreen, path: 'profile', access: ACCESS.signedIn },
-  PinSetup: { component: PinSetupScreen, path: 'pin/create', access: ACCESS.signedIn },
-  PinReset: { component: PinResetScreen, path: 'pin/reset', access: ACCESS.customer },
-  Disclosures: { component: DisclosuresScreen, path: 'disclosures', access: ACCESS.public },
 } satisfies ScreenDefinitions;
