@@ -11,12 +11,29 @@ import {
 import { businessSchema } from '../users/routes';
 import { termsSchema } from './inputs';
 import { loanDetailSchema, loanSummarySchema } from './schemas';
+import { CLOSED_LOAN_STATUSES, OVERDUE_LOAN_STATUSES, type LoanStatus } from './status';
 
-const loanQueueQuerySchema = searchQuerySchema.extend({
-  queue: z.enum(['applications', 'funding', 'disbursement', 'running', 'overdue', 'closed']),
-});
+export const LOAN_QUEUES = [
+  'applications',
+  'disbursement',
+  'overdue',
+  'funding',
+  'running',
+  'closed',
+] as const;
+export type LoanQueue = (typeof LOAN_QUEUES)[number];
+
+export const LOAN_QUEUE_STATUSES: Record<LoanQueue, readonly LoanStatus[]> = {
+  applications: ['submitted', 'review'],
+  disbursement: ['funded'],
+  overdue: OVERDUE_LOAN_STATUSES,
+  funding: ['approved', 'listed'],
+  running: ['disbursed', 'repaying'],
+  closed: CLOSED_LOAN_STATUSES,
+};
+
+const loanQueueQuerySchema = searchQuerySchema.extend({ queue: z.enum(LOAN_QUEUES) });
 export type LoanQueueQuery = z.output<typeof loanQueueQuerySchema>;
-export type LoanQueue = LoanQueueQuery['queue'];
 
 const queuedLoanSchema = loanSummarySchema.extend({ businessName: z.string() });
 export type QueuedLoan = z.output<typeof queuedLoanSchema>;

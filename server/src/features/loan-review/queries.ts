@@ -1,15 +1,11 @@
 import type { Page } from '@bekal/core/api/schemas';
-import type {
-  LoanQueue,
-  LoanQueueQuery,
-  QueuedLoan,
-  ReviewedLoan,
-} from '@bekal/core/loans/review-routes';
 import {
-  CLOSED_LOAN_STATUSES,
-  OVERDUE_LOAN_STATUSES,
-  type LoanStatus,
-} from '@bekal/core/loans/status';
+  LOAN_QUEUE_STATUSES,
+  type LoanQueue,
+  type LoanQueueQuery,
+  type QueuedLoan,
+  type ReviewedLoan,
+} from '@bekal/core/loans/review-routes';
 import type { DatabaseContext } from '../../platform/context';
 import { matchSearch } from '../../platform/database/expressions';
 import { fetchPage, mapPage, type PageOrder } from '../../platform/database/pagination';
@@ -21,28 +17,28 @@ import { listOtherOpenLoans } from './credit-limits';
 const FAST_TRACK_FIRST: PageOrder = { columns: ['queueRank', 'loans.id'], direction: 'asc' };
 const EARLIEST_DUE_FIRST: PageOrder = { columns: ['nextDueDate', 'loans.id'], direction: 'asc' };
 
-const QUEUES: Record<LoanQueue, { statuses: readonly LoanStatus[]; order: PageOrder }> = {
-  applications: { statuses: ['submitted', 'review'], order: FAST_TRACK_FIRST },
-  funding: { statuses: ['approved', 'listed'], order: FAST_TRACK_FIRST },
-  disbursement: { statuses: ['funded'], order: FAST_TRACK_FIRST },
-  running: { statuses: ['disbursed', 'repaying'], order: EARLIEST_DUE_FIRST },
-  overdue: { statuses: OVERDUE_LOAN_STATUSES, order: EARLIEST_DUE_FIRST },
-  closed: { statuses: CLOSED_LOAN_STATUSES, order: { columns: ['loans.id'], direction: 'desc' } },
+const QUEUE_ORDERS: Record<LoanQueue, PageOrder> = {
+  applications: FAST_TRACK_FIRST,
+  funding: FAST_TRACK_FIRST,
+  disbursement: FAST_TRACK_FIRST,
+  running: EARLIEST_DUE_FIRST,
+  overdue: EARLIEST_DUE_FIRST,
+  closed: { columns: ['loans.id'], direction: 'desc' },
 };
 
 export async function listLoanQueue(
   context: DatabaseContext,
   query: LoanQueueQuery,
 ): Promise<Page<QueuedLoan>> {
-  const { statuses, order } = QUEUES[query.queue];
   const queueQuery = context.db
     .selectFrom('loans')
     .innerJoin('businesses', 'businesses.id', 'loans.businessId')
     .selectAll('loans')
     .select('businesses.name as businessName')
-    .where('status', 'in', statuses)
+    .where('status', 'in', LOAN_QUEUE_STATUSES[query.queue])
     .where(matchSearch(['businesses.name'], query.search));
-  return mapPage(await fetchPage(queueQuery, query, order), (loan) => summarizeLoan(context, loan));
+  const page = await fetchPage(queueQuery, query, QUEUE_ORDERS[query.queue]);
+  return mapPage(page, (loan) => summarizeLoan(context, loan));
 }
 
 export async function loadReviewedLoan(
