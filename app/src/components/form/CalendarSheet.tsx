@@ -2,15 +2,12 @@ import {
   addDays,
   convertToJakartaTime,
   getJakartaMonth,
-  shiftMonth,
   type CalendarDate,
   type CalendarMonth,
 } from '@bekal/core/dates/calendar';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton } from '@/components/ui/Button';
-import { Row } from '@/components/ui/Layout';
+import { MonthStepper } from '@/components/ui/MonthStepper';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -48,7 +45,6 @@ function MonthGrid({
 }: MonthGridProps): ReactNode {
   const styles = useStyles();
   const language = useLanguage();
-  const { t } = useTranslation();
   const { formatDate, formatMonth } = useFormat();
   const today = getServerToday();
   const [month, setMonth] = useState(getJakartaMonth(value ?? (minDate > today ? minDate : today)));
@@ -81,25 +77,12 @@ function MonthGrid({
 
   return (
     <>
-      <Row justify="space-between">
-        <IconButton
-          label={t('previousMonth')}
-          icon="chevron-back"
-          isFilled
-          isDisabled={month <= getJakartaMonth(minDate)}
-          onPress={() => setMonth(shiftMonth(month, -1))}
-        />
-        <Text variant="section" aria-live="polite">
-          {formatMonth(month)}
-        </Text>
-        <IconButton
-          label={t('nextMonth')}
-          icon="chevron-forward"
-          isFilled
-          isDisabled={month >= getJakartaMonth(maxDate)}
-          onPress={() => setMonth(shiftMonth(month, 1))}
-        />
-      </Row>
+      <MonthStepper
+        month={month}
+        minMonth={getJakartaMonth(minDate)}
+        maxMonth={getJakartaMonth(maxDate)}
+        onChange={setMonth}
+      />
       <View role="radiogroup" aria-label={formatMonth(month)} style={styles.grid}>
         {dates.slice(0, DAYS_PER_WEEK).map((date) => (
           <Text
