@@ -29,7 +29,7 @@ const loanRequestSchema = termsSchema
   .partial()
   .extend({ product: z.enum(LOAN_PRODUCTS), amount: amountSchema, tenor: tenorSchema });
 const LOAN_REQUEST_FIELDS = loanRequestSchema.keyof().options;
-const INVOICE_FIELDS = ['invoiceNo', 'clientName', 'invoiceValue', 'invoiceDue'] as const;
+export const INVOICE_FIELDS = ['invoiceNo', 'clientName', 'invoiceValue', 'invoiceDue'] as const;
 
 function checkRequestedTerms(request: z.output<typeof loanRequestSchema>): Refusal | null {
   return checkTerms({ ...request, ...resolveTerms(request) });
@@ -47,7 +47,7 @@ export type SimulationInput = z.output<typeof simulationInputSchema>;
 export const applicationInputSchema = loanRequestSchema
   .extend({
     product: z.enum(['cash', 'invoice']),
-    /** A client-generated UUID. Resending it after a timeout returns the first application. */
+    /** A client-generated UUID. Resending the same answers with it returns the first application. */
     requestId: idSchema.optional(),
     purpose: createTextSchema(200),
     docs: z.array(idSchema).min(1, refuseWith('statement_required')).max(MAX_LOAN_DOCUMENTS),

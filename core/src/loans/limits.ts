@@ -28,3 +28,5 @@ export const MAX_INVOICE_ADVANCE_RATE = '80';
 export const MAX_LOAN_DOCUMENTS = 24;
 export const REMINDER_LEAD_DAYS = 3;
 export const DEFAULT_AFTER_DAYS = 90;
+/** iOS keeps at most this many scheduled notifications. */
+export const MAX_UPCOMING_INSTALLMENTS = 64;

@@ -71,6 +71,11 @@ export const loanRefusals = {
     en: 'You have already applied to finance this invoice.',
     id: 'Anda sudah mengajukan pembiayaan untuk faktur ini.',
   },
+  application_already_submitted: {
+    status: 409,
+    en: 'We already received your earlier application for {{amount, rupiah}}. Find it in My loans, or submit again to add this one.',
+    id: 'Pengajuan {{amount, rupiah}} Anda sebelumnya sudah kami terima. Lihat di Pinjaman saya, atau kirim lagi untuk menambah pengajuan ini.',
+  },
   loan_status_conflict: {
     status: 409,
     en: 'This loan has changed since you opened it, so nothing was done. Check where it stands now.',

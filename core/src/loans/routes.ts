@@ -5,10 +5,12 @@ import { createPageSchema, idParamsSchema, pageQuerySchema } from '../api/schema
 import { applicationInputSchema, simulationInputSchema } from './inputs';
 import { MAX_TENOR } from './limits';
 import {
+  borrowerSummarySchema,
   loanDetailSchema,
   loanPaymentSchema,
   loanSummarySchema,
   simulationSchema,
+  upcomingInstallmentSchema,
 } from './schemas';
 
 const loanListQuerySchema = pageQuerySchema.extend({
@@ -43,6 +45,20 @@ export const loanRoutes = {
     access: ACCESS.verifiedBusiness,
     query: loanListQuerySchema,
     response: createPageSchema(loanSummarySchema),
+  },
+  getBorrowerSummary: {
+    method: 'GET',
+    path: '/loans/summary',
+    summary: "Get the totals of the business's open loans, its next installment and any offer",
+    access: ACCESS.verifiedBusiness,
+    response: borrowerSummarySchema,
+  },
+  listUpcomingInstallments: {
+    method: 'GET',
+    path: '/loans/installments',
+    summary: 'List up to 64 unpaid installments of all loans, soonest first',
+    access: ACCESS.verifiedBusiness,
+    response: z.object({ items: z.array(upcomingInstallmentSchema) }),
   },
   getLoan: {
     method: 'GET',

@@ -47,13 +47,21 @@ export function checkAmountLimits(request: RequestedAmount): Refusal | null {
   return { code, figures: { maxAmount }, field: 'amount' };
 }
 
+/** Returns the closest amount that an application may have, or null if the invoice is too small for any. */
+export function findNearestValidAmount(request: RequestedAmount): Rupiah | null {
+  const minAmount = MIN_LOAN_AMOUNTS[request.product];
+  const nearestAmount = roundDownToFundingUnit(
+    Math.min(Math.max(request.amount + FUNDING_UNIT / 2, minAmount), getMaxAmount(request)),
+  );
+  return nearestAmount < minAmount ? null : nearestAmount;
+}
+
 /** The limits come first, so that theirs is the message shown. */
 export function checkApplicationAmount(request: RequestedAmount): Refusal | null {
   const limitRefusal = checkAmountLimits(request);
-  if (limitRefusal || request.amount % FUNDING_UNIT === 0) return limitRefusal;
-  const nearestAmount = roundDownToFundingUnit(
-    Math.min(request.amount + FUNDING_UNIT / 2, getMaxAmount(request)),
-  );
+  const nearestAmount = findNearestValidAmount(request);
+  if (limitRefusal || nearestAmount === null || nearestAmount === request.amount)
+    return limitRefusal;
   return { code: 'loan_amount_not_multiple', figures: { nearestAmount }, field: 'amount' };
 }
 

@@ -98,3 +98,36 @@ export const loanDetailSchema = loanSummarySchema.extend({
   events: z.array(loanEventSchema),
 });
 export type LoanDetail = z.output<typeof loanDetailSchema>;
+
+export const upcomingInstallmentSchema = installmentSchema
+  .pick({ no: true, dueDate: true, amount: true, status: true })
+  .extend({
+    loanId: idSchema,
+    product: z.enum(LOAN_PRODUCTS),
+    tenor: z.int(),
+    isAutoPayEnabled: z.boolean(),
+  });
+export type UpcomingInstallment = z.output<typeof upcomingInstallmentSchema>;
+
+export const borrowerSummarySchema = z.object({
+  /** Loans of every product that are disbursed and not yet paid. */
+  activeLoanCount: z.int(),
+  /** Applications that are neither disbursed nor ended. */
+  pendingLoanCount: z.int(),
+  /** Active and pending loans together. */
+  openLoanCounts: z.record(z.enum(LOAN_PRODUCTS), z.int()),
+  /** What is left to repay of the active loans. */
+  remainingAmount: rupiahSchema,
+  /** The oldest unpaid installment of any loan. */
+  nextInstallment: upcomingInstallmentSchema.nullable(),
+  /** The unanswered offer that expires first. */
+  offer: z
+    .object({
+      loanId: idSchema,
+      product: z.enum(LOAN_PRODUCTS),
+      amount: rupiahSchema,
+      expiresAt: instantSchema,
+    })
+    .nullable(),
+});
+export type BorrowerSummary = z.output<typeof borrowerSummarySchema>;

@@ -6,6 +6,7 @@ import { runInTransaction } from '../../platform/database/transaction';
 import { cancelLoan, loanExpirySweep } from './application/cancellation';
 import { openListing } from './application/listing';
 import { submitApplication } from './application/submission';
+import { getBorrowerSummary, listUpcomingInstallments } from './borrower-summary';
 import { loanEventAnnouncementSweep, payoutAnnouncementSweep } from './funding/announcements';
 import { loanLedgerChecks } from './ledger-checks';
 import { getLoan, listBorrowerLoans, loadLoanDetail, lockLoan, requireBorrower } from './queries';
@@ -49,6 +50,14 @@ export const loansFeature: Feature = {
     implementRoute(loanRoutes.listLoans, ({ context, user, query }) =>
       listBorrowerLoans(context, user.id, query),
     ),
+
+    implementRoute(loanRoutes.getBorrowerSummary, ({ context, user }) =>
+      getBorrowerSummary(context, user.id),
+    ),
+
+    implementRoute(loanRoutes.listUpcomingInstallments, async ({ context, user }) => ({
+      items: await listUpcomingInstallments(context, user.id),
+    })),
 
     implementRoute(loanRoutes.getLoan, async ({ context, user, params }) =>
       loadLoanDetail(context, requireBorrower(await getLoan(context, params.id), user.id)),

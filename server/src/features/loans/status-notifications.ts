@@ -6,6 +6,16 @@ type TemplatesByAction = Partial<Record<LoanAction, NotificationTemplate>>;
 const inboxOnly = { topic: 'loans' } as const;
 const inboxAndMail = { topic: 'loans', sendsMail: true } as const;
 
+/** A reviewer's reason always reaches the borrower by mail too. */
+export function appendReason(template: NotificationTemplate): NotificationTemplate {
+  const { en, id } = template.body;
+  return {
+    ...template,
+    ...inboxAndMail,
+    body: { en: `${en} Reason: {{reason}}`, id: `${id} Alasan: {{reason}}` },
+  };
+}
+
 /** Cancellations are in `cancellationNotifications`. */
 export const borrowerNotifications: TemplatesByAction = {
   start_review: {
@@ -28,8 +38,8 @@ export const borrowerNotifications: TemplatesByAction = {
     ...inboxAndMail,
     title: { en: 'Your application was not approved', id: 'Pengajuan Anda belum disetujui' },
     body: {
-      en: 'We could not approve {{amount, rupiah}}. Reason: {{reason}}',
-      id: 'Kami belum dapat menyetujui {{amount, rupiah}}. Alasan: {{reason}}',
+      en: 'We could not approve {{amount, rupiah}}.',
+      id: 'Kami belum dapat menyetujui {{amount, rupiah}}.',
     },
   },
   list: {
@@ -68,8 +78,8 @@ export const borrowerNotifications: TemplatesByAction = {
     ...inboxOnly,
     title: { en: 'Your loan is late', id: 'Pinjaman Anda terlambat' },
     body: {
-      en: 'You cannot get a new loan until your {{amount, rupiah}} loan is back on schedule. {{reason}}',
-      id: 'Anda belum bisa mendapat pinjaman baru sampai pinjaman {{amount, rupiah}} Anda kembali lancar. {{reason}}',
+      en: 'You cannot get a new loan until your {{amount, rupiah}} loan is back on schedule.',
+      id: 'Anda belum bisa mendapat pinjaman baru sampai pinjaman {{amount, rupiah}} Anda kembali lancar.',
     },
   },
   cure: {
@@ -84,8 +94,8 @@ export const borrowerNotifications: TemplatesByAction = {
     ...inboxAndMail,
     title: { en: 'Your loan is in default', id: 'Pinjaman Anda dinyatakan gagal bayar' },
     body: {
-      en: 'You still owe {{remainingAmount, rupiah}}, and you can repay it at any time. {{reason}}',
-      id: 'Sisa kewajiban Anda {{remainingAmount, rupiah}} dan tetap dapat dibayar kapan saja. {{reason}}',
+      en: 'You still owe {{remainingAmount, rupiah}}, and you can repay it at any time.',
+      id: 'Sisa kewajiban Anda {{remainingAmount, rupiah}} dan tetap dapat dibayar kapan saja.',
     },
   },
   settle: {
@@ -145,8 +155,8 @@ export const cancellationNotifications: Record<CancelCause, NotificationTemplate
   stopped_by_reviewer: {
     ...cancellation,
     body: {
-      en: 'A reviewer stopped it. Reason: {{reason}}',
-      id: 'Dihentikan oleh peninjau. Alasan: {{reason}}',
+      en: 'A reviewer stopped it.',
+      id: 'Dihentikan oleh peninjau.',
     },
   },
   employment_ended: {

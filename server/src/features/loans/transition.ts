@@ -16,6 +16,7 @@ import { notifyUser, type NotificationTemplate } from '../notifications/notify';
 import { loanEventAnnouncementSweep } from './funding/announcements';
 import { investorNotifications } from './funding/investor-notifications';
 import {
+  appendReason,
   beneficiaryNotifications,
   borrowerNotifications,
   cancellationNotifications,
@@ -67,7 +68,7 @@ async function notifyBorrowerAndBeneficiary(
   };
   const borrowerTemplate = findBorrowerTemplate(loan, action);
   if (borrowerTemplate) {
-    await notifyUser(context, borrowerTemplate, {
+    await notifyUser(context, loan.reason ? appendReason(borrowerTemplate) : borrowerTemplate, {
       userId: loan.borrowerId,
       target: { type: 'loan', id: loan.id },
       figures,

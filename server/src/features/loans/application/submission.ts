@@ -1,4 +1,4 @@
-import type { ApplicationInput } from '@bekal/core/loans/inputs';
+import { INVOICE_FIELDS, type ApplicationInput } from '@bekal/core/loans/inputs';
 import { checkInvoiceDue, isFastTrack } from '@bekal/core/loans/rules';
 import {
   resolveTerms,
@@ -25,6 +25,8 @@ type InvoiceColumns = Partial<
 type NewLoan = Pick<LoanRow, 'id' | 'borrowerId' | 'product' | 'amount' | 'tenor'> &
   Partial<Pick<LoanRow, 'requestId' | 'purpose' | 'beneficiaryId' | 'beneficiaryName'>> &
   InvoiceColumns & { terms: LoanTerms };
+
+const ANSWER_FIELDS = ['product', 'amount', 'tenor', 'purpose'] as const;
 
 /** The stored figures that follow from a loan's terms. */
 export function deriveTermColumns(
@@ -84,7 +86,9 @@ async function attachDocuments(
   loan: LoanRow,
   documentIds: string[],
 ): Promise<void> {
-  const documents = await getOwnedDocuments(context, loan.borrowerId, documentIds);
+  const documents = (await getOwnedDocuments(context, loan.borrowerId, documentIds)).filter(
+    ({ kind }) => kind === 'statement' || (kind === 'invoice' && loan.product === 'invoice'),
+  );
   const kinds = documents.map((document) => document.kind);
   if (!kinds.includes('statement')) throw new RefusalError('statement_required', {}, 'docs');
   if (loan.product === 'invoice' && !kinds.includes('invoice'))
@@ -93,6 +97,14 @@ async function attachDocuments(
     .insertInto('loanDocuments')
     .values(documents.map((document) => ({ loanId: loan.id, documentId: document.id })))
     .execute();
+}
+
+/** A `requestId` that is resent with edited answers must not pass for the edited application. */
+function requireSameAnswers(loan: LoanRow, input: ApplicationInput): LoanRow {
+  const fields = [...ANSWER_FIELDS, ...(loan.product === 'invoice' ? INVOICE_FIELDS : [])];
+  if (fields.some((field) => loan[field] !== input[field]))
+    throw new RefusalError('application_already_submitted', { amount: loan.amount });
+  return loan;
 }
 
 export async function submitApplication(
@@ -108,7 +120,7 @@ export async function submitApplication(
     .where('borrowerId', '=', borrowerId)
     .where('requestId', '=', requestId)
     .executeTakeFirst();
-  if (existingLoan) return existingLoan;
+  if (existingLoan) return requireSameAnswers(existingLoan, input);
 
   const loan = await createLoan(context, {
     ...getInvoiceColumns(context, input),

@@ -2,6 +2,7 @@ import type { CalendarDate } from '@bekal/core/dates/calendar';
 import { getToday } from '../../../platform/clock';
 import type { DataContext, TransactionContext } from '../../../platform/context';
 import { runInTransaction } from '../../../platform/database/transaction';
+import { enqueueJobs } from '../../../platform/jobs/job';
 import type { Sweep } from '../../../platform/jobs/sweep';
 import { isRefusalError } from '../../../platform/refusal-error';
 import { notifyUser } from '../../notifications/notify';
@@ -10,12 +11,14 @@ import type { LoanRow } from '../tables';
 import { repaymentNotifications } from './notifications';
 import { assertOutstanding, payInstallments } from './repayment';
 
-export function setAutoPay(
+/** Switching it on also pays, by a job, whatever is already due. */
+export async function setAutoPay(
   context: TransactionContext,
   loan: LoanRow,
   isAutoPayEnabled: boolean,
 ): Promise<LoanRow> {
   assertOutstanding(loan);
+  if (isAutoPayEnabled) await enqueueJobs(context, autoPaySweep.name, [loan.id]);
   return updateLoan(context, loan.id, { isAutoPayEnabled, autoPayAttemptDate: null });
 }
 

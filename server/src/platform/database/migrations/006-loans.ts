@@ -48,6 +48,7 @@ CREATE TABLE loans (
   UNIQUE (borrower_id, request_id)
 );
 CREATE INDEX ON loans (borrower_id, id);
+CREATE INDEX ON loans (borrower_id, status);
 CREATE INDEX ON loans (status, queue_rank, id);
 CREATE INDEX ON loans (expires_at) WHERE expires_at IS NOT NULL;
 CREATE INDEX ON loans (next_due_date, id) WHERE next_due_date IS NOT NULL;
