@@ -6,59 +6,60 @@ import {
   createPageSchema,
   decimalSchema,
   idParamsSchema,
-  idSchema,
-  instantSchema,
-  rupiahSchema,
+  pageQuerySchema,
   searchQuerySchema,
 } from '../api/schemas';
-import { LOAN_PRODUCTS } from '../loans/limits';
-import { LOAN_STATUSES } from '../loans/status';
+import { LOAN_PRODUCTS, MAX_TENOR, MIN_TENOR } from '../loans/limits';
 import { BANDS } from '../score/bands';
-import { BUSINESS_TYPES } from '../users/business-types';
+import {
+  factSheetSchema,
+  fundingSchema,
+  listingSchema,
+  positionDetailSchema,
+  positionSchema,
+} from './schemas';
 
-/** A loan as investors see it: no document, ID number or employee name. */
-const listingSchema = z.object({
-  id: idSchema,
-  status: z.enum(LOAN_STATUSES),
-  businessName: z.string(),
-  businessType: z.enum(BUSINESS_TYPES),
-  product: z.enum(LOAN_PRODUCTS),
-  purpose: z.string().nullable(),
-  grade: z.enum(BANDS),
-  annualRate: decimalSchema,
-  investorYield: decimalSchema,
-  tenor: z.int(),
-  amount: rupiahSchema,
-  fundedAmount: rupiahSchema,
-  expiresAt: instantSchema.nullable(),
-});
-export type Listing = z.output<typeof listingSchema>;
+export const LISTING_SORTS = ['closing', 'yield', 'grade', 'tenor', 'newest'] as const;
+export type ListingSort = (typeof LISTING_SORTS)[number];
 
-const fundingSchema = z.object({
-  id: idSchema,
-  loanId: idSchema,
-  amount: rupiahSchema,
-  source: z.enum(['manual', 'auto']),
-  createdAt: instantSchema,
+const listingQuerySchema = searchQuerySchema.extend({
+  /** Keeps the grades from A to this one. */
+  lowestGrade: z.enum(BANDS).optional(),
+  maxTenor: z.coerce.number<number>().int().min(MIN_TENOR).max(MAX_TENOR).optional(),
+  product: z.enum(LOAN_PRODUCTS).optional(),
+  sort: z.enum(LISTING_SORTS).default('closing'),
 });
-export type Funding = z.output<typeof fundingSchema>;
+export type ListingQuery = z.output<typeof listingQuerySchema>;
+
+export const POSITION_GROUPS = ['active', 'overdue', 'closed'] as const;
+export type PositionGroup = (typeof POSITION_GROUPS)[number];
+
+const positionQuerySchema = pageQuerySchema.extend({ group: z.enum(POSITION_GROUPS).optional() });
+export type PositionQuery = z.output<typeof positionQuerySchema>;
 
 export const fundingRoutes = {
+  getMarketplaceSummary: {
+    method: 'GET',
+    path: '/marketplace-summary',
+    summary: 'Get the number of open loans and the TKB90 of the loan book',
+    access: ACCESS.verifiedInvestor,
+    response: z.object({ openCount: z.int(), tkb90: decimalSchema.nullable() }),
+  },
   listListings: {
     method: 'GET',
     path: '/marketplace',
-    summary: 'List the loans that are open for funding',
+    summary: "List the loans that are open for funding, without the caller's own",
     access: ACCESS.verifiedInvestor,
-    query: searchQuerySchema,
-    response: createPageSchema(listingSchema),
+    query: listingQuerySchema,
+    response: createPageSchema(listingSchema).extend({ matchCount: z.int() }),
   },
   getListing: {
     method: 'GET',
     path: '/marketplace/:id',
-    summary: 'Get a loan that is or was listed',
+    summary: 'Get the fact sheet of a loan that is or was listed',
     access: ACCESS.verifiedInvestor,
     params: idParamsSchema,
-    response: listingSchema.extend({ isFirstFunding: z.boolean() }),
+    response: factSheetSchema,
   },
   fundLoan: {
     method: 'POST',
@@ -73,5 +74,21 @@ export const fundingRoutes = {
       acknowledgesRisk: z.boolean().optional(),
     }),
     response: fundingSchema,
+  },
+  listPositions: {
+    method: 'GET',
+    path: '/fundings',
+    summary: 'List the loans that the caller has funded',
+    access: ACCESS.verifiedInvestor,
+    query: positionQuerySchema,
+    response: createPageSchema(positionSchema),
+  },
+  getPosition: {
+    method: 'GET',
+    path: '/fundings/:id',
+    summary: "Get the caller's stake, payouts and news in the loan with this id",
+    access: ACCESS.verifiedInvestor,
+    params: idParamsSchema,
+    response: positionDetailSchema,
   },
 } as const satisfies Routes;

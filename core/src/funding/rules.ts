@@ -2,10 +2,26 @@ import { FUNDING_UNIT } from '../loans/limits';
 import type { Rupiah } from '../money/rupiah';
 import type { Refusal } from '../refusals/refusal';
 
+export function checkFundingMultiple(amount: Rupiah): Refusal | null {
+  return amount < FUNDING_UNIT || amount % FUNDING_UNIT !== 0
+    ? { code: 'funding_not_multiple', field: 'amount' }
+    : null;
+}
+
 export function checkFundingAmount(amount: Rupiah, neededAmount: Rupiah): Refusal | null {
-  if (amount < FUNDING_UNIT || amount % FUNDING_UNIT !== 0)
-    return { code: 'funding_not_multiple', field: 'amount' };
-  return amount > neededAmount
-    ? { code: 'funding_exceeds_needed', figures: { neededAmount }, field: 'amount' }
+  return (
+    checkFundingMultiple(amount) ??
+    (amount > neededAmount
+      ? { code: 'funding_exceeds_needed', figures: { neededAmount }, field: 'amount' }
+      : null)
+  );
+}
+
+export function checkRiskAcknowledgement(
+  isFirstFunding: boolean,
+  acknowledgesRisk: boolean | undefined,
+): Refusal | null {
+  return isFirstFunding && !acknowledgesRisk
+    ? { code: 'risk_not_acknowledged', field: 'acknowledgesRisk' }
     : null;
 }

@@ -1,21 +1,25 @@
 import { fundingRoutes } from '@bekal/core/funding/routes';
 import { implementRoute, type Feature } from '../../feature';
-import { RefusalError } from '../../platform/refusal-error';
+import { getTkb90 } from '../loan-review/loan-book';
 import { fundLoan } from '../loans/funding/fund-loan';
-import { getListing, isFirstFunding, listOpenListings } from './listings';
+import { getFactSheet } from './fact-sheet';
+import { countListings, searchListings, selectFundableListings } from './listings';
+import { assertRiskAcknowledged } from './risk-acknowledgement';
 
 export const marketplaceFeature: Feature = {
   routes: [
-    implementRoute(fundingRoutes.listListings, ({ context, query }) =>
-      listOpenListings(context, query),
-    ),
-    implementRoute(fundingRoutes.getListing, async ({ context, user, params }) => ({
-      ...(await getListing(context, params.id)),
-      isFirstFunding: await isFirstFunding(context, user.id),
+    implementRoute(fundingRoutes.getMarketplaceSummary, async ({ context, user }) => ({
+      openCount: await countListings(selectFundableListings(context, user.id)),
+      tkb90: await getTkb90(context),
     })),
+    implementRoute(fundingRoutes.listListings, ({ context, user, query }) =>
+      searchListings(context, user.id, query),
+    ),
+    implementRoute(fundingRoutes.getListing, ({ context, user, params }) =>
+      getFactSheet(context, user.id, params.id),
+    ),
     implementRoute(fundingRoutes.fundLoan, async ({ context, user, params, body }) => {
-      if (!body.acknowledgesRisk && (await isFirstFunding(context, user.id)))
-        throw new RefusalError('risk_not_acknowledged', {}, 'acknowledgesRisk');
+      await assertRiskAcknowledged(context, user.id, body.acknowledgesRisk);
       return fundLoan(context, {
         loanId: params.id,
         investorId: user.id,
