@@ -21,11 +21,16 @@ export function isLessSpread(planAmount: Rupiah): boolean {
 
 /** Returns the most that a plan places in one loan. */
 export function calculateLoanCap(planAmount: Rupiah): Rupiah {
-  const unitCount = calculatePercentage(planAmount, MAX_LOAN_SHARE).dividedToIntegerBy(FUNDING_UNIT);
+  const unitCount = calculatePercentage(planAmount, MAX_LOAN_SHARE).dividedToIntegerBy(
+    FUNDING_UNIT,
+  );
   return Math.max(1, unitCount.toNumber()) * FUNDING_UNIT;
 }
 
-export function calculateYieldAfterLoss(investorYield: DecimalString, expectedLoss: DecimalString): DecimalString {
+export function calculateYieldAfterLoss(
+  investorYield: DecimalString,
+  expectedLoss: DecimalString,
+): DecimalString {
   return new ExactDecimal(investorYield).minus(expectedLoss).toFixed(2);
 }
 

@@ -14,7 +14,13 @@ export interface GradeOutcomes {
 }
 
 /** The operator's starting assumptions. They are not measurements. */
-export const ASSUMED_LOSSES: ExpectedLosses = { A: '0.50', B: '1.00', C: '2.00', D: '4.00', E: '6.00' };
+export const ASSUMED_LOSSES: ExpectedLosses = {
+  A: '0.50',
+  B: '1.00',
+  C: '2.00',
+  D: '4.00',
+  E: '6.00',
+};
 
 /** The number of observed loan-years at which the outcomes weigh as much as the assumption. */
 const ASSUMPTION_LOAN_YEARS = 50;

@@ -24,7 +24,12 @@ export function sumShares(shares: readonly PayoutShare[]): PayoutShare {
  * Returns what each installment pays on `stake`. The other investors count as one stake, so a
  * rounding remainder can fall differently in the real payout.
  */
-export function projectPayouts({ loan, installments, stake, taxRate }: ProjectionInput): ExpectedPayout[] {
+export function projectPayouts({
+  loan,
+  installments,
+  stake,
+  taxRate,
+}: ProjectionInput): ExpectedPayout[] {
   const stakes = [
     { investorId: 'investor', amount: stake },
     { investorId: 'others', amount: loan.amount - stake },
@@ -40,7 +45,11 @@ export function projectPayouts({ loan, installments, stake, taxRate }: Projectio
 
 /** Projects a new `stake` in a listed loan as if it were disbursed on `disbursementDate`. */
 export function projectFunding(
-  { amount, installmentAmounts, taxRate }: Pick<FactSheet, 'amount' | 'installmentAmounts' | 'taxRate'>,
+  {
+    amount,
+    installmentAmounts,
+    taxRate,
+  }: Pick<FactSheet, 'amount' | 'installmentAmounts' | 'taxRate'>,
   stake: Rupiah,
   disbursementDate: CalendarDate,
 ): ExpectedPayout[] {

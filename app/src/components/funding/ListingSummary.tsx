@@ -1,5 +1,5 @@
 import { countDaysBetween, getJakartaDate } from '@bekal/core/dates/calendar';
-import type { Listing } from '@bekal/core/funding/routes';
+import type { Listing } from '@bekal/core/funding/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GRADE_TONES } from '@/components/loans/appearance';

@@ -35,11 +35,19 @@ async function placeAllocation(
     .insertInto('planAllocations')
     .values({ id, planId: plan.id, loanId, expectedLoss, candidateCount, limitedBy })
     .execute();
-  await context.db.updateTable('autoPlans').set({ turnNo: sql`DEFAULT` }).where('id', '=', plan.id).execute();
+  await context.db
+    .updateTable('autoPlans')
+    .set({ turnNo: sql`DEFAULT` })
+    .where('id', '=', plan.id)
+    .execute();
 }
 
 /** Funds the plan's best candidate. The lock order is plan, loan, ledger accounts. */
-async function takeTurn(context: TransactionContext, turn: PlanTurn, expectedLosses: ExpectedLosses): Promise<void> {
+async function takeTurn(
+  context: TransactionContext,
+  turn: PlanTurn,
+  expectedLosses: ExpectedLosses,
+): Promise<void> {
   const plan = await lockPlan(context, turn.id);
   // A different turnNo means that a concurrent run has taken this turn.
   if (plan.status !== 'running' || plan.turnNo !== turn.turnNo) return;

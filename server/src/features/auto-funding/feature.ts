@@ -17,14 +17,20 @@ export const autoFundingFeature: Feature = {
     implementRoute(autoFundingRoutes.listAllocations, ({ context, user, query }) =>
       listAllocations(context, user.id, query),
     ),
-    implementRoute(autoFundingRoutes.getExpectedLosses, ({ context }) => getExpectedLosses(context)),
-    implementRoute(autoFundingRoutes.previewPlan, ({ context, user, query }) => previewPlan(context, user.id, query)),
+    implementRoute(autoFundingRoutes.getExpectedLosses, ({ context }) =>
+      getExpectedLosses(context),
+    ),
+    implementRoute(autoFundingRoutes.previewPlan, ({ context, user, query }) =>
+      previewPlan(context, user.id, query),
+    ),
     implementRoute(autoFundingRoutes.startPlan, async ({ context, user, body }) => {
       const { acknowledgesRisk, ...settings } = body;
       await assertRiskAcknowledged(context, user.id, acknowledgesRisk);
       return startPlan(context, user.id, settings);
     }),
-    implementRoute(autoFundingRoutes.stopPlan, ({ context, user, params }) => stopPlan(context, user.id, params.id)),
+    implementRoute(autoFundingRoutes.stopPlan, ({ context, user, params }) =>
+      stopPlan(context, user.id, params.id),
+    ),
   ],
   sweeps: [allocationSweep],
   ledgerChecks: planLedgerChecks,

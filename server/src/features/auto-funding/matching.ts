@@ -21,7 +21,10 @@ const PLAN_COLUMNS: PlanColumns = {
 };
 
 /** True for a row of `loans` that fits `plan` and that `plan` has not funded yet. */
-function matchCandidate(context: DatabaseContext, plan: PlanCriteria | PlanColumns): RawBuilder<SqlBool> {
+function matchCandidate(
+  context: DatabaseContext,
+  plan: PlanCriteria | PlanColumns,
+): RawBuilder<SqlBool> {
   return sql`${matchFundableLoan(context, plan.investorId)}
     AND loans.grade <= ${plan.lowestGrade}
     AND loans.investor_yield BETWEEN ${plan.minYield} AND ${plan.maxYield}

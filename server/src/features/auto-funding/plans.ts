@@ -12,7 +12,11 @@ import { allocationSweep } from './allocation';
 import { lockPlan } from './queries';
 import type { PlanRow } from './tables';
 
-export async function startPlan(context: TransactionContext, investorId: string, settings: PlanSettings): Promise<AutoPlan> {
+export async function startPlan(
+  context: TransactionContext,
+  investorId: string,
+  settings: PlanSettings,
+): Promise<AutoPlan> {
   const plan = await context.db
     .insertInto('autoPlans')
     .values({
@@ -50,7 +54,11 @@ async function redirectRefunds({ db }: TransactionContext, plan: PlanRow): Promi
     .execute();
 }
 
-export async function stopPlan(context: TransactionContext, investorId: string, planId: string): Promise<AutoPlan> {
+export async function stopPlan(
+  context: TransactionContext,
+  investorId: string,
+  planId: string,
+): Promise<AutoPlan> {
   const plan = await lockPlan(context, planId);
   if (plan.investorId !== investorId) throw new RefusalError('not_found');
   const status = findNextStatus(PLAN_TRANSITIONS, plan.status, 'stop');

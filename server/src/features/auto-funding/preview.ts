@@ -16,7 +16,12 @@ export async function previewPlan(
   settings: PlanSettings,
 ): Promise<PlanPreview> {
   const lowestGrade = LOWEST_GRADES[settings.risk];
-  const candidates = await listCandidates(context, { ...settings, id: null, investorId, lowestGrade });
+  const candidates = await listCandidates(context, {
+    ...settings,
+    id: null,
+    investorId,
+    lowestGrade,
+  });
   const decisions = decideAllocations({
     planAmount: settings.amount,
     unplacedAmount: settings.amount,

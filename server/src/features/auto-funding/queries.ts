@@ -11,12 +11,20 @@ import type { PlanRow } from './tables';
 /** Every change to a plan or debit of its account starts with this lock. */
 export async function lockPlan({ db }: TransactionContext, planId: string): Promise<PlanRow> {
   return requireFound(
-    await db.selectFrom('autoPlans').selectAll().where('id', '=', planId).forNoKeyUpdate().executeTakeFirst(),
+    await db
+      .selectFrom('autoPlans')
+      .selectAll()
+      .where('id', '=', planId)
+      .forNoKeyUpdate()
+      .executeTakeFirst(),
   );
 }
 
 /** An investor runs one plan at a time, so a running plan is always the latest. */
-export async function findLatestPlan({ db }: DatabaseContext, investorId: string): Promise<AutoPlan | null> {
+export async function findLatestPlan(
+  { db }: DatabaseContext,
+  investorId: string,
+): Promise<AutoPlan | null> {
   const plan = await db
     .selectFrom('autoPlans')
     .innerJoin('ledgerAccounts', 'ledgerAccounts.id', 'autoPlans.id')
@@ -29,7 +37,11 @@ export async function findLatestPlan({ db }: DatabaseContext, investorId: string
   return plan ?? null;
 }
 
-export function listAllocations({ db }: DatabaseContext, investorId: string, page: PageQuery): Promise<Page<Allocation>> {
+export function listAllocations(
+  { db }: DatabaseContext,
+  investorId: string,
+  page: PageQuery,
+): Promise<Page<Allocation>> {
   const allocations = db
     .selectFrom('fundings')
     .innerJoin('planAllocations', 'planAllocations.id', 'fundings.id')
@@ -44,7 +56,11 @@ export function listAllocations({ db }: DatabaseContext, investorId: string, pag
 }
 
 /** Returns the unplaced money of the investor's plans at each of `instants`, in their order. */
-export async function listUnplacedAmounts({ db }: DatabaseContext, investorId: string, instants: Instant[]): Promise<Rupiah[]> {
+export async function listUnplacedAmounts(
+  { db }: DatabaseContext,
+  investorId: string,
+  instants: Instant[],
+): Promise<Rupiah[]> {
   const { rows } = await sql<{ amount: Rupiah }>`
     SELECT coalesce(sum(entry.balance_after), 0)::bigint AS amount
     FROM unnest(${instants}::timestamptz[]) WITH ORDINALITY AS sample(at, position)

@@ -17,7 +17,10 @@ export type PlanRow = Selectable<PlanTable>;
 declare module '../../platform/database/tables' {
   interface Tables {
     autoPlans: PlanTable;
-    planAllocations: Pick<AllocationDecision, 'loanId' | 'expectedLoss' | 'candidateCount' | 'limitedBy'> & {
+    planAllocations: Pick<
+      AllocationDecision,
+      'loanId' | 'expectedLoss' | 'candidateCount' | 'limitedBy'
+    > & {
       /** The id of the funding. */
       id: string;
       planId: string;

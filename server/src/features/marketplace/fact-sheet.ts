@@ -10,7 +10,10 @@ import type { LoanRow } from '../loans/tables';
 import { matchOpenListing, matchOwnBusiness, selectListings } from './listings';
 import { isFirstFunding } from './risk-acknowledgement';
 
-function getRepaymentRecord({ db, clock }: DatabaseContext, loan: LoanRow): Promise<RepaymentRecord> {
+function getRepaymentRecord(
+  { db, clock }: DatabaseContext,
+  loan: LoanRow,
+): Promise<RepaymentRecord> {
   const paidDate = sql`(paid_at AT TIME ZONE 'Asia/Jakarta')::date`;
   return db
     .selectFrom('loans')
@@ -22,7 +25,9 @@ function getRepaymentRecord({ db, clock }: DatabaseContext, loan: LoanRow): Prom
         loanCount.filterWhere('status', '=', 'paid').as('paidLoanCount'),
         loanCount.filterWhere('status', '!=', 'paid').as('outstandingLoanCount'),
         loanCount.filterWhere('defaultedAt', 'is not', null).as('defaultCount'),
-        installmentCount.filterWhere(sql<boolean>`${paidDate} <= due_date`).as('onTimeInstallmentCount'),
+        installmentCount
+          .filterWhere(sql<boolean>`${paidDate} <= due_date`)
+          .as('onTimeInstallmentCount'),
         installmentCount
           .filterWhere(sql<boolean>`coalesce(${paidDate}, ${getToday(clock)}) > due_date`)
           .as('lateInstallmentCount'),
@@ -48,7 +53,11 @@ function summarizeFundings(
     .executeTakeFirstOrThrow();
 }
 
-export async function getFactSheet(context: DataContext, investorId: string, loanId: string): Promise<FactSheet> {
+export async function getFactSheet(
+  context: DataContext,
+  investorId: string,
+  loanId: string,
+): Promise<FactSheet> {
   const listing = requireFound(
     await selectListings(context)
       .innerJoin('users', 'users.id', 'loans.borrowerId')

@@ -1,7 +1,13 @@
 import type { Page } from '@bekal/core/api/schemas';
 import type { ListingQuery, ListingSort } from '@bekal/core/funding/routes';
 import type { Listing } from '@bekal/core/funding/schemas';
-import { sql, type Expression, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import {
+  sql,
+  type Expression,
+  type RawBuilder,
+  type SelectQueryBuilder,
+  type SqlBool,
+} from 'kysely';
 import type { DatabaseContext } from '../../platform/context';
 import { matchSearch } from '../../platform/database/expressions';
 import { fetchPage, type PageOrder } from '../../platform/database/pagination';
@@ -61,7 +67,10 @@ export function matchFundableLoan(
   return sql`(${matchOpenListing(context)} AND NOT ${matchOwnBusiness(investorId)})`;
 }
 
-export function selectFundableListings(context: DatabaseContext, investorId: string): ListingSelection {
+export function selectFundableListings(
+  context: DatabaseContext,
+  investorId: string,
+): ListingSelection {
   return selectListings(context).where(matchFundableLoan(context, investorId));
 }
 

@@ -2,7 +2,10 @@ import { checkRiskAcknowledgement } from '@bekal/core/funding/rules';
 import type { DatabaseContext } from '../../platform/context';
 import { throwIfRefused } from '../../platform/refusal-error';
 
-export async function isFirstFunding({ db }: DatabaseContext, investorId: string): Promise<boolean> {
+export async function isFirstFunding(
+  { db }: DatabaseContext,
+  investorId: string,
+): Promise<boolean> {
   const funding = await db
     .selectFrom('fundings')
     .select('id')
@@ -17,5 +20,7 @@ export async function assertRiskAcknowledged(
   investorId: string,
   acknowledgesRisk: boolean | undefined,
 ): Promise<void> {
-  throwIfRefused(checkRiskAcknowledgement(await isFirstFunding(context, investorId), acknowledgesRisk));
+  throwIfRefused(
+    checkRiskAcknowledgement(await isFirstFunding(context, investorId), acknowledgesRisk),
+  );
 }

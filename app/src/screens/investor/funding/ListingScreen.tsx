@@ -1,4 +1,5 @@
-import { fundingRoutes, type Funding } from '@bekal/core/funding/routes';
+import { fundingRoutes } from '@bekal/core/funding/routes';
+import type { Funding } from '@bekal/core/funding/schemas';
 import { checkFundingAmount } from '@bekal/core/funding/rules';
 import { useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
