@@ -15,6 +15,11 @@ const HERO_COLORS = {
   brand: navy,
   brandPattern: '#16285A',
   backdrop: '#070D1B',
+  bandA: green,
+  bandB: '#34D399',
+  bandC: '#FBBF24',
+  bandD: '#FB923C',
+  bandE: '#F87171',
 };
 
 const LIGHT_PALETTE = {
