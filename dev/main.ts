@@ -6,6 +6,7 @@ import { assertDevelopmentDatabase, createDatabaseIfMissing, getDevDatabaseUrl }
 import { createDesk } from './desk/desk';
 import { startEnvironment, type Environment } from './environment';
 import { getHistoryStart, seedSampleData } from './sample-data/seed';
+import { refreshGoldPrices } from './scenarios/gold';
 import { extractCode, type ReceivedMessage } from './stand-ins/inbox';
 
 /** The API listens on `DEV_API_PORT`, and the desk on the port after it. */
@@ -13,6 +14,7 @@ const API_PORT = Number(process.env.DEV_API_PORT ?? 4000);
 const APP_PORT = Number(process.env.DEV_APP_PORT ?? 8081);
 const APP_URL = `http://localhost:${APP_PORT}`;
 const MAX_CLOCK_LAG_MS = 60_000;
+const GOLD_PRICE_CHECK_INTERVAL_MS = 60_000;
 
 function printCode(message: ReceivedMessage): void {
   const code = extractCode(message);
@@ -47,6 +49,11 @@ await runProgram(async () => {
     onMessage: printCode,
   });
   await seedOnce(environment);
+  await refreshGoldPrices(environment);
+  const goldPriceTimer = setInterval(
+    () => void refreshGoldPrices(environment).catch(console.error),
+    GOLD_PRICE_CHECK_INTERVAL_MS,
+  );
   await environment.worker.start();
   const desk = createDesk(environment, APP_URL);
   const deskUrl = await desk.listen({ host: '127.0.0.1', port: API_PORT + 1 });
@@ -72,5 +79,6 @@ await runProgram(async () => {
   for (const signal of ['SIGINT', 'SIGTERM'] as const)
     process.on(signal, () => bundler.kill(signal));
   await once(bundler, 'exit');
+  clearInterval(goldPriceTimer);
   await Promise.all([desk.close(), environment.close()]);
 });

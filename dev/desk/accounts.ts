@@ -4,6 +4,7 @@ import { ROLES } from '@bekal/core/users/roles';
 import { buildVirtualAccountNo } from '@bekal/server/features/accounts/virtual-accounts';
 import { z } from 'zod';
 import type { Environment } from '../environment';
+import { refreshGoldPrices } from '../scenarios/gold';
 import { createUser, TEST_PIN } from '../scenarios/users';
 import { createOptions, defineDeskAction, type DeskSection, type FieldOption } from './action';
 
@@ -66,6 +67,7 @@ const advanceClockAction = defineDeskAction({
     await environment.advanceClock(
       'now' in input ? input.now : addMilliseconds(clock.getNow(), input.days * DAY_MS),
     );
+    await refreshGoldPrices(environment);
     return { now: clock.getNow() };
   },
 });
