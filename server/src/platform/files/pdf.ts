@@ -24,7 +24,7 @@ function readFont(weight: string): Buffer {
   );
 }
 
-const FONTS = { regular: readFont('500Medium'), bold: readFont('700Bold') };
+export const FONTS = { regular: readFont('500Medium'), bold: readFont('700Bold') };
 
 /** Renders an A4 document. `draw` can use the fonts `regular` and `bold`. */
 export function renderPdf(title: string, draw: (pdf: Pdf) => void): Promise<Buffer> {
