@@ -4,8 +4,12 @@ CREATE TABLE credit_scores (
   business_id uuid NOT NULL REFERENCES businesses,
   score integer NOT NULL,
   band text NOT NULL,
-  factors jsonb NOT NULL,
+  breakdown jsonb NOT NULL,
+  has_little_history boolean NOT NULL,
+  source text NOT NULL,
+  cash_flow_revision uuid,
   checked_at timestamptz NOT NULL
 );
 CREATE INDEX ON credit_scores (business_id, id);
+CREATE INDEX ON credit_scores (business_id, checked_at) WHERE source = 'refresh';
 `;

@@ -1,0 +1,10 @@
+import type { DataContext } from '../../platform/context';
+import { decryptData, encryptData } from '../../platform/crypto';
+
+export function encryptJson({ settings }: DataContext, value: object): Buffer {
+  return encryptData(settings.encryptionKey, JSON.stringify(value));
+}
+
+export function decryptJson<Value>({ settings }: DataContext, encrypted: Buffer): Value {
+  return JSON.parse(decryptData(settings.encryptionKey, encrypted).toString()) as Value;
+}
