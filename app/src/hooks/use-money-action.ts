@@ -13,6 +13,8 @@ interface MoneyActionOptions<Response> {
   onRefusal?: (refusal: RefusalBody) => boolean;
   /** Opened if the outcome is learned after this screen is gone. A null id means the response's id. */
   target?: Target;
+  /** Deleted on success, even after a restart, so that it cannot invite a second payment. */
+  draftKey?: string;
 }
 
 /**
@@ -36,6 +38,7 @@ export function useMoneyAction<R extends Route & { kind: 'money' | 'pin' }>(
       input,
       summary,
       target: options.target ?? null,
+      draftKey: options.draftKey,
       onSuccess: (response) => options.onSuccess(response as RouteResponse<R>),
       onRefusal: (refusal) => options.onRefusal?.(refusal) ?? false,
     });

@@ -34,6 +34,14 @@ export function openScreen<Name extends ScreenName>(
   dispatchUnlessTab(name, params, CommonActions.navigate(name, params));
 }
 
+/** Pushes a screen even if the current one has the same name. */
+export function pushScreen<Name extends ScreenName>(
+  name: Name,
+  ...[params]: ParamsArgument<Name>
+): void {
+  dispatchUnlessTab(name, params, StackActions.push(name, params));
+}
+
 /** Replaces the current screen, so that Back skips a finished form. */
 export function replaceScreen<Name extends ScreenName>(
   name: Name,

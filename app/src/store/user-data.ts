@@ -15,6 +15,8 @@ export interface PendingRequest {
   summary: string;
   /** What to open on success. A null id stands for the id in the response. */
   target: Target | null;
+  /** The draft to delete on success. */
+  draftKey?: string;
 }
 
 interface UserData {

@@ -6,7 +6,7 @@ import { create } from 'zustand';
 import { describeError } from '@/i18n/errors';
 import { i18n } from '@/i18n/i18n';
 import { openTarget } from '@/navigation/targets';
-import { savePendingRequest, useUserData, type PendingRequest } from '@/store/user-data';
+import { saveDraft, savePendingRequest, useUserData, type PendingRequest } from '@/store/user-data';
 import { findRefusal } from '../api/problem';
 import type { Services } from '../services';
 import { showConfirmation } from '../toast';
@@ -46,11 +46,13 @@ export function closeMoneyFlow(): void {
   if (!useMoneyFlow.getState().isBusy) useMoneyFlow.setState({ isOpen: false, action: null });
 }
 
-function handleSuccess(
+async function handleSuccess(
   { queryClient }: Services,
-  { summary, target }: Omit<PendingRequest, 'idempotencyKey'>,
+  { summary, target, draftKey }: Omit<PendingRequest, 'idempotencyKey'>,
   response: unknown,
-): void {
+): Promise<void> {
+  if (draftKey) saveDraft(draftKey, undefined);
+  await savePendingRequest(null);
   const { action } = useMoneyFlow.getState();
   useMoneyFlow.setState({ isOpen: false, isBusy: false, action: null });
   void queryClient.invalidateQueries();
@@ -62,7 +64,8 @@ function handleSuccess(
   if (target) openTarget({ type: target.type, id: target.id ?? (response as { id: string }).id });
 }
 
-function handleRefusal({ queryClient }: Services, refusal: RefusalBody): void {
+async function handleRefusal({ queryClient }: Services, refusal: RefusalBody): Promise<void> {
+  await savePendingRequest(null);
   if (refusal.code === 'pin_incorrect' || refusal.code === 'pin_locked') {
     useMoneyFlow.setState({ isBusy: false, step: { name: 'pin', errorMessage: refusal.message } });
     return;
@@ -90,9 +93,8 @@ export async function resolvePendingRequest(services: Services): Promise<void> {
     const { statusCode, body } = await services.api.callRoute(pinRoutes.resolveMoneyRequest, {
       params: { key: pendingRequest.idempotencyKey },
     });
-    await savePendingRequest(null);
-    if (statusCode === 200) handleSuccess(services, pendingRequest, body);
-    else handleRefusal(services, body as RefusalBody);
+    if (statusCode === 200) await handleSuccess(services, pendingRequest, body);
+    else await handleRefusal(services, body as RefusalBody);
   } catch (error) {
     useMoneyFlow.setState({
       isBusy: false,
@@ -114,13 +116,13 @@ export async function submitPin(services: Services, pin: string, pinSalt: string
   if (!action || isBusy) return;
   useMoneyFlow.setState({ isBusy: true, step: { name: 'pin' } });
 
+  const { summary, target, draftKey } = action;
   let response: unknown;
   try {
     const pinHash = await services.device.hashPin(pin, pinSalt);
     const idempotencyKey = action.route.kind === 'money' ? generateUuid() : undefined;
     // The key is on disk before the request leaves, so a crash cannot lose track of it.
-    if (idempotencyKey)
-      await savePendingRequest({ idempotencyKey, summary: action.summary, target: action.target });
+    if (idempotencyKey) await savePendingRequest({ idempotencyKey, summary, target, draftKey });
     response = await services.api.callRoute(action.route, action.input, {
       pinHash,
       idempotencyKey,
@@ -128,8 +130,7 @@ export async function submitPin(services: Services, pin: string, pinSalt: string
   } catch (error) {
     const refusal = findRefusal(error);
     if (refusal) {
-      await savePendingRequest(null);
-      handleRefusal(services, refusal);
+      await handleRefusal(services, refusal);
     } else {
       const isOutcomeUnknown = useUserData.getState().pendingRequest !== null;
       useMoneyFlow.setState({
@@ -141,6 +142,5 @@ export async function submitPin(services: Services, pin: string, pinSalt: string
     }
     return;
   }
-  await savePendingRequest(null);
-  handleSuccess(services, action, response);
+  await handleSuccess(services, action, response);
 }
