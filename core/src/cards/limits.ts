@@ -1,0 +1,5 @@
+export const MAX_CARD_BALANCE = 100_000_000;
+/** Deleted cards do not count. */
+export const MAX_CARD_COUNT = 50;
+export const MAX_CARD_LABEL_LENGTH = 40;
+export const CARD_VALIDITY_MONTHS = 36;
