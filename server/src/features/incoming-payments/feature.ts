@@ -8,15 +8,19 @@ import { runInTransaction } from '../../platform/database/transaction';
 import { generateId } from '../../platform/ids';
 import { findAccountDestination } from '../accounts/deposits';
 import type { DestinationFinder, PaymentDestination } from '../accounts/virtual-accounts';
+import { findLinkDestination, findOpenLinkDestination } from '../payment-links/bank-transfers';
 
 /** One finder for each kind of record that has a virtual account number. */
-const DESTINATION_FINDERS: DestinationFinder[] = [findAccountDestination];
+const DESTINATION_FINDERS: DestinationFinder[] = [findAccountDestination, findLinkDestination];
+/** An inquiry precedes the transfer, so it finds only the records that still expect money. */
+const INQUIRY_FINDERS: DestinationFinder[] = [findAccountDestination, findOpenLinkDestination];
 
 async function findDestination(
   context: DataContext,
+  finders: DestinationFinder[],
   customerNo: string,
 ): Promise<PaymentDestination | null> {
-  for (const findCandidate of DESTINATION_FINDERS) {
+  for (const findCandidate of finders) {
     const destination = await findCandidate(context, customerNo);
     if (destination) return destination;
   }
@@ -28,7 +32,7 @@ async function recordPayment(
   context: DataContext,
   payment: VirtualAccountPayment,
 ): Promise<VirtualAccountHolder | null> {
-  const destination = await findDestination(context, payment.customerNo);
+  const destination = await findDestination(context, DESTINATION_FINDERS, payment.customerNo);
   if (!destination) return null;
   await runInTransaction(context, async (transaction) => {
     const recorded = await transaction.db
@@ -45,7 +49,7 @@ async function recordPayment(
 export const incomingPaymentsFeature: Feature = {
   createWebhooks: (context) =>
     context.gateways.bank?.createVirtualAccountWebhooks({
-      findHolder: (customerNo) => findDestination(context, customerNo),
+      findHolder: (customerNo) => findDestination(context, INQUIRY_FINDERS, customerNo),
       recordPayment: (payment) => recordPayment(context, payment),
     }) ?? [],
 };

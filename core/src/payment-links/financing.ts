@@ -1,0 +1,39 @@
+import type { CalendarDate } from '../dates/calendar';
+import type { ApplicationInput } from '../loans/inputs';
+import { MAX_LOAN_AMOUNT } from '../loans/limits';
+import {
+  checkApplicationAmount,
+  checkInvoiceDue,
+  checkTerms,
+  getMaxInvoiceAdvance,
+  roundDownToFundingUnit,
+  suggestInvoiceTenor,
+} from '../loans/rules';
+import { resolveTerms } from '../loans/simulation';
+import { checkLinkOpen, getAmountDue } from './rules';
+import type { PaymentLink } from './schemas';
+
+export type FinancingRequest = Omit<ApplicationInput, 'purpose' | 'docs'>;
+
+/** Returns the largest invoice-financing request for `link`, or null if it would be refused. */
+export function buildFinancingRequest(
+  link: PaymentLink,
+  today: CalendarDate,
+): FinancingRequest | null {
+  const invoiceValue = getAmountDue(link);
+  const request: FinancingRequest = {
+    product: 'invoice',
+    invoiceNo: link.invoiceNo,
+    clientName: link.customerName,
+    invoiceValue,
+    invoiceDue: link.dueDate,
+    amount: roundDownToFundingUnit(Math.min(getMaxInvoiceAdvance(invoiceValue), MAX_LOAN_AMOUNT)),
+    tenor: suggestInvoiceTenor(link.dueDate, today),
+  };
+  const refusal =
+    checkLinkOpen(link) ??
+    checkInvoiceDue(link.dueDate, today) ??
+    checkApplicationAmount(request) ??
+    checkTerms({ ...request, ...resolveTerms(request) });
+  return refusal ? null : request;
+}
