@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactNode } from 'react';
 import { MoneyFlowSheet } from '@/components/money/MoneyFlowSheet';
+import { ConsoleLayout } from '@/components/reviewer/console/ConsoleLayout';
 import { usePalette } from '@/hooks/use-palette';
 import { useSessionStore } from '@/store/session';
 import { navigationRef, openScreen, TABS_ROUTE_NAME } from './actions';
@@ -31,6 +32,14 @@ function StageNavigator({ stage }: { stage: AppStage }): ReactNode {
     openScreen('Verification');
   }
 
+  const stack = (
+    <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>
+      {hasTabs && <Stack.Screen name={TABS_ROUTE_NAME} component={RoleTabs} />}
+      {stackScreenNames.map((name) => (
+        <Stack.Screen key={name} name={name} component={ScreenHost} />
+      ))}
+    </Stack.Navigator>
+  );
   return (
     <NavigationContainer
       ref={navigationRef}
@@ -39,12 +48,7 @@ function StageNavigator({ stage }: { stage: AppStage }): ReactNode {
       documentTitle={{ enabled: false }}
       onReady={handleReady}
     >
-      <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>
-        {hasTabs && <Stack.Screen name={TABS_ROUTE_NAME} component={RoleTabs} />}
-        {stackScreenNames.map((name) => (
-          <Stack.Screen key={name} name={name} component={ScreenHost} />
-        ))}
-      </Stack.Navigator>
+      {stage === 'reviewer' ? <ConsoleLayout>{stack}</ConsoleLayout> : stack}
       {hasTabs && isReady && <MoneyFlowSheet />}
     </NavigationContainer>
   );

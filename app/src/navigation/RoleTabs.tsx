@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { useIsConsole } from '@/components/reviewer/console/use-console';
 import { useRole } from '@/store/session';
 import { BottomTabBar } from './BottomTabBar';
 import { ScreenHost } from './ScreenHost';
@@ -9,13 +10,14 @@ const Tabs = createBottomTabNavigator();
 
 export function RoleTabs(): ReactNode {
   const role = useRole();
+  const isConsole = useIsConsole();
   if (!role) return null;
   const tabs = TABS_BY_ROLE[role];
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
       backBehavior="history"
-      tabBar={(props) => <BottomTabBar {...props} tabs={tabs} />}
+      tabBar={(props) => !isConsole && <BottomTabBar {...props} tabs={tabs} />}
     >
       {tabs.map(({ screen }) => (
         <Tabs.Screen key={screen} name={screen} component={ScreenHost} />

@@ -1,6 +1,7 @@
 import type { TabDefinition } from './tabs';
 
 export const REVIEWER_TABS: TabDefinition[] = [
+  { screen: 'ReviewOverview', labelKey: 'overview', icon: 'grid-outline', activeIcon: 'grid' },
   {
     screen: 'VerificationQueue',
     labelKey: 'verifications',
@@ -8,4 +9,10 @@ export const REVIEWER_TABS: TabDefinition[] = [
     activeIcon: 'id-card',
   },
   { screen: 'LoanQueue', labelKey: 'loans', icon: 'cash-outline', activeIcon: 'cash' },
+  {
+    screen: 'OperationsHub',
+    labelKey: 'operations',
+    icon: 'briefcase-outline',
+    activeIcon: 'briefcase',
+  },
 ];

@@ -6,6 +6,7 @@ import {
   idParamsSchema,
   idSchema,
   reasonSchema,
+  rupiahSchema,
   searchQuerySchema,
 } from '../api/schemas';
 import { businessSchema } from '../users/routes';
@@ -43,7 +44,7 @@ const reviewedLoanSchema = loanDetailSchema.extend({
   ownerName: z.string().nullable(),
   score: z.int(),
   approvedBy: idSchema.nullable(),
-  otherOpenLoans: z.array(loanSummarySchema),
+  otherOpenLoans: z.array(loanSummarySchema.extend({ repaidPrincipal: rupiahSchema })),
 });
 export type ReviewedLoan = z.output<typeof reviewedLoanSchema>;
 

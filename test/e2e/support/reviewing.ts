@@ -24,6 +24,7 @@ export async function disburseLoan(page, businessName) {
   await chooseOption(page, /^To disburse/);
   await tapButton(page, new RegExp(`^${businessName}`));
   await tapButton(page, 'Disburse');
+  await tapButton(page, 'Confirm with PIN');
   await enterPin(page);
   await expect(findText(page, 'Loan disbursed')).toBeVisible();
 }

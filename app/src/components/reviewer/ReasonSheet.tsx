@@ -1,28 +1,45 @@
-import { reasonSchema } from '@bekal/core/api/schemas';
+import type { Route, RouteInput, RouteResponse } from '@bekal/core/api/route';
+import { reasonSchema, type idParamsSchema } from '@bekal/core/api/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/form/FormTextField';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import type { SheetProps } from '@/components/ui/Sheet';
-import type { ApiAction } from '@/hooks/use-api-action';
+import { useApiAction } from '@/hooks/use-api-action';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 
-interface ReasonSheetProps extends Omit<SheetProps, 'children'> {
-  confirmLabel: string;
+type ReasonRoute = Route & { params: typeof idParamsSchema; body: typeof reasonSchema };
+
+interface ReasonSheetProps<R extends ReasonRoute> extends Omit<SheetProps, 'children'> {
+  route: R;
   subjectId: string;
-  action: ApiAction<{ params: { id: string }; body: { reason: string } }>;
+  confirmLabel: string;
+  onSuccess: (response: RouteResponse<R>, reason: string) => void;
+  onError?: () => void;
 }
 
-/** Asks for the reason that a rejection, a cancellation or a mark needs, then runs `action`. */
-export function ReasonSheet({
-  confirmLabel,
+/** Asks for the reason that a rejection, a cancellation or a mark needs, then calls `route`. */
+export function ReasonSheet<R extends ReasonRoute>({
+  route,
   subjectId,
-  action,
+  confirmLabel,
+  onSuccess,
+  onError,
   ...sheetProps
-}: ReasonSheetProps): ReactNode {
+}: ReasonSheetProps<R>): ReactNode {
   const { t } = useTranslation('review');
-  const { control, handleSubmit } = useSchemaForm(reasonSchema, { defaultValues: { reason: '' } });
-  const submit = handleSubmit((body) => action.run({ params: { id: subjectId }, body }));
+  const form = useSchemaForm(reasonSchema, { defaultValues: { reason: '' } });
+  const action = useApiAction(route, {
+    onSuccess(response) {
+      onSuccess(response, form.getValues('reason'));
+      sheetProps.onClose();
+      form.reset();
+    },
+    onError: onError ?? null,
+  });
+  const submit = form.handleSubmit((body) =>
+    action.run({ params: { id: subjectId }, body } as RouteInput<R>),
+  );
   return (
     <ConfirmSheet
       {...sheetProps}
@@ -35,7 +52,7 @@ export function ReasonSheet({
       }}
     >
       <FormTextField
-        control={control}
+        control={form.control}
         name="reason"
         label={t('reason')}
         hint={t('reasonHint')}

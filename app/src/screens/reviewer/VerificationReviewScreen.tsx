@@ -1,102 +1,76 @@
-import { verificationRoutes } from '@bekal/core/verification/routes';
+import { verificationRoutes, type VerificationDetail } from '@bekal/core/verification/routes';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DocumentImage } from '@/components/documents/DocumentImage';
 import { Screen } from '@/components/layout/Screen';
+import { useIsConsole } from '@/components/reviewer/console/use-console';
+import { DecisionBar } from '@/components/reviewer/DecisionBar';
+import type { DetailPaneProps } from '@/components/reviewer/queue/QueuePanes';
 import { ReasonSheet } from '@/components/reviewer/ReasonSheet';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { DetailRow } from '@/components/ui/DetailRow';
-import { Column, Row } from '@/components/ui/Layout';
-import { Notice } from '@/components/ui/Notice';
+import { ApplicantDetails } from '@/components/reviewer/verification/ApplicantDetails';
+import { PhotoComparison } from '@/components/reviewer/verification/PhotoComparison';
+import { useVerificationDetail } from '@/components/reviewer/verification/use-verification-detail';
+import { VerificationNotices } from '@/components/reviewer/verification/VerificationNotices';
+import type { ButtonProps } from '@/components/ui/Button';
 import { useApiAction } from '@/hooks/use-api-action';
-import { useApiQuery } from '@/hooks/use-api-query';
 import { goBack } from '@/navigation/actions';
-import type { ScreenProps } from '@/navigation/params';
 import { showConfirmation } from '@/services/toast';
 
-function finishReview(message: string): void {
-  showConfirmation(message);
-  goBack();
-}
-
-export function VerificationReviewScreen({ params }: ScreenProps<'VerificationReview'>): ReactNode {
-  const { t } = useTranslation(['review', 'verification', 'documents']);
+export function VerificationReviewScreen({
+  params,
+  nextButton,
+  onBack = goBack,
+}: DetailPaneProps): ReactNode {
+  const { t } = useTranslation('review');
+  const isConsole = useIsConsole();
   const [isRejecting, setIsRejecting] = useState(false);
-  const query = useApiQuery(
-    verificationRoutes.getVerification,
-    { params },
-    { savesOffline: false },
-  );
+  const query = useVerificationDetail(params.id);
+  // A failed decision can mean that a colleague decided first.
+  const reloadDetail = (): void => void query.refetch();
+
+  function completeDecision(changes: Partial<VerificationDetail>, message: string): void {
+    query.updateDetail(changes);
+    showConfirmation(message);
+    if (!isConsole) onBack();
+  }
+
   const approval = useApiAction(verificationRoutes.approveVerification, {
-    onSuccess: () => finishReview(t('verifications.approved')),
-  });
-  const rejection = useApiAction(verificationRoutes.rejectVerification, {
-    onSuccess: () => finishReview(t('verifications.rejected')),
-    onError: null,
+    onSuccess: (summary) => completeDecision(summary, t('verification.approved')),
+    onError: reloadDetail,
   });
   const verification = query.data;
-  if (!verification) return <Screen title={t('verifications.detailTitle')} query={query} />;
+  if (!verification)
+    return <Screen title={t('verification.title')} query={query} onBack={onBack} />;
 
-  const footer = verification.status === 'pending' && (
-    <Row>
-      <Button fills variant="danger" label={t('reject')} onPress={() => setIsRejecting(true)} />
-      <Button
-        fills
-        label={t('approve')}
-        needsConnection
-        isLoading={approval.isPending}
-        onPress={() => approval.run({ params })}
-      />
-    </Row>
+  const decisionButtons: ButtonProps[] = [
+    { label: t('verification.reject'), variant: 'danger', onPress: () => setIsRejecting(true) },
+    {
+      label: t('verification.approve'),
+      isLoading: approval.isPending,
+      onPress: () => approval.run({ params }),
+    },
+  ];
+  const nextButtons = nextButton ? [nextButton] : [];
+  const buttons = verification.status === 'pending' ? decisionButtons : nextButtons;
+  const footer = (buttons.length > 0 || approval.error) && (
+    <DecisionBar buttons={buttons} error={approval.error} />
   );
   return (
-    <Screen title={t('verifications.detailTitle')} query={query} footer={footer}>
-      {verification.isIdNumberInUse && (
-        <Notice
-          tone="waiting"
-          message={t('verifications.idInUseBy', {
-            names: verification.idNumberUsers.map((user) => user.name).join(', '),
-          })}
-        />
-      )}
-      <Row>
-        <Column fills>
-          <DocumentImage
-            id={verification.idPhotoId}
-            label={t('documents:kinds.id_photo')}
-            height={170}
-          />
-        </Column>
-        <Column fills>
-          <DocumentImage
-            id={verification.selfieId}
-            label={t('documents:kinds.selfie')}
-            height={170}
-          />
-        </Column>
-      </Row>
-      <Card>
-        <DetailRow label={t('verification:identity.name')} value={verification.name} />
-        <DetailRow label={t('verification:identity.idNumber')} value={verification.idNumber} />
-        <DetailRow
-          label={t('verifications.contact')}
-          value={verification.email ?? verification.phone ?? ''}
-        />
-        {verification.business && (
-          <DetailRow label={t('verification:business.name')} value={verification.business.name} />
-        )}
-        {verification.business && (
-          <DetailRow label={t('verification:business.taxNo')} value={verification.business.taxNo} />
-        )}
-      </Card>
+    <Screen title={verification.name} query={query} onBack={onBack} footer={footer}>
+      <VerificationNotices verification={verification} />
+      <PhotoComparison verification={verification} />
+      <ApplicantDetails verification={verification} />
       <ReasonSheet
+        route={verificationRoutes.rejectVerification}
+        subjectId={params.id}
         isOpen={isRejecting}
         onClose={() => setIsRejecting(false)}
-        title={t('verifications.rejectTitle')}
-        confirmLabel={t('confirmRejection')}
-        subjectId={params.id}
-        action={rejection}
+        title={t('verification.rejectTitle')}
+        subtitle={t('verification.rejectEffect', { name: verification.name })}
+        confirmLabel={t('verification.confirmRejection')}
+        onSuccess={(summary, reason) =>
+          completeDecision({ ...summary, reason }, t('verification.rejected'))
+        }
+        onError={reloadDetail}
       />
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { checkApproval } from '@bekal/core/loans/review-rules';
 import { checkTerms } from '@bekal/core/loans/rules';
 import type { LoanTerms } from '@bekal/core/loans/simulation';
 import { ExactDecimal } from '@bekal/core/money/decimal';
@@ -7,7 +8,7 @@ import { openListing } from '../loans/application/listing';
 import { deriveTermColumns } from '../loans/application/submission';
 import type { LoanRow } from '../loans/tables';
 import { requireNextStatus, transitionLoan } from '../loans/transition';
-import { assertNoArrears, assertWithinOpenPrincipal, listOtherOpenLoans } from './credit-limits';
+import { listOtherOpenLoans } from './queries';
 
 function areTermsEqual(first: LoanTerms, second: LoanTerms): boolean {
   return (
@@ -29,8 +30,7 @@ export async function approveLoan(
     throw new RefusalError('advance_terms_fixed');
   throwIfRefused(checkTerms({ ...loan, ...terms }));
   const otherOpenLoans = await listOtherOpenLoans(context, loan);
-  assertNoArrears(otherOpenLoans);
-  assertWithinOpenPrincipal(loan, otherOpenLoans);
+  throwIfRefused(checkApproval({ ...loan, otherOpenLoans }));
 
   const changes = { ...terms, ...deriveTermColumns({ ...loan, ...terms }), approvedBy: reviewerId };
   const approvedLoan = await transitionLoan(context, loan, 'approve', { changes, reviewerId });

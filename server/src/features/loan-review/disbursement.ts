@@ -1,16 +1,16 @@
 import { addDays, addMonths } from '@bekal/core/dates/calendar';
-import { REMINDER_LEAD_DAYS, SECOND_REVIEWER_THRESHOLD } from '@bekal/core/loans/limits';
-import { checkInvoiceDue } from '@bekal/core/loans/rules';
+import { REMINDER_LEAD_DAYS } from '@bekal/core/loans/limits';
+import { checkDisbursement } from '@bekal/core/loans/review-rules';
 import { simulateLoan } from '@bekal/core/loans/simulation';
 import { roundToRupiah, type Rupiah } from '@bekal/core/money/rupiah';
 import { OPERATOR_ACCOUNTS } from '../../ledger/accounts';
 import { postJournal, type JournalEntry } from '../../ledger/post-journal';
 import { getToday } from '../../platform/clock';
 import type { TransactionContext } from '../../platform/context';
-import { RefusalError, throwIfRefused } from '../../platform/refusal-error';
+import { throwIfRefused } from '../../platform/refusal-error';
 import type { LoanRow } from '../loans/tables';
 import { requireNextStatus, transitionLoan } from '../loans/transition';
-import { assertNoArrears, listOtherOpenLoans } from './credit-limits';
+import { listOtherOpenLoans } from './queries';
 
 function buildDisbursementEntries(loan: LoanRow, netAmount: Rupiah): JournalEntry[] {
   const entries: JournalEntry[] = [
@@ -35,10 +35,8 @@ export async function disburseLoan(
 ): Promise<LoanRow> {
   const today = getToday(context.clock);
   requireNextStatus(context, loan, 'disburse');
-  if (loan.amount >= SECOND_REVIEWER_THRESHOLD && loan.approvedBy === reviewerId)
-    throw new RefusalError('second_reviewer_required');
-  if (loan.invoiceDue) throwIfRefused(checkInvoiceDue(loan.invoiceDue, today));
-  assertNoArrears(await listOtherOpenLoans(context, loan));
+  const otherOpenLoans = await listOtherOpenLoans(context, loan);
+  throwIfRefused(checkDisbursement({ ...loan, otherOpenLoans }, reviewerId, today));
 
   const { netReceived, schedule } = simulateLoan(loan);
   await postJournal(context, {

@@ -6,13 +6,13 @@ import {
   type QueuedLoan,
   type ReviewedLoan,
 } from '@bekal/core/loans/review-routes';
+import { OPEN_PRINCIPAL_STATUSES } from '@bekal/core/loans/status';
 import type { DatabaseContext } from '../../platform/context';
 import { matchSearch } from '../../platform/database/expressions';
 import { fetchPage, mapPage, type PageOrder } from '../../platform/database/pagination';
 import { loadLoanDetail, summarizeLoan } from '../loans/queries';
 import type { LoanRow } from '../loans/tables';
 import { getBusinessByOwner, getUser } from '../users/users';
-import { listOtherOpenLoans } from './credit-limits';
 
 const FAST_TRACK_FIRST: PageOrder = { columns: ['queueRank', 'loans.id'], direction: 'asc' };
 const EARLIEST_DUE_FIRST: PageOrder = { columns: ['nextDueDate', 'loans.id'], direction: 'asc' };
@@ -39,6 +39,17 @@ export async function listLoanQueue(
     .where(matchSearch(['businesses.name'], query.search));
   const page = await fetchPage(queueQuery, query, QUEUE_ORDERS[query.queue]);
   return mapPage(page, (loan) => summarizeLoan(context, loan));
+}
+
+export function listOtherOpenLoans({ db }: DatabaseContext, loan: LoanRow): Promise<LoanRow[]> {
+  return db
+    .selectFrom('loans')
+    .selectAll()
+    .where('borrowerId', '=', loan.borrowerId)
+    .where('id', '<>', loan.id)
+    .where('status', 'in', OPEN_PRINCIPAL_STATUSES)
+    .orderBy('id')
+    .execute();
 }
 
 export async function loadReviewedLoan(

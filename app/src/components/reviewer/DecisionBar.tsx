@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, type ButtonProps } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
+import { describeError } from '@/i18n/errors';
+import { useIsConsole } from './console/use-console';
+
+interface DecisionBarProps {
+  buttons: ButtonProps[];
+  /** The failure of the last action, such as a colleague's earlier decision. */
+  error: Error | null;
+}
+
+export function DecisionBar({ buttons, error }: DecisionBarProps): ReactNode {
+  const isConsole = useIsConsole();
+  return (
+    <>
+      {error && <Notice tone="bad" message={describeError(error)} />}
+      <Row wraps justify="flex-end">
+        {buttons.map((button) => (
+          <View key={button.label} style={isConsole ? styles.consoleButton : styles.phoneButton}>
+            <Button needsConnection {...button} />
+          </View>
+        ))}
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  consoleButton: { minWidth: 190, maxWidth: '100%' },
+  phoneButton: { flexGrow: 1, maxWidth: '100%' },
+});

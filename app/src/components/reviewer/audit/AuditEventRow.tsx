@@ -1,0 +1,56 @@
+import type { AuditAction, AuditEvent } from '@bekal/core/audit/routes';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { IconName } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import type { Tone } from '@/constants/theme';
+import { useFormat } from '@/hooks/use-format';
+import { describeAuditDetails } from './audit-details';
+
+const ACTION_APPEARANCE: Record<AuditAction, { icon: IconName; tone: Tone }> = {
+  reviewer_added: { icon: 'person-add', tone: 'purple' },
+  reviewer_removed: { icon: 'person-remove', tone: 'purple' },
+  verification_viewed: { icon: 'eye', tone: 'neutral' },
+  verification_approved: { icon: 'id-card', tone: 'good' },
+  verification_rejected: { icon: 'id-card', tone: 'bad' },
+  document_viewed: { icon: 'eye', tone: 'neutral' },
+  loan_review_started: { icon: 'document-text', tone: 'info' },
+  loan_approved: { icon: 'checkmark-circle', tone: 'good' },
+  loan_rejected: { icon: 'close-circle', tone: 'bad' },
+  loan_cancelled: { icon: 'stop-circle', tone: 'bad' },
+  loan_disbursed: { icon: 'cash', tone: 'good' },
+  loan_marked_late: { icon: 'time', tone: 'waiting' },
+  loan_late_mark_lifted: { icon: 'arrow-undo', tone: 'info' },
+  loan_marked_defaulted: { icon: 'alert-circle', tone: 'bad' },
+  transfer_settled: { icon: 'swap-horizontal', tone: 'good' },
+  transfer_refunded: { icon: 'arrow-undo', tone: 'waiting' },
+  operator_movement_recorded: { icon: 'business', tone: 'purple' },
+  gold_price_published: { icon: 'diamond', tone: 'waiting' },
+  bond_offering_published: { icon: 'ribbon', tone: 'info' },
+  bond_offering_allotted: { icon: 'ribbon', tone: 'good' },
+  bond_offering_cancelled: { icon: 'ribbon', tone: 'bad' },
+};
+
+interface AuditEventRowProps {
+  event: AuditEvent;
+  showsSubject: boolean;
+  onPress?: () => void;
+}
+
+export function AuditEventRow({ event, showsSubject, onPress }: AuditEventRowProps): ReactNode {
+  const { t } = useTranslation('audit');
+  const { formatDateTime } = useFormat();
+  const details = describeAuditDetails(event);
+  const lines = [
+    (showsSubject ? [event.subjectName, ...details] : details).join(' · '),
+    `${event.actorEmail ?? t('operatorCommand')} · ${formatDateTime(event.at)}`,
+  ];
+  return (
+    <ListRow
+      {...ACTION_APPEARANCE[event.action]}
+      title={t(`actions.${event.action}`)}
+      subtitle={lines.filter(Boolean).join('\n')}
+      onPress={onPress}
+    />
+  );
+}

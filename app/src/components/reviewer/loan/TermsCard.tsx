@@ -1,0 +1,123 @@
+import { MIN_TARGET_YIELD } from '@bekal/core/auto-funding/limits';
+import type { ReviewedLoan } from '@bekal/core/loans/review-routes';
+import type { LoanSimulation, LoanTerms } from '@bekal/core/loans/simulation';
+import { ExactDecimal } from '@bekal/core/money/decimal';
+import { roundToRupiah } from '@bekal/core/money/rupiah';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { FormAmountField } from '@/components/form/FormAmountField';
+import { FormPercentField } from '@/components/form/FormPercentField';
+import { Card } from '@/components/ui/Card';
+import { DetailRow } from '@/components/ui/DetailRow';
+import { Divider, Row } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
+import { Section } from '@/components/ui/Section';
+import { useFormat } from '@/hooks/use-format';
+import type { TermsForm } from './use-terms-form';
+
+const RATE_NAMES = ['annualRate', 'originationRate'] as const;
+const FEE_NAMES = ['adminFee', 'insurance'] as const;
+
+/** Two fields to a row, so that the figures stay in view above a phone's keyboard. */
+function EditableTerms({ form: { control } }: Pick<TermsForm, 'form'>): ReactNode {
+  const { t } = useTranslation('loans');
+  return (
+    <>
+      <Row gap="small" align="flex-start">
+        {RATE_NAMES.map((name) => (
+          <View key={name} style={styles.rateField}>
+            <FormPercentField control={control} name={name} label={t(`terms.${name}`)} />
+          </View>
+        ))}
+      </Row>
+      <Row wraps gap="small" align="flex-start">
+        {FEE_NAMES.map((name) => (
+          <View key={name} style={styles.feeField}>
+            <FormAmountField control={control} name={name} label={t(`terms.${name}`)} />
+          </View>
+        ))}
+      </Row>
+    </>
+  );
+}
+
+function FixedTerms({ terms }: { terms: LoanTerms }): ReactNode {
+  const { t } = useTranslation('loans');
+  const { formatPercent, formatRupiah } = useFormat();
+  return (
+    <>
+      {RATE_NAMES.map((name) => (
+        <DetailRow key={name} label={t(`terms.${name}`)} value={formatPercent(terms[name])} />
+      ))}
+      {FEE_NAMES.map((name) => (
+        <DetailRow key={name} label={t(`terms.${name}`)} value={formatRupiah(terms[name])} />
+      ))}
+    </>
+  );
+}
+
+function TermsFigures({ simulation }: { simulation: LoanSimulation }): ReactNode {
+  const { t } = useTranslation(['review', 'loans']);
+  const { formatRupiah } = useFormat();
+  const { monthlyInstallment, netReceived, investorYield, yearlyCost } = simulation;
+  return (
+    <>
+      <DetailRow
+        label={t('loan.terms.installment')}
+        value={formatRupiah(roundToRupiah(monthlyInstallment))}
+      />
+      <DetailRow
+        label={t('loans:figures.netReceived')}
+        value={formatRupiah(roundToRupiah(netReceived))}
+      />
+      {yearlyCost !== null && (
+        <DetailRow
+          label={t('loan.terms.yearlyCost')}
+          value={t('loans:figures.perYear', { rate: yearlyCost })}
+        />
+      )}
+      <DetailRow
+        label={t('loans:figures.investorYield')}
+        value={t('loans:figures.perYear', { rate: investorYield })}
+      />
+    </>
+  );
+}
+
+export function TermsCard({
+  loan,
+  terms: { form, isEditable, simulation },
+}: {
+  loan: ReviewedLoan;
+  terms: TermsForm;
+}): ReactNode {
+  const { t } = useTranslation('review');
+  const isUndecided = loan.status === 'submitted' || loan.status === 'review';
+  const isYieldLow = simulation && new ExactDecimal(simulation.investorYield).lt(MIN_TARGET_YIELD);
+  return (
+    <Card>
+      <Section
+        title={t(loan.approvedBy || isEditable ? 'loan.terms.title' : 'loan.terms.requestedTitle')}
+      />
+      {isEditable ? <EditableTerms form={form} /> : <FixedTerms terms={loan} />}
+      <Divider />
+      {simulation ? (
+        <TermsFigures simulation={simulation} />
+      ) : (
+        <Notice message={t('loan.terms.incomplete')} />
+      )}
+      {isUndecided && isYieldLow && (
+        <Notice tone="waiting" message={t('loan.terms.lowYield', { minYield: MIN_TARGET_YIELD })} />
+      )}
+      {isUndecided && loan.product === 'salary' && (
+        <Notice icon="lock-closed" message={t('loan.terms.fixed')} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  rateField: { flex: 1 },
+  feeField: { flexGrow: 1, flexBasis: 148 },
+});
