@@ -1,0 +1,33 @@
+import type { GoldSide } from '@bekal/core/gold/trades';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useGoldOverview } from '@/components/gold/use-gold-overview';
+import { Screen } from '@/components/layout/Screen';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { GoldTradeForm } from './GoldTradeForm';
+
+function GoldTradeScreen({ side }: { side: GoldSide }): ReactNode {
+  const { t } = useTranslation('gold');
+  const query = useGoldOverview();
+  const overview = query.data;
+  if (overview?.price && !overview.price.isStale)
+    return <GoldTradeForm side={side} prices={overview.price} holding={overview.holding} />;
+  return (
+    <Screen title={t(`${side}.title`)} query={query}>
+      <EmptyState
+        icon="pause"
+        tone="waiting"
+        title={t('paused.title')}
+        message={t('paused.message')}
+      />
+    </Screen>
+  );
+}
+
+export function GoldPurchaseScreen(): ReactNode {
+  return <GoldTradeScreen side="buy" />;
+}
+
+export function GoldSaleScreen(): ReactNode {
+  return <GoldTradeScreen side="sell" />;
+}
