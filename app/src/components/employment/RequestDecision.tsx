@@ -1,0 +1,118 @@
+import { employmentRoutes } from '@bekal/core/employment/routes';
+import { checkAdvanceAmount } from '@bekal/core/employment/rules';
+import type { Advance, AdvanceAllowance, AdvanceDetail } from '@bekal/core/employment/schemas';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormTextField } from '@/components/form/FormTextField';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { DetailRow } from '@/components/ui/DetailRow';
+import { Row } from '@/components/ui/Layout';
+import { Meter } from '@/components/ui/Meter';
+import { Notice } from '@/components/ui/Notice';
+import type { SheetProps } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useApiAction } from '@/hooks/use-api-action';
+import { useFormat } from '@/hooks/use-format';
+import { useMoneyAction } from '@/hooks/use-money-action';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+
+interface RequestProps {
+  advance: Advance;
+  /** Calculated without `advance`. */
+  allowance: AdvanceAllowance;
+}
+
+/** What the employee already owes, and where the request would leave the limit. */
+export function RequestLimitCard({ advance, allowance }: RequestProps): ReactNode {
+  const { t } = useTranslation('employment');
+  const { formatRefusal, formatRupiah } = useFormat();
+  const { monthlySalary, openAmount, limitAmount, availableAmount } = allowance;
+  const refusal = checkAdvanceAmount(advance.amount, availableAmount);
+  const usedAmount = openAmount + advance.amount;
+  const usage = t('decision.usage', { usedAmount, limitAmount });
+  return (
+    <Card>
+      <DetailRow label={t('monthlySalary')} value={formatRupiah(monthlySalary)} />
+      <DetailRow label={t('decision.alreadyOwes')} value={formatRupiah(openAmount)} />
+      <Meter label={usage} fraction={usedAmount / limitAmount} color={refusal ? 'bad' : 'accent'} />
+      <Text variant="caption" color="secondaryText">
+        {usage}
+      </Text>
+      {refusal && <Notice tone="bad" message={formatRefusal(refusal)} />}
+    </Card>
+  );
+}
+
+function DeclineSheet({
+  advance: { id, employeeName },
+  ...sheetProps
+}: Pick<RequestProps, 'advance'> & Pick<SheetProps, 'isOpen' | 'onClose'>): ReactNode {
+  const { t } = useTranslation('employment');
+  const { control, handleSubmit } = useSchemaForm(employmentRoutes.declineAdvance.body, {
+    defaultValues: { reason: '' },
+  });
+  const rejection = useApiAction(employmentRoutes.declineAdvance, {
+    onSuccess: sheetProps.onClose,
+    onError: null,
+  });
+  const submit = handleSubmit((body) => rejection.run({ params: { id }, body }));
+  return (
+    <ConfirmSheet
+      {...sheetProps}
+      title={t('decision.rejectTitle')}
+      error={rejection.error}
+      confirmButton={{
+        label: t('decision.rejectConfirm'),
+        variant: 'danger',
+        isLoading: rejection.isPending,
+        onPress: () => void submit(),
+      }}
+    >
+      <FormTextField
+        control={control}
+        name="reason"
+        label={t('decision.reason')}
+        hint={t('decision.reasonHint', { employeeName })}
+        multiline
+      />
+    </ConfirmSheet>
+  );
+}
+
+export function RequestDecisionButtons({
+  advance,
+  allowance,
+  onApproved,
+}: RequestProps & { onApproved: (advance: AdvanceDetail) => void }): ReactNode {
+  const { t } = useTranslation('employment');
+  const [isRejecting, setIsRejecting] = useState(false);
+  const { id, employeeName, amount, totalAmount } = advance;
+  const approveAdvance = useMoneyAction(employmentRoutes.approveAdvance, {
+    target: { type: 'advance', id },
+    onSuccess: onApproved,
+  });
+  const summary = t('decision.summary', { employeeName, amount, totalAmount });
+  return (
+    <>
+      <Row>
+        <Button
+          fills
+          needsConnection
+          variant="outline"
+          label={t('decision.reject')}
+          onPress={() => setIsRejecting(true)}
+        />
+        <Button
+          fills
+          needsConnection
+          label={t('decision.approve')}
+          isDisabled={checkAdvanceAmount(amount, allowance.availableAmount) !== null}
+          onPress={() => approveAdvance({ params: { id } }, summary)}
+        />
+      </Row>
+      <DeclineSheet advance={advance} isOpen={isRejecting} onClose={() => setIsRejecting(false)} />
+    </>
+  );
+}

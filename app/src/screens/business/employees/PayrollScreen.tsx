@@ -1,0 +1,121 @@
+import { getJakartaMonth, shiftMonth, type CalendarMonth } from '@bekal/core/dates/calendar';
+import { employmentRoutes } from '@bekal/core/employment/routes';
+import type { PayrollPage } from '@bekal/core/employment/schemas';
+import { SALARY_ADVANCE_TENOR } from '@bekal/core/loans/limits';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListScreen } from '@/components/layout/ListScreen';
+import { Avatar } from '@/components/ui/Avatar';
+import { Button, IconButton } from '@/components/ui/Button';
+import { Hero } from '@/components/ui/Hero';
+import { Row } from '@/components/ui/Layout';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { useFileShare } from '@/hooks/use-api-action';
+import { usePagedQuery } from '@/hooks/use-api-query';
+import { useFormat } from '@/hooks/use-format';
+import { openScreen } from '@/navigation/actions';
+import { getServerToday } from '@/store/connection';
+
+interface MonthSelectorProps {
+  month: CalendarMonth;
+  lastMonth: CalendarMonth;
+  onChange: (month: CalendarMonth) => void;
+}
+
+function MonthSelector({ month, lastMonth, onChange }: MonthSelectorProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatMonth } = useFormat();
+  return (
+    <Row justify="space-between">
+      <IconButton
+        isFilled
+        icon="chevron-back"
+        label={t('previousMonth')}
+        onPress={() => onChange(shiftMonth(month, -1))}
+      />
+      <Text variant="section" aria-live="polite">
+        {formatMonth(month)}
+      </Text>
+      <IconButton
+        isFilled
+        icon="chevron-forward"
+        label={t('nextMonth')}
+        isDisabled={month >= lastMonth}
+        onPress={() => onChange(shiftMonth(month, 1))}
+      />
+    </Row>
+  );
+}
+
+function PayrollHero({ page }: { page: PayrollPage }): ReactNode {
+  const { t } = useTranslation('employment');
+  const { formatNumber, formatRupiah } = useFormat();
+  const stats = [
+    { label: t('list.title'), value: formatNumber(page.employeeCount) },
+    { label: t('payroll.unpaid'), value: formatRupiah(page.deductionAmount - page.repaidAmount) },
+  ];
+  return (
+    <Hero label={t('payroll.total')} amount={formatRupiah(page.deductionAmount)} stats={stats} />
+  );
+}
+
+export function PayrollScreen(): ReactNode {
+  const { t } = useTranslation('employment');
+  const { formatRupiah, formatShortDate } = useFormat();
+  const currentMonth = getJakartaMonth(getServerToday());
+  const [month, setMonth] = useState(currentMonth);
+  const params = { month };
+  const query = usePagedQuery(
+    employmentRoutes.listPayrollDeductions,
+    { params, query: {} },
+    { savesOffline: true },
+  );
+  const csvExport = useFileShare(employmentRoutes.downloadPayrollDeductions);
+  const hasDeductions = query.items.length > 0;
+  return (
+    <ListScreen
+      title={t('payroll.title')}
+      query={query}
+      variant="rows"
+      footer={
+        <Button
+          variant="outline"
+          icon="download-outline"
+          label={t('payroll.export')}
+          needsConnection
+          isDisabled={!hasDeductions}
+          isLoading={csvExport.isPending}
+          onPress={() => csvExport.run({ params, fileName: t('payroll.fileName', params) })}
+        />
+      }
+      listHeader={
+        <>
+          <MonthSelector
+            month={month}
+            lastMonth={shiftMonth(currentMonth, SALARY_ADVANCE_TENOR)}
+            onChange={setMonth}
+          />
+          {query.data && <PayrollHero page={query.data} />}
+          {hasDeductions && <Notice message={t('payroll.explanation')} />}
+        </>
+      }
+      renderItem={({ id, name, advanceCount, firstDueDate, deductionAmount }) => (
+        <ListRow
+          leading={<Avatar name={name} />}
+          title={name}
+          subtitle={t('payroll.due', { count: advanceCount, date: formatShortDate(firstDueDate) })}
+          value={formatRupiah(deductionAmount)}
+          onPress={() => openScreen('Employee', { id })}
+        />
+      )}
+      emptyState={{
+        icon: 'receipt',
+        tone: 'purple',
+        title: t('payroll.empty.title'),
+        message: t('payroll.empty.message'),
+      }}
+    />
+  );
+}

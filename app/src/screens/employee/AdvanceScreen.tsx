@@ -1,0 +1,141 @@
+import { employmentRoutes } from '@bekal/core/employment/routes';
+import type { AdvanceDetail } from '@bekal/core/employment/schemas';
+import { PENDING_ADVANCE_STATUSES } from '@bekal/core/employment/status';
+import { OVERDUE_LOAN_STATUSES } from '@bekal/core/loans/status';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AdvanceFigures } from '@/components/employment/AdvanceFigures';
+import { AdvanceProgress } from '@/components/employment/AdvanceProgress';
+import { AdvanceResult } from '@/components/employment/AdvanceResult';
+import { AdvanceStatusPill } from '@/components/employment/AdvanceRows';
+import { RequestDecisionButtons, RequestLimitCard } from '@/components/employment/RequestDecision';
+import { ADVANCE_POLL_INTERVAL_MS } from '@/components/employment/use-employment-overview';
+import { WithdrawButton } from '@/components/employment/WithdrawButton';
+import { Screen } from '@/components/layout/Screen';
+import { LoanStatusPill } from '@/components/loans/LoanStatusPill';
+import { Button } from '@/components/ui/Button';
+import { RowCard } from '@/components/ui/Card';
+import { Hero } from '@/components/ui/Hero';
+import { ListRow } from '@/components/ui/ListRow';
+import { useApiQuery } from '@/hooks/use-api-query';
+import { useFormat } from '@/hooks/use-format';
+import { goBack, openScreen } from '@/navigation/actions';
+import type { ScreenProps } from '@/navigation/params';
+
+function AdvanceHero({ advance }: { advance: AdvanceDetail }): ReactNode {
+  const { t } = useTranslation(['advances', 'common']);
+  const { formatRupiah } = useFormat();
+  const { status, dueDate, employerView } = advance;
+  const viewer = employerView ? 'employer' : 'employee';
+  const overdueStatus = OVERDUE_LOAN_STATUSES.find(
+    (candidate) => candidate === employerView?.loanStatus,
+  );
+  const movesMoney = PENDING_ADVANCE_STATUSES.includes(status) || dueDate !== null;
+  const stats = (['netAmount', 'totalAmount'] as const).map((name) => ({
+    label: t(`figures.${viewer}.${name}`),
+    value: formatRupiah(advance[name]),
+  }));
+  return (
+    <Hero
+      label={t('common:amount')}
+      amount={formatRupiah(advance.amount)}
+      accessory={
+        overdueStatus ? (
+          <LoanStatusPill status={overdueStatus} />
+        ) : (
+          <AdvanceStatusPill status={status} />
+        )
+      }
+      stats={movesMoney ? stats : undefined}
+    />
+  );
+}
+
+function RelatedRecords({ advance }: { advance: AdvanceDetail }): ReactNode {
+  const { t } = useTranslation(['advances', 'common']);
+  const { id, employmentId, employeeName, businessName, note, employerView } = advance;
+  return (
+    <RowCard>
+      {employerView ? (
+        <ListRow
+          icon="person"
+          tone="purple"
+          title={employeeName}
+          subtitle={t('common:roles.employee')}
+          onPress={() => openScreen('Employee', { id: employmentId })}
+        />
+      ) : (
+        <ListRow
+          icon="storefront"
+          tone="purple"
+          title={businessName}
+          subtitle={t('detail.employer')}
+        />
+      )}
+      {note !== null && <ListRow icon="chatbubble" title={t('detail.note')} subtitle={note} />}
+      {employerView?.loanStatus && (
+        <ListRow
+          icon="document-text"
+          tone="info"
+          title={t('detail.loan')}
+          subtitle={t('detail.loanHint')}
+          onPress={() => openScreen('Loan', { id })}
+        />
+      )}
+    </RowCard>
+  );
+}
+
+export function AdvanceScreen({ params }: ScreenProps<'Advance'>): ReactNode {
+  const { t } = useTranslation(['advances', 'loans']);
+  const [approvedAdvance, setApprovedAdvance] = useState<AdvanceDetail | null>(null);
+  const query = useApiQuery(
+    employmentRoutes.getAdvance,
+    { params },
+    {
+      savesOffline: true,
+      getPollInterval: ({ status }) =>
+        PENDING_ADVANCE_STATUSES.includes(status) && ADVANCE_POLL_INTERVAL_MS,
+    },
+  );
+  const advance = query.data;
+  const title = t('loans:products.salary');
+  if (approvedAdvance?.id === params.id)
+    return <AdvanceResult advance={approvedAdvance} viewer="employer" onContinue={goBack} />;
+  if (!advance) return <Screen title={title} query={query} />;
+
+  const { status, employerView } = advance;
+  const viewer = employerView ? 'employer' : 'employee';
+  const request = status === 'requested' &&
+    employerView && { advance, allowance: employerView.allowance };
+  const repayButton = employerView && status === 'disbursed' && (
+    <Button
+      label={t('detail.repay')}
+      needsConnection
+      onPress={() => openScreen('Repayment', params)}
+    />
+  );
+  return (
+    <Screen
+      title={title}
+      query={query}
+      footer={
+        request ? (
+          <RequestDecisionButtons {...request} onApproved={setApprovedAdvance} />
+        ) : (
+          repayButton
+        )
+      }
+    >
+      <AdvanceHero advance={advance} />
+      {!request && <AdvanceProgress advance={advance} viewer={viewer} />}
+      <RelatedRecords advance={advance} />
+      {request && <RequestLimitCard {...request} />}
+      <AdvanceFigures quote={advance} viewer={viewer} />
+      {request && <AdvanceProgress advance={advance} viewer={viewer} />}
+      {!employerView && PENDING_ADVANCE_STATUSES.includes(status) && (
+        <WithdrawButton advance={advance} />
+      )}
+    </Screen>
+  );
+}
