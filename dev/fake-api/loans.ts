@@ -131,6 +131,7 @@ export function createLoanRoutes(state: FakeState): FakeRoute[] {
       openLoanCounts: { cash: 1, invoice: 0, salary: 0 },
       remainingAmount: activeLoan.totalAmount - activeLoan.repaidAmount,
       nextInstallment: listUnpaidInstallments(activeLoan)[0] ?? null,
+      score: { score: 712, band: 'B' as const },
       offer: null,
     })),
     fakeRoute(loanRoutes.applyForLoan, ({ body }) => {

@@ -1,17 +1,41 @@
 import type { DocumentSummary } from '@bekal/core/documents/routes';
 import type { ApplicationInput } from '@bekal/core/loans/inputs';
+import { suggestInvoiceTenor } from '@bekal/core/loans/rules';
+import type { LoanDetail } from '@bekal/core/loans/schemas';
+import { v4 as generateUuid } from 'uuid';
 import { openScreen } from '@/navigation/actions';
+import { getServerToday } from '@/store/connection';
 import { getDraft, saveDraft } from '@/store/user-data';
 
 export const APPLICATION_DRAFT_KEY = 'loanApplication';
 /** The form holds document ids. Their names and kinds are kept under this key. */
-export const APPLICATION_DOCUMENTS_KEY = 'loanApplicationDocuments';
+const DOCUMENTS_KEY = 'loanApplicationDocuments';
+
+function getApplicationDraft(): Partial<ApplicationInput> {
+  return getDraft(APPLICATION_DRAFT_KEY) ?? {};
+}
+
+function getDocumentsById(): Record<string, DocumentSummary> {
+  return getDraft(DOCUMENTS_KEY) ?? {};
+}
+
+export function listApplicationDocuments(documentIds: string[]): DocumentSummary[] {
+  return documentIds.flatMap((id) => getDocumentsById()[id] ?? []);
+}
 
 export function addApplicationDocument(document: DocumentSummary): void {
-  saveDraft(APPLICATION_DOCUMENTS_KEY, [
-    ...(getDraft<DocumentSummary[]>(APPLICATION_DOCUMENTS_KEY) ?? []),
-    document,
-  ]);
+  saveDraft(DOCUMENTS_KEY, { ...getDocumentsById(), [document.id]: document });
+}
+
+export function clearApplication(): void {
+  saveDraft(APPLICATION_DRAFT_KEY, undefined);
+  saveDraft(DOCUMENTS_KEY, undefined);
+}
+
+/** Opens the application form on `product`. Every drafted answer is kept. */
+export function resumeApplication(product: ApplicationInput['product']): void {
+  saveDraft(APPLICATION_DRAFT_KEY, { ...getApplicationDraft(), product });
+  openScreen('LoanApplication');
 }
 
 /** Opens the application form with `values` and `documents` filled in. A drafted purpose and statements are kept. */
@@ -19,16 +43,32 @@ export function startApplication(
   values: Partial<ApplicationInput>,
   documents: DocumentSummary[] = [],
 ): void {
-  const { purpose = '', docs = [] } =
-    getDraft<Partial<ApplicationInput>>(APPLICATION_DRAFT_KEY) ?? {};
-  const draftedStatements = (getDraft<DocumentSummary[]>(APPLICATION_DOCUMENTS_KEY) ?? []).filter(
-    ({ id, kind }) =>
-      kind === 'statement' &&
-      docs.includes(id) &&
-      !documents.some((document) => document.id === id),
+  const { purpose = '', docs = [] } = getApplicationDraft();
+  const draftedStatements = listApplicationDocuments(docs).filter(
+    ({ kind }) => kind === 'statement',
   );
-  const allDocuments = [...draftedStatements, ...documents];
-  saveDraft(APPLICATION_DOCUMENTS_KEY, allDocuments);
-  saveDraft(APPLICATION_DRAFT_KEY, { purpose, ...values, docs: allDocuments.map(({ id }) => id) });
+  for (const document of documents) addApplicationDocument(document);
+  saveDraft(APPLICATION_DRAFT_KEY, {
+    requestId: generateUuid(),
+    purpose,
+    ...(values.invoiceDue && { tenor: suggestInvoiceTenor(values.invoiceDue, getServerToday()) }),
+    ...values,
+    docs: [...new Set([...draftedStatements, ...documents].map(({ id }) => id))],
+  });
   openScreen('LoanApplication');
+}
+
+/** Starts a new application from the answers and documents of a rejected or cancelled one. */
+export function restartApplication(loan: LoanDetail, product: ApplicationInput['product']): void {
+  const answers = {
+    product,
+    amount: loan.amount,
+    tenor: loan.tenor,
+    purpose: loan.purpose ?? '',
+    invoiceNo: loan.invoiceNo ?? undefined,
+    clientName: loan.clientName ?? undefined,
+    invoiceValue: loan.invoiceValue ?? undefined,
+    invoiceDue: loan.invoiceDue ?? undefined,
+  };
+  startApplication(answers, loan.documents);
 }

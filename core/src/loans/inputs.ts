@@ -24,6 +24,7 @@ export const termsSchema = z.object({
   adminFee: feeSchema,
   insurance: feeSchema,
 });
+export const TERM_FIELDS = termsSchema.keyof().options;
 
 const loanRequestSchema = termsSchema
   .partial()

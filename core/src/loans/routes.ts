@@ -108,6 +108,16 @@ export const loanRoutes = {
     body: repaymentInputSchema,
     response: loanPaymentSchema,
   },
+  downloadLoanReceipt: {
+    method: 'GET',
+    path: '/loans/:id/receipts/:installmentNo',
+    summary: 'Download the receipt of the payment that covered an installment, as a PDF',
+    access: ACCESS.verifiedBusiness,
+    kind: 'download',
+    params: idParamsSchema.extend({
+      installmentNo: z.coerce.number<number>().int().min(1).max(MAX_TENOR),
+    }),
+  },
   enableAutoPay: {
     method: 'PUT',
     path: '/loans/:id/auto-pay',

@@ -1,4 +1,5 @@
 import { addMonths, type CalendarDate } from '../dates/calendar';
+import type { DocumentKind } from '../documents/limits';
 import { ExactDecimal } from '../money/decimal';
 import { calculatePercentage, type Rupiah } from '../money/rupiah';
 import type { Refusal } from '../refusals/refusal';
@@ -27,11 +28,16 @@ export function getMaxInvoiceAdvance(invoiceValue: Rupiah): Rupiah {
   return calculatePercentage(invoiceValue, MAX_INVOICE_ADVANCE_RATE).floor().toNumber();
 }
 
+/** Returns the smallest invoice value that allows an advance of `amount`. */
+export function getMinInvoiceValue(amount: Rupiah): Rupiah {
+  return new ExactDecimal(amount).times(100).dividedBy(MAX_INVOICE_ADVANCE_RATE).ceil().toNumber();
+}
+
 export function roundDownToFundingUnit(amount: Rupiah): Rupiah {
   return amount - (amount % FUNDING_UNIT);
 }
 
-function getMaxAmount({ product, invoiceValue }: RequestedAmount): Rupiah {
+export function getMaxAmount({ product, invoiceValue }: Omit<RequestedAmount, 'amount'>): Rupiah {
   if (product !== 'invoice' || invoiceValue === undefined) return MAX_LOAN_AMOUNT;
   return Math.min(getMaxInvoiceAdvance(invoiceValue), MAX_LOAN_AMOUNT);
 }
@@ -76,6 +82,17 @@ export function checkTerms(parameters: LoanParameters): Refusal | null {
     return { code: 'yield_too_high', figures: { investorYield }, field: 'annualRate' };
   }
   return yearlyCost === null ? { code: 'fees_exceed_amount', field: 'amount' } : null;
+}
+
+export function checkApplicationDocuments(
+  product: LoanProduct,
+  documents: { kind: DocumentKind }[],
+): Refusal | null {
+  const kinds = documents.map((document) => document.kind);
+  if (!kinds.includes('statement')) return { code: 'statement_required', field: 'docs' };
+  return product === 'invoice' && !kinds.includes('invoice')
+    ? { code: 'invoice_document_required', field: 'docs' }
+    : null;
 }
 
 export function checkInvoiceDue(invoiceDue: CalendarDate, today: CalendarDate): Refusal | null {

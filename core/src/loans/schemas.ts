@@ -120,6 +120,8 @@ export const borrowerSummarySchema = z.object({
   remainingAmount: rupiahSchema,
   /** The oldest unpaid installment of any loan. */
   nextInstallment: upcomingInstallmentSchema.nullable(),
+  /** The business's latest credit score. */
+  score: z.object({ score: z.int(), band: z.enum(BANDS) }).nullable(),
   /** The unanswered offer that expires first. */
   offer: z
     .object({

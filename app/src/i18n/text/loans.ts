@@ -34,6 +34,28 @@ export const loansText = defineText({
     tenor: 'Tenor',
     shorterTenor: 'One month less',
     longerTenor: 'One month more',
+    tenorPresets: 'Common tenors, in months',
+    leftToRepay: 'Left to repay',
+    installmentPosition: 'Installment {{no}} of {{tenor}}',
+    installmentRange: 'Installments {{firstNo}}–{{lastNo}} of {{tenor}}',
+    due: {
+      today: 'Due today',
+      ahead_one: 'Due tomorrow',
+      ahead_other: 'Due in {{count}} days',
+      late_one: '{{count}} day late',
+      late_other: '{{count}} days late',
+    },
+    plan: {
+      month: 'Month {{no}}',
+      months: 'Months {{firstNo}}–{{lastNo}}',
+      note: 'Months count from the day of disbursement. Paying off early is free.',
+    },
+    invoice: {
+      invoiceNo: 'Invoice number',
+      clientName: 'Client',
+      invoiceValue: 'Invoice value',
+      invoiceDue: 'Invoice due date',
+    },
     terms: {
       annualRate: 'Annual rate',
       originationRate: 'Origination',
@@ -42,6 +64,8 @@ export const loansText = defineText({
     },
     figures: {
       installment: 'Monthly installment',
+      shortInstallment: 'Installment',
+      shortYearlyCost: 'Yearly cost',
       interest: 'Interest at {{annualRate, percent}}',
       total: 'Total to repay',
       origination: 'Origination, {{originationRate, percent}}',
@@ -83,6 +107,26 @@ export const loansText = defineText({
     tenor: 'Tenor',
     shorterTenor: 'Kurangi satu bulan',
     longerTenor: 'Tambah satu bulan',
+    tenorPresets: 'Pilihan tenor, dalam bulan',
+    leftToRepay: 'Sisa pembayaran',
+    installmentPosition: 'Cicilan ke-{{no}} dari {{tenor}}',
+    installmentRange: 'Cicilan {{firstNo}}–{{lastNo}} dari {{tenor}}',
+    due: {
+      today: 'Jatuh tempo hari ini',
+      ahead_other: '{{count}} hari lagi',
+      late_other: 'Telat {{count}} hari',
+    },
+    plan: {
+      month: 'Bulan {{no}}',
+      months: 'Bulan {{firstNo}}–{{lastNo}}',
+      note: 'Dihitung sejak tanggal pencairan. Pelunasan lebih awal bebas biaya.',
+    },
+    invoice: {
+      invoiceNo: 'Nomor faktur',
+      clientName: 'Klien',
+      invoiceValue: 'Nilai faktur',
+      invoiceDue: 'Jatuh tempo faktur',
+    },
     terms: {
       annualRate: 'Bunga per tahun',
       originationRate: 'Provisi',
@@ -91,6 +135,8 @@ export const loansText = defineText({
     },
     figures: {
       installment: 'Cicilan per bulan',
+      shortInstallment: 'Cicilan',
+      shortYearlyCost: 'Beban tahunan',
       interest: 'Bunga {{annualRate, percent}}',
       total: 'Total pembayaran',
       origination: 'Provisi, {{originationRate, percent}}',

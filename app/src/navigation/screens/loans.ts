@@ -1,9 +1,10 @@
 import { ACCESS } from '@bekal/core/api/access';
-import { LoanApplicationScreen } from '@/screens/business/loans/LoanApplicationScreen';
+import { LoanApplicationScreen } from '@/screens/business/loans/application/LoanApplicationScreen';
 import { LoanListScreen } from '@/screens/business/loans/LoanListScreen';
-import { LoanScreen } from '@/screens/business/loans/LoanScreen';
+import { LoanScreen } from '@/screens/business/loans/loan/LoanScreen';
 import { LoansHubScreen } from '@/screens/business/loans/LoansHubScreen';
-import { RepaymentScreen } from '@/screens/business/loans/RepaymentScreen';
+import { ReceiptScreen } from '@/screens/business/loans/repayment/ReceiptScreen';
+import { PayoffScreen, RepaymentScreen } from '@/screens/business/loans/repayment/RepaymentScreen';
 import { SimulatorScreen } from '@/screens/business/loans/SimulatorScreen';
 import type { ScreenDefinitions } from '../params';
 
@@ -15,6 +16,8 @@ declare module '../params' {
     Loans: undefined;
     Loan: { id: string };
     Repayment: { id: string };
+    LoanPayoff: { id: string };
+    LoanReceipt: { id: string; installmentNo: string };
   }
 }
 
@@ -31,6 +34,16 @@ export const loansScreens = {
   Repayment: {
     component: RepaymentScreen,
     path: 'loans/:id/repay',
+    access: ACCESS.verifiedBusiness,
+  },
+  LoanPayoff: {
+    component: PayoffScreen,
+    path: 'loans/:id/pay-off',
+    access: ACCESS.verifiedBusiness,
+  },
+  LoanReceipt: {
+    component: ReceiptScreen,
+    path: 'loans/:id/receipts/:installmentNo',
     access: ACCESS.verifiedBusiness,
   },
 } satisfies ScreenDefinitions;

@@ -49,6 +49,21 @@ async function findWaitingOffer(
   return offer ?? null;
 }
 
+async function findLatestScore(
+  { db }: DatabaseContext,
+  borrowerId: string,
+): Promise<BorrowerSummary['score']> {
+  const businessId = db.selectFrom('businesses').select('id').where('ownerId', '=', borrowerId);
+  const score = await db
+    .selectFrom('creditScores')
+    .select(['score', 'band'])
+    .where('businessId', '=', businessId)
+    .orderBy('id', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return score ?? null;
+}
+
 /** Reads only open loans, so its cost does not grow with the borrower's history. */
 export async function getBorrowerSummary(
   context: DatabaseContext,
@@ -74,6 +89,7 @@ export async function getBorrowerSummary(
     },
     remainingAmount: sumRupiah(activeLoans.map((loan) => loan.totalAmount - loan.repaidAmount)),
     nextInstallment,
+    score: await findLatestScore(context, borrowerId),
     offer: await findWaitingOffer(context, borrowerId),
   };
 }

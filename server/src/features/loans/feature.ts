@@ -12,6 +12,7 @@ import { loanLedgerChecks } from './ledger-checks';
 import { getLoan, listBorrowerLoans, loadLoanDetail, lockLoan, requireBorrower } from './queries';
 import { autoPaySweep, setAutoPay } from './repayment/auto-pay';
 import { delinquencySweep } from './repayment/delinquency';
+import { renderReceipt } from './repayment/receipt';
 import { reminderSweep } from './repayment/reminders';
 import { payInstallments } from './repayment/repayment';
 import type { LoanRow } from './tables';
@@ -92,6 +93,11 @@ export const loansFeature: Feature = {
         lastInstallmentNo: loan.tenor,
         isAutomatic: false,
       });
+    }),
+
+    implementRoute(loanRoutes.downloadLoanReceipt, async ({ context, user, params, language }) => {
+      const loan = requireBorrower(await getLoan(context, params.id), user.id);
+      return renderReceipt(context, loan, params.installmentNo, language);
     }),
 
     implementRoute(loanRoutes.enableAutoPay, async ({ context, user, params }) => {

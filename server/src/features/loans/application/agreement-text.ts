@@ -3,8 +3,8 @@ import type { LocalizedText } from '@bekal/core/i18n/language';
 export const AGREEMENT_LABELS = {
   title: { en: 'Loan agreement', id: 'Perjanjian pinjaman' },
   subtitle: {
-    en: 'Reference {{loanId}} · concluded {{concludedAt, datetime}}',
-    id: 'Referensi {{loanId}} · disepakati {{concludedAt, datetime}}',
+    en: 'Loan {{reference}} · concluded {{concludedAt, datetime}}',
+    id: 'Pinjaman {{reference}} · disepakati {{concludedAt, datetime}}',
   },
   parties: { en: 'Parties', id: 'Para pihak' },
   borrower: { en: 'Borrower', id: 'Penerima dana' },

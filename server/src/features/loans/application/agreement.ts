@@ -2,6 +2,7 @@ import { PDF_TYPE } from '@bekal/core/documents/limits';
 import type { Figures, Language } from '@bekal/core/i18n/language';
 import { formatMessage } from '@bekal/core/i18n/messages';
 import { DEFAULT_AFTER_DAYS } from '@bekal/core/loans/limits';
+import { getLoanReference } from '@bekal/core/loans/reference';
 import { simulateLoan } from '@bekal/core/loans/simulation';
 import { formatPercent, formatRupiah } from '@bekal/core/money/format';
 import { roundToRupiah } from '@bekal/core/money/rupiah';
@@ -70,7 +71,7 @@ export async function storeAgreement(context: DataContext, loan: LoanRow): Promi
       title,
       formatMessage(
         LABELS.subtitle,
-        { loanId: loan.id, concludedAt: context.clock.getNow() },
+        { reference: getLoanReference(loan.id), concludedAt: context.clock.getNow() },
         language,
       ),
     );
@@ -94,7 +95,7 @@ export async function storeAgreement(context: DataContext, loan: LoanRow): Promi
       );
     }
   });
-  const fileName = `${title} ${loan.id.slice(-8)}.pdf`;
+  const fileName = `${title} ${getLoanReference(loan.id)}.pdf`;
   const document = await storeDocument(context, {
     ownerId: loan.borrowerId,
     kind: 'agreement',

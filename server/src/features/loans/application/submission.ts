@@ -1,5 +1,5 @@
 import { INVOICE_FIELDS, type ApplicationInput } from '@bekal/core/loans/inputs';
-import { checkInvoiceDue, isFastTrack } from '@bekal/core/loans/rules';
+import { checkApplicationDocuments, checkInvoiceDue, isFastTrack } from '@bekal/core/loans/rules';
 import {
   resolveTerms,
   simulateLoan,
@@ -89,10 +89,7 @@ async function attachDocuments(
   const documents = (await getOwnedDocuments(context, loan.borrowerId, documentIds)).filter(
     ({ kind }) => kind === 'statement' || (kind === 'invoice' && loan.product === 'invoice'),
   );
-  const kinds = documents.map((document) => document.kind);
-  if (!kinds.includes('statement')) throw new RefusalError('statement_required', {}, 'docs');
-  if (loan.product === 'invoice' && !kinds.includes('invoice'))
-    throw new RefusalError('invoice_document_required', {}, 'docs');
+  throwIfRefused(checkApplicationDocuments(loan.product, documents));
   await context.db
     .insertInto('loanDocuments')
     .values(documents.map((document) => ({ loanId: loan.id, documentId: document.id })))

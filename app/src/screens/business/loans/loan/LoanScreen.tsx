@@ -1,0 +1,135 @@
+import { getLoanReference } from '@bekal/core/loans/reference';
+import { loanRoutes } from '@bekal/core/loans/routes';
+import type { LoanDetail } from '@bekal/core/loans/schemas';
+import { simulateLoan } from '@bekal/core/loans/simulation';
+import { PENDING_LOAN_STATUSES } from '@bekal/core/loans/status';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '@/components/layout/Screen';
+import { LoanAnswers } from '@/components/loans/LoanAnswers';
+import { LoanMilestones } from '@/components/loans/LoanMilestones';
+import { PlannedSchedule } from '@/components/loans/PlannedSchedule';
+import { ScheduleSection } from '@/components/loans/ScheduleSection';
+import { FeeBreakdown } from '@/components/loans/SimulationFigures';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { DetailRow } from '@/components/ui/DetailRow';
+import { Divider, Row } from '@/components/ui/Layout';
+import { Section } from '@/components/ui/Section';
+import { useFormat } from '@/hooks/use-format';
+import { useMoneyAction } from '@/hooks/use-money-action';
+import { openScreen } from '@/navigation/actions';
+import type { ScreenProps } from '@/navigation/params';
+import { restartApplication } from '@/services/loan-application';
+import { showConfirmation } from '@/services/toast';
+import { useLoan } from '../use-loan';
+import { AutoPayCard } from './AutoPayCard';
+import { AgreementButton, LoanDocuments } from './LoanDocuments';
+import { LoanHero } from './LoanHero';
+import { NextInstallmentCard } from './NextInstallmentCard';
+import { OfferComparison } from './OfferComparison';
+import { StatusNotices } from './StatusNotices';
+import { WithdrawButton } from './WithdrawButton';
+
+function isRejectedOrCancelled({ status }: LoanDetail): boolean {
+  return status === 'rejected' || status === 'cancelled';
+}
+
+function OfferButtons({ loan }: { loan: LoanDetail }): ReactNode {
+  const { t } = useTranslation('loanPage');
+  const { id, amount, totalAmount } = loan;
+  const acceptOffer = useMoneyAction(loanRoutes.acceptLoanOffer, {
+    target: { type: 'loan', id },
+    onSuccess: () => showConfirmation(t('offer.accepted')),
+  });
+  return (
+    <Row wraps gap="small">
+      <WithdrawButton loan={loan} />
+      <Button
+        label={t('offer.accept')}
+        fills
+        needsConnection
+        onPress={() => acceptOffer({ params: { id } }, t('offer.summary', { amount, totalAmount }))}
+      />
+    </Row>
+  );
+}
+
+function TermsSection({ loan }: { loan: LoanDetail }): ReactNode {
+  const { t } = useTranslation(['loanPage', 'loans']);
+  const { formatRupiah } = useFormat();
+  const simulation = simulateLoan(loan);
+  return (
+    <Section title={t(loan.agreementId ? 'agreedTerms' : 'estimatedTerms')}>
+      <Card>
+        <DetailRow
+          label={t('loans:figures.interest', { annualRate: loan.annualRate })}
+          value={formatRupiah(simulation.interest)}
+        />
+        <DetailRow label={t('loans:figures.total')} value={formatRupiah(simulation.total)} />
+        <Divider />
+        <FeeBreakdown simulation={simulation} />
+      </Card>
+    </Section>
+  );
+}
+
+function LoanContent({ loan }: { loan: LoanDetail }): ReactNode {
+  const { t } = useTranslation('loanPage');
+  const isOffer = loan.status === 'approved';
+  const showsProgress = !isOffer && !isRejectedOrCancelled(loan);
+  const nextInstallment = loan.installments[loan.paidInstallmentCount];
+  return (
+    <>
+      <LoanHero loan={loan} />
+      <StatusNotices loan={loan} />
+      {isOffer && <OfferComparison loan={loan} />}
+      {isOffer && <PlannedSchedule schedule={simulateLoan(loan).schedule} />}
+      {showsProgress && <LoanMilestones loan={loan} />}
+      {nextInstallment && <NextInstallmentCard loan={loan} installment={nextInstallment} />}
+      {nextInstallment && <AutoPayCard loan={loan} />}
+      <ScheduleSection
+        installments={loan.installments}
+        onOpenReceipt={(no) =>
+          openScreen('LoanReceipt', { id: loan.id, installmentNo: String(no) })
+        }
+      />
+      <Section title={t('details')}>
+        <Card>
+          <LoanAnswers answers={loan} />
+          <DetailRow label={t('reference')} value={getLoanReference(loan.id)} />
+        </Card>
+      </Section>
+      {showsProgress && <TermsSection loan={loan} />}
+      <LoanDocuments loan={loan} />
+      {PENDING_LOAN_STATUSES.includes(loan.status) && !isOffer && <WithdrawButton loan={loan} />}
+    </>
+  );
+}
+
+export function LoanScreen({ params }: ScreenProps<'Loan'>): ReactNode {
+  const { t } = useTranslation(['loanPage', 'loans']);
+  const query = useLoan(params.id);
+  const loan = query.data;
+  if (!loan) return <Screen title={t('title')} query={query} />;
+
+  const { product } = loan;
+  const restartButton = isRejectedOrCancelled(loan) && product !== 'salary' && (
+    <Button
+      icon="refresh"
+      label={t('startAgain')}
+      onPress={() => restartApplication(loan, product)}
+    />
+  );
+  return (
+    <Screen
+      title={t(`loans:products.${product}`)}
+      headerAction={<AgreementButton loan={loan} />}
+      query={query}
+      contentKey={loan.status}
+      footer={loan.status === 'approved' ? <OfferButtons loan={loan} /> : restartButton}
+    >
+      <LoanContent loan={loan} />
+    </Screen>
+  );
+}

@@ -1,0 +1,132 @@
+import { loanRoutes } from '@bekal/core/loans/routes';
+import type { Installment, LoanDetail, LoanPayment } from '@bekal/core/loans/schemas';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '@/components/layout/Screen';
+import { DuePill } from '@/components/loans/DuePill';
+import { BalanceAfter } from '@/components/money/BalanceAfter';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { DetailRow } from '@/components/ui/DetailRow';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Hero } from '@/components/ui/Hero';
+import { useAccount } from '@/hooks/use-account';
+import type { ApiQuery } from '@/hooks/use-api-query';
+import { useFormat } from '@/hooks/use-format';
+import { useMoneyAction } from '@/hooks/use-money-action';
+import { returnToScreen } from '@/navigation/actions';
+import type { ScreenProps } from '@/navigation/params';
+import { useLoan } from '../use-loan';
+import { PaymentSubject } from './PaymentSubject';
+import { Receipt } from './ReceiptScreen';
+
+interface PaymentReviewProps {
+  query: ApiQuery<LoanDetail>;
+  loan: LoanDetail;
+  /** The oldest unpaid one. */
+  installment: Installment;
+  isPayoff: boolean;
+  onPaid: (payment: LoanPayment) => void;
+}
+
+function PaymentReview({
+  query,
+  loan,
+  installment,
+  isPayoff,
+  onPaid,
+}: PaymentReviewProps): ReactNode {
+  const { t } = useTranslation('loanPage');
+  const { formatDate, formatRupiah } = useFormat();
+  const account = useAccount().data;
+  const { id } = loan;
+  const { no, dueDate } = installment;
+  const remainingAmount = loan.totalAmount - loan.repaidAmount;
+  const amount = isPayoff ? remainingAmount : installment.amount;
+  const kind = isPayoff ? 'payoff' : 'installment';
+  const sendPayment = useMoneyAction(
+    isPayoff ? loanRoutes.payOffLoan : loanRoutes.repayInstallment,
+    {
+      target: { type: 'loan', id },
+      onSuccess: onPaid,
+    },
+  );
+  return (
+    <Screen
+      title={t(isPayoff ? 'payOff' : 'repay')}
+      query={query}
+      footer={
+        <Button
+          label={t('repayment.confirm', { amount })}
+          needsConnection
+          isDisabled={account && account.balance < amount}
+          onPress={() =>
+            sendPayment(
+              { params: { id }, body: { installmentNo: no } },
+              t(`repayment.${kind}.summary`, { amount }),
+            )
+          }
+        />
+      }
+    >
+      <Hero
+        label={t(`repayment.${kind}.label`)}
+        amount={formatRupiah(amount)}
+        accessory={!isPayoff && <DuePill dueDate={dueDate} />}
+      />
+      <Card>
+        <PaymentSubject loan={loan} firstNo={no} lastNo={isPayoff ? loan.tenor : no} />
+        {!isPayoff && <DetailRow label={t('repayment.dueDate')} value={formatDate(dueDate)} />}
+        <DetailRow label={t('repayment.fee')} value={formatRupiah(0)} valueColor="good" />
+        <DetailRow
+          label={t('repayment.leftAfter')}
+          value={formatRupiah(remainingAmount - amount)}
+        />
+      </Card>
+      {account && (
+        <Card>
+          <DetailRow label={t('repayment.balance')} value={formatRupiah(account.balance)} />
+          <BalanceAfter balance={account.balance} amount={amount} />
+        </Card>
+      )}
+    </Screen>
+  );
+}
+
+function PaymentFlow({ id, isPayoff }: { id: string; isPayoff: boolean }): ReactNode {
+  const { t } = useTranslation('loanPage');
+  const [payment, setPayment] = useState<LoanPayment | null>(null);
+  const query = useLoan(id);
+  const loan = query.data;
+  const installment = loan?.installments[loan.paidInstallmentCount];
+  if (loan && payment) return <Receipt loan={loan} payment={payment} />;
+  if (loan && installment)
+    return (
+      <PaymentReview
+        query={query}
+        loan={loan}
+        installment={installment}
+        isPayoff={isPayoff}
+        onPaid={setPayment}
+      />
+    );
+  return (
+    <Screen title={t('repay')} query={query}>
+      <EmptyState
+        icon="checkmark-done"
+        tone="good"
+        title={t('repayment.nothingDue.title')}
+        message={t('repayment.nothingDue.message')}
+        action={{ label: t('openLoan'), onPress: () => returnToScreen('Loan', { id }) }}
+      />
+    </Screen>
+  );
+}
+
+export function RepaymentScreen({ params }: ScreenProps<'Repayment'>): ReactNode {
+  return <PaymentFlow id={params.id} isPayoff={false} />;
+}
+
+export function PayoffScreen({ params }: ScreenProps<'LoanPayoff'>): ReactNode {
+  return <PaymentFlow id={params.id} isPayoff />;
+}
