@@ -60,7 +60,7 @@ function createSubmittedLoan(state: FakeState, application: ApplicationInput): L
   };
 }
 
-function createDisbursedLoan(state: FakeState): LoanDetail {
+export function createDisbursedLoan(state: FakeState): LoanDetail {
   const loan = createSubmittedLoan(state, SAMPLE_APPLICATION);
   const today = getJakartaDate(state.getNow());
   return {

@@ -3,6 +3,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { VerificationGate } from '@/components/account/VerificationGate';
 import { CrashBoundary } from '@/components/layout/CrashBoundary';
 import { IsTabContext } from '@/components/layout/ScreenFrame';
+import { useIsSidebarScreen } from '@/components/reviewer/console/use-console';
 import { ScreenFocusContext } from '@/hooks/use-screen-focus';
 import { useRole } from '@/store/session';
 import type { ScreenName } from './params';
@@ -14,6 +15,7 @@ export function ScreenHost(): ReactNode {
   const route = useRoute();
   const isFocused = useIsFocused();
   const role = useRole();
+  const isSidebarScreen = useIsSidebarScreen(route.name);
   const definition = SCREENS[route.name as ScreenName];
   if (!definition) throw new Error(`screen ${route.name} is not in SCREENS`);
 
@@ -22,7 +24,7 @@ export function ScreenHost(): ReactNode {
   const content = <Component params={route.params} />;
   return (
     <ScreenFocusContext value={isFocused}>
-      <IsTabContext value={isTabScreen(role, route.name)}>
+      <IsTabContext value={isSidebarScreen || isTabScreen(role, route.name)}>
         <CrashBoundary>
           {access.type === 'role' && access.requiresVerification ? (
             <VerificationGate>{content}</VerificationGate>

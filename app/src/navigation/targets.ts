@@ -13,7 +13,7 @@ const TARGET_OPENERS: Record<TargetType, (id: string | null) => void> = {
   card: (id) => (id ? openScreen('Card', { id }) : openScreen('Cards')),
   payment_link: (id) => (id ? openScreen('PaymentLink', { id }) : openScreen('PaymentLinks')),
   auto_plan: () => openScreen('AutoFunding'),
-  gold: () => openScreen('Gold'),
+  gold: (id) => (id ? openScreen('GoldReceipt', { id }) : openScreen('Gold')),
   bond_order: (id) => (id ? openScreen('BondOrder', { id }) : openScreen('Bonds')),
   operations: () => openScreen('TransferOperations'),
 };

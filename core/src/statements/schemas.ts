@@ -56,7 +56,7 @@ export const statementRowSchema = z.object({
 });
 export type StatementRow = z.output<typeof statementRowSchema>;
 
-const cashFlowSummarySchema = z.object({
+export const cashFlowSummarySchema = z.object({
   months: z.array(z.object({ month: monthSchema, cashIn: rupiahSchema, cashOut: rupiahSchema })),
   averageMonthlyIn: rupiahSchema,
   averageMonthlyOut: rupiahSchema,

@@ -19,8 +19,10 @@ export const ActivityRow = memo(function ActivityRow({
   const isIncoming = entry.amount > 0;
   const categoryLabel = t(`categories.${entry.category}`);
   const time = formatRecentInstant(entry.at);
-  // A repayment's journal names the borrower for its investors, which tells the borrower nothing.
-  const counterparty = entry.category === 'loan_repayment' ? null : entry.counterparty;
+  // These journals name this user for the other side: the investors, or the employer.
+  const isOwnName =
+    entry.category === 'loan_repayment' || (entry.category === 'salary_advance' && isIncoming);
+  const counterparty = isOwnName ? null : entry.counterparty;
   return (
     <ListRow
       icon={isIncoming ? 'arrow-down' : 'arrow-up'}

@@ -1,62 +1,22 @@
 import type { Rupiah } from '@bekal/core/money/rupiah';
 import { statementRoutes } from '@bekal/core/statements/routes';
-import type { CashFlow, Statement } from '@bekal/core/statements/schemas';
+import type { Statement } from '@bekal/core/statements/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ColumnChart, LegendItem, type ChartSeries } from '@/components/charts/ColumnChart';
 import { QueryFallback } from '@/components/layout/QueryFallback';
 import { Card } from '@/components/ui/Card';
-import { Column, Divider, Row } from '@/components/ui/Layout';
+import { Column, Divider } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
-import { Stats } from '@/components/ui/Stats';
 import { Text } from '@/components/ui/Text';
 import { useApiQuery } from '@/hooks/use-api-query';
 import { useFormat } from '@/hooks/use-format';
 import { openScreen } from '@/navigation/actions';
+import { CashFlowChart } from './CashFlowChart';
 import { CashFlowChecks } from './CashFlowChecks';
 
 const SKELETON_HEIGHTS = [160, 52, 52];
-
-function CashFlowChart({ cashFlow }: { cashFlow: CashFlow }): ReactNode {
-  const { t } = useTranslation('statements');
-  const { formatRupiah, formatShortMonth } = useFormat();
-  const { months, firstDate, lastDate } = cashFlow;
-  const series: ChartSeries[] = [
-    { label: t('moneyIn'), color: 'accent' },
-    { label: t('moneyOut'), color: 'chartSecondary' },
-  ];
-  return (
-    <>
-      <ColumnChart
-        series={series}
-        groups={months.map(({ month, cashIn, cashOut }) => ({
-          key: month,
-          label: formatShortMonth(month),
-          values: [cashIn, cashOut],
-        }))}
-      />
-      <Row wraps gap="small" justify="space-between">
-        <Row>
-          {series.map((item) => (
-            <LegendItem key={item.color} {...item} />
-          ))}
-        </Row>
-        <Text variant="caption" color="secondaryText">
-          {t('period', { firstDate, lastDate })}
-        </Text>
-      </Row>
-      <Stats
-        stats={[
-          { label: t('review.averageIn'), value: formatRupiah(cashFlow.averageMonthlyIn) },
-          { label: t('review.averageOut'), value: formatRupiah(cashFlow.averageMonthlyOut) },
-        ]}
-      />
-      <Divider />
-    </>
-  );
-}
 
 function StatementLink({ statement }: { statement: Statement }): ReactNode {
   const { t } = useTranslation('statements');
@@ -105,10 +65,11 @@ export function CashFlowPanel({
     return (
       <>
         {cashFlow ? (
-          <CashFlowChart cashFlow={cashFlow} />
+          <CashFlowChart cashFlow={cashFlow} caption={t('period', cashFlow)} />
         ) : (
           <Notice tone="waiting" message={t('review.nothingRead')} />
         )}
+        <Divider />
         <Column gap="none">
           {cashFlow && (
             <CashFlowChecks {...query.data} cashFlow={cashFlow} installment={installment} />

@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { SIZES, SPACING, TEXT_VARIANTS } from '@/constants/theme';
 import { Text, type TextProps } from './Text';
 
-const AVERAGE_GLYPH_WIDTH_EM = 0.59;
+const AVERAGE_GLYPH_WIDTH_EM = 0.62;
 
 /** A headline amount. It shrinks to stay on one line inside a hero or a card. */
 export function AmountText({
