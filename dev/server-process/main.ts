@@ -1,0 +1,41 @@
+import { createServer } from '@bekal/server/create-server';
+import { createSnapBank } from '@bekal/server/gateways/bank/bank';
+import { createSmtpSender } from '@bekal/server/gateways/mail';
+import { createHttpSmsSender } from '@bekal/server/gateways/sms';
+import { systemClock, type Clock } from '@bekal/server/platform/clock';
+import { createPool, openDatabase } from '@bekal/server/platform/database/connection';
+import { createLogger } from '@bekal/server/platform/logger';
+import { readSettings } from '@bekal/server/platform/settings';
+import { openAdjustableClock } from '../clock';
+import type { ProcessCommand } from './server-process';
+
+const settings = readSettings(process.env);
+const logger = createLogger('error');
+const clockPool = createPool({ connectionString: settings.databaseUrl, max: 1 }, logger);
+const loadStoredClock = (): Promise<Clock> => openAdjustableClock(clockPool, systemClock.getNow());
+let storedClock = await loadStoredClock();
+const clock: Clock = { getNow: () => storedClock.getNow() };
+
+const server = await createServer({
+  settings,
+  logger,
+  clock,
+  db: openDatabase(settings.databaseUrl, logger),
+  mail: createSmtpSender(settings.mail),
+  sms: settings.sms && createHttpSmsSender(settings.sms),
+  bank: settings.bank && createSnapBank(settings.bank, clock),
+});
+
+async function runCommand(command: ProcessCommand): Promise<void> {
+  storedClock = await loadStoredClock();
+  if (command === 'run_due_work') await server.worker.runDueWork();
+  process.send?.('completed');
+}
+
+process.on('message', (command: ProcessCommand) => void runCommand(command));
+process.on('disconnect', () => process.exit());
+
+const { processRole, host, port } = settings;
+if (processRole !== 'api') await server.worker.start();
+if (processRole !== 'worker') await server.http.listen({ host, port });
+process.send?.('ready');

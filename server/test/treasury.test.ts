@@ -1,0 +1,106 @@
+import { execFile } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+import { auditRoutes } from '@bekal/core/audit/routes';
+import { DAY_MS, HOUR_MS } from '@bekal/core/dates/calendar';
+import { treasuryRoutes } from '@bekal/core/treasury/routes';
+import { createUser } from '@bekal/dev/scenarios/users';
+import { describe, expect, test } from 'vitest';
+import { recordOperatorMovement } from '../src/features/treasury/movements';
+import { sumOperatorBalance } from '../src/ledger/accounts';
+import { listInboxTitles, startTransferTests } from './support/transfers';
+
+const COMMAND_PATH = fileURLToPath(new URL('../src/commands/operator.ts', import.meta.url));
+
+const { environment, advanceBy, attemptTransfer } = await startTransferTests();
+const { bank, context } = environment;
+const reviewer = await createUser(environment, { role: 'reviewer' });
+
+async function getLatestCheck() {
+  return (await reviewer.callRoute(treasuryRoutes.listBankChecks, { query: {} })).items[0];
+}
+
+function runOperatorCommand(...commandArguments) {
+  const env = { ...process.env, DATABASE_URL: environment.variables.DATABASE_URL };
+  return promisify(execFile)(
+    process.execPath,
+    ['--import', 'tsx', COMMAND_PATH, ...commandArguments],
+    { env },
+  );
+}
+
+describe('the daily check', () => {
+  test('agrees after done, failed and pending transfers', async () => {
+    await attemptTransfer();
+    await attemptTransfer('refuse');
+    await attemptTransfer('stay_pending');
+    await advanceBy(DAY_MS);
+    expect(await getLatestCheck()).toMatchObject({
+      bankBalance: 2_600_000,
+      ledgerBalance: 2_800_000,
+      inTransit: 200_000,
+      difference: 0,
+    });
+  });
+
+  test('runs once a day while it agrees', async () => {
+    await advanceBy(DAY_MS);
+    const { checkedAt } = await getLatestCheck();
+    await advanceBy(2 * HOUR_MS);
+    expect((await getLatestCheck()).checkedAt).toBe(checkedAt);
+  });
+
+  test('tries again an hour after the bank did not answer', async () => {
+    bank.payoutFaults.unavailableServices.add('balance');
+    await advanceBy(DAY_MS);
+    expect(await getLatestCheck()).toMatchObject({ bankBalance: null, difference: null });
+    bank.payoutFaults.unavailableServices.clear();
+    await advanceBy(HOUR_MS);
+    expect((await getLatestCheck()).difference).toBe(0);
+  });
+
+  test('reports an outside payment until the operator records it', async () => {
+    await bank.operatorAccount.recordMovement('TAX-01', -75_000);
+    await advanceBy(DAY_MS);
+    expect((await getLatestCheck()).difference).toBe(-75_000);
+    expect(await listInboxTitles(reviewer)).toContain('The bank and the ledger disagree');
+
+    await recordOperatorMovement(context, {
+      account: 'tax',
+      amount: -75_000,
+      bankReference: 'TAX-01',
+      note: 'Tax',
+    });
+    await reviewer.callRoute(treasuryRoutes.requestBankCheck);
+    await environment.worker.drainJobs();
+    expect((await getLatestCheck()).difference).toBe(0);
+  });
+});
+
+describe("the operator's command", () => {
+  test('records an audited payment against an account', async () => {
+    await runOperatorCommand('paid', 'insurance', 'Rp1.500.000', 'INS-01', 'January premium');
+    expect(await sumOperatorBalance(context, 'insurance')).toBe(-1_500_000);
+    const { items } = await reviewer.callRoute(auditRoutes.listAuditEvents, {
+      query: { search: 'January premium' },
+    });
+    expect(items).toMatchObject([
+      { action: 'operator_movement_recorded', details: { amount: -1_500_000 } },
+    ]);
+  });
+
+  test('refuses an ambiguous amount', async () => {
+    await expect(
+      runOperatorCommand('received', 'fees', '10.5', 'FEE-01', 'Interest'),
+    ).rejects.toThrow('unclear');
+  });
+
+  test('records one bank reference once', async () => {
+    const movement = { account: 'bonds', amount: 50_000, bankReference: 'SBN-01', note: 'Coupon' };
+    await recordOperatorMovement(context, movement);
+    await expect(
+      recordOperatorMovement(context, { ...movement, bankReference: 'sbn-01' }),
+    ).rejects.toThrow('already recorded');
+    expect(await sumOperatorBalance(context, 'bonds')).toBe(50_000);
+  });
+});
