@@ -251,6 +251,23 @@ describe('withdrawing', () => {
   });
 });
 
+describe.each([
+  ['rejected', 'owner', routes.declineAdvance],
+  ['withdrawn', 'employee', routes.withdrawAdvance],
+])('a %s request', (_status, actorName, route) => {
+  test('it refuses every further action', async () => {
+    const advance = await createAdvance('requested');
+    const input = { params: advance.params, body: { reason: 'No' } };
+    await advance[actorName].callRoute(route, input);
+    const responses = await Promise.all([
+      advance.owner.sendRequest(routes.approveAdvance, input),
+      advance.owner.sendRequest(routes.declineAdvance, input),
+      advance.employee.sendRequest(routes.withdrawAdvance, input),
+    ]);
+    expect(new Set(getOutcomes(responses))).toEqual(new Set(['advance_status_conflict']));
+  });
+});
+
 describe('ending an employment', () => {
   test.each(PENDING_STAGES)('it cancels an advance at stage %s', async (stage) => {
     const { owner, employee, params, employmentParams } = await createAdvance(stage);

@@ -19,7 +19,7 @@ export const employmentRefusals = {
   already_employed: {
     status: 409,
     en: 'You can have one employer at a time. Leave your current employer first.',
-    id: 'Anda hanya dapat terhubung dengan satu pemberi kerja. Keluar dulu dari pemberi kerja saat ini.',
+    id: 'Anda hanya dapat terhubung dengan satu pemberi kerja. Berhenti dulu dari pemberi kerja saat ini.',
   },
   employment_required: {
     status: 409,

@@ -100,8 +100,8 @@ export const advancesText = defineText({
     noEmployer: {
       title: 'Advances start with an invitation',
       withEmail: 'Ask your employer to invite {{email}} on Bekal.',
-      withoutEmail:
-        'Add an email address in Profile, then ask your employer to invite it on Bekal.',
+      withoutEmail: 'Add an email address, then ask your employer to invite it on Bekal.',
+      addEmail: 'Add email',
     },
     signUp: {
       label: 'Join as an employee',
@@ -258,8 +258,8 @@ export const advancesText = defineText({
     noEmployer: {
       title: 'Kasbon dimulai dari undangan',
       withEmail: 'Minta pemberi kerja mengundang {{email}} di Bekal.',
-      withoutEmail:
-        'Tambahkan alamat email di Profil, lalu minta pemberi kerja mengundangnya di Bekal.',
+      withoutEmail: 'Tambahkan alamat email, lalu minta pemberi kerja mengundangnya di Bekal.',
+      addEmail: 'Tambah',
     },
     signUp: {
       label: 'Gabung sebagai karyawan',
@@ -280,11 +280,11 @@ export const advancesText = defineText({
       confirm: 'Ya, tolak',
     },
     leave: {
-      open: 'Keluar',
-      title: 'Keluar dari {{businessName}}?',
+      open: 'Berhenti',
+      title: 'Berhenti dari {{businessName}}?',
       message:
         'Kasbon yang belum cair dibatalkan. Yang sudah cair tetap dipotong dari gaji Anda. Untuk bergabung lagi, Anda perlu undangan baru.',
-      confirm: 'Ya, keluar',
+      confirm: 'Ya, berhenti',
     },
     request: {
       title: 'Ajukan kasbon',

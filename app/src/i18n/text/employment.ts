@@ -115,7 +115,7 @@ export const employmentText = defineText({
   id: {
     statuses: { invited: 'Diundang', active: 'Aktif', ended: 'Berakhir' },
     monthlySalary: 'Gaji bulanan',
-    salaryPerMonth: '{{monthlySalary, rupiah}} per bulan',
+    salaryPerMonth: '{{monthlySalary, rupiah}}/bulan',
     salaryRateHint: 'Kasbonnya maksimal {{maxRate, percent}} dari gaji ini.',
     salaryAmountHint: 'Kasbonnya maksimal {{availableAmount, rupiah}}.',
     list: {
@@ -132,7 +132,7 @@ export const employmentText = defineText({
     },
     requests: {
       title: 'Menunggu Anda',
-      answerBy: 'Batas jawab {{date}}',
+      answerBy: 'Tenggat {{date}}',
       empty: {
         title: 'Tidak ada pengajuan',
         message: 'Kami akan mengabari Anda saat karyawan mengajukan kasbon.',
@@ -215,7 +215,7 @@ export const employmentText = defineText({
       total: 'Total potongan gaji',
       unpaid: 'Belum dibayar ke Bekal',
       explanation: 'Potong jumlah ini saat membayar gaji bulan ini. Sudah termasuk bunga.',
-      due_other: '{{count}} kasbon, tempo {{date}}',
+      due_other: 'Tempo {{date}}',
       export: 'Ekspor CSV',
       fileName: 'potongan-gaji-{{month}}.csv',
       empty: {

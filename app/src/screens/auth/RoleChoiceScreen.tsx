@@ -28,13 +28,6 @@ const registrationSchema = z.object({ choice: z.string(), consent: consentSchema
 function useChoiceOptions(invitations: Invitation[] = []): ChoiceCardOption<string>[] {
   const { t } = useTranslation(['auth', 'advances']);
   return [
-    ...invitations.map(({ id, businessName }): ChoiceCardOption<string> => ({
-      value: id,
-      icon: 'people',
-      tone: 'purple',
-      label: t('advances:signUp.label'),
-      description: t('advances:signUp.description', { businessName }),
-    })),
     {
       value: 'business',
       icon: 'storefront',
@@ -49,6 +42,13 @@ function useChoiceOptions(invitations: Invitation[] = []): ChoiceCardOption<stri
       label: t('role.investor.label'),
       description: t('role.investor.description'),
     },
+    ...invitations.map(({ id, businessName }): ChoiceCardOption<string> => ({
+      value: id,
+      icon: 'people',
+      tone: 'purple',
+      label: t('advances:signUp.label'),
+      description: t('advances:signUp.description', { businessName }),
+    })),
   ];
 }
 

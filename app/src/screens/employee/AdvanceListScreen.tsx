@@ -45,11 +45,13 @@ function RequestHero({ allowance }: { allowance: AdvanceAllowance }): ReactNode 
 function NoEmployerNotice(): ReactNode {
   const { t } = useTranslation('advances');
   const email = useProfile().data?.email;
+  const addEmail = { label: t('noEmployer.addEmail'), onPress: (): void => openScreen('AddEmail') };
   return (
     <Notice
       tone="info"
       title={t('noEmployer.title')}
       message={email ? t('noEmployer.withEmail', { email }) : t('noEmployer.withoutEmail')}
+      action={email ? undefined : addEmail}
     />
   );
 }

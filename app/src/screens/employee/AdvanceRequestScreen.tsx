@@ -20,7 +20,7 @@ import { useMoneyAction } from '@/hooks/use-money-action';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { replaceScreen } from '@/navigation/actions';
 
-const PRESET_AMOUNTS = [500_000, 1_000_000];
+const SUGGESTED_AMOUNTS = [500_000, 1_000_000];
 
 interface RequestFormProps {
   businessName: string;
@@ -32,7 +32,7 @@ function useAmountPresets(availableAmount: Rupiah): ChoiceOption<Rupiah>[] | und
   const { t } = useTranslation('advances');
   const { formatCompactNumber } = useFormat();
   if (availableAmount === 0) return undefined;
-  const smallerAmounts = PRESET_AMOUNTS.filter((value) => value < availableAmount);
+  const smallerAmounts = SUGGESTED_AMOUNTS.filter((value) => value < availableAmount);
   return [
     ...smallerAmounts.map((value) => ({ value, label: formatCompactNumber(value) })),
     { value: availableAmount, label: t('request.maximum') },

@@ -22,15 +22,19 @@ import { useFormat } from '@/hooks/use-format';
 import { goBack, openScreen } from '@/navigation/actions';
 import type { ScreenProps } from '@/navigation/params';
 
+/** False for an advance that ended before disbursement, whose fees were never charged. */
+function isPendingOrDisbursed({ status, dueDate }: AdvanceDetail): boolean {
+  return PENDING_ADVANCE_STATUSES.includes(status) || dueDate !== null;
+}
+
 function AdvanceHero({ advance }: { advance: AdvanceDetail }): ReactNode {
   const { t } = useTranslation(['advances', 'common']);
   const { formatRupiah } = useFormat();
-  const { status, dueDate, employerView } = advance;
+  const { status, employerView } = advance;
   const viewer = employerView ? 'employer' : 'employee';
   const overdueStatus = OVERDUE_LOAN_STATUSES.find(
     (candidate) => candidate === employerView?.loanStatus,
   );
-  const movesMoney = PENDING_ADVANCE_STATUSES.includes(status) || dueDate !== null;
   const stats = (['netAmount', 'totalAmount'] as const).map((name) => ({
     label: t(`figures.${viewer}.${name}`),
     value: formatRupiah(advance[name]),
@@ -46,7 +50,7 @@ function AdvanceHero({ advance }: { advance: AdvanceDetail }): ReactNode {
           <AdvanceStatusPill status={status} />
         )
       }
-      stats={movesMoney ? stats : undefined}
+      stats={isPendingOrDisbursed(advance) ? stats : undefined}
     />
   );
 }
@@ -131,7 +135,7 @@ export function AdvanceScreen({ params }: ScreenProps<'Advance'>): ReactNode {
       {!request && <AdvanceProgress advance={advance} viewer={viewer} />}
       <RelatedRecords advance={advance} />
       {request && <RequestLimitCard {...request} />}
-      <AdvanceFigures quote={advance} viewer={viewer} />
+      {isPendingOrDisbursed(advance) && <AdvanceFigures quote={advance} viewer={viewer} />}
       {request && <AdvanceProgress advance={advance} viewer={viewer} />}
       {!employerView && PENDING_ADVANCE_STATUSES.includes(status) && (
         <WithdrawButton advance={advance} />

@@ -128,7 +128,7 @@ export async function cancelPendingAdvances(
       await transitionAdvance(context, advance, 'cancel');
       continue;
     }
-    // A reviewer does not take the employment's lock, so the loan may have moved since it was listed.
+    // A reviewer does not take the employment's lock, so the status may have changed since the query.
     const loan = await lockLoan(context, advanceId);
     if (PENDING_LOAN_STATUSES.includes(loan.status))
       await cancelLoan(context, loan, { cause: 'employment_ended' });

@@ -1,4 +1,4 @@
-import { getJakartaMonth, shiftMonth, type CalendarMonth } from '@bekal/core/dates/calendar';
+import { getJakartaMonth, shiftMonth } from '@bekal/core/dates/calendar';
 import { employmentRoutes } from '@bekal/core/employment/routes';
 import type { PayrollPage } from '@bekal/core/employment/schemas';
 import { SALARY_ADVANCE_TENOR } from '@bekal/core/loans/limits';
@@ -6,48 +6,16 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListScreen } from '@/components/layout/ListScreen';
 import { Avatar } from '@/components/ui/Avatar';
-import { Button, IconButton } from '@/components/ui/Button';
+import { Button } from '@/components/ui/Button';
 import { Hero } from '@/components/ui/Hero';
-import { Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
+import { MonthStepper } from '@/components/ui/MonthStepper';
 import { Notice } from '@/components/ui/Notice';
-import { Text } from '@/components/ui/Text';
 import { useFileShare } from '@/hooks/use-api-action';
 import { usePagedQuery } from '@/hooks/use-api-query';
 import { useFormat } from '@/hooks/use-format';
 import { openScreen } from '@/navigation/actions';
 import { getServerToday } from '@/store/connection';
-
-interface MonthSelectorProps {
-  month: CalendarMonth;
-  lastMonth: CalendarMonth;
-  onChange: (month: CalendarMonth) => void;
-}
-
-function MonthSelector({ month, lastMonth, onChange }: MonthSelectorProps): ReactNode {
-  const { t } = useTranslation();
-  const { formatMonth } = useFormat();
-  return (
-    <Row justify="space-between">
-      <IconButton
-        isFilled
-        icon="chevron-back"
-        label={t('previousMonth')}
-        onPress={() => onChange(shiftMonth(month, -1))}
-      />
-      <Text variant="section" aria-live="polite">
-        {formatMonth(month)}
-      </Text>
-      <IconButton
-        isFilled
-        icon="chevron-forward"
-        label={t('nextMonth')}
-        isDisabled={month >= lastMonth}
-        onPress={() => onChange(shiftMonth(month, 1))}
-      />
-    </Row>
-  );
-}
 
 function PayrollHero({ page }: { page: PayrollPage }): ReactNode {
   const { t } = useTranslation('employment');
@@ -92,9 +60,9 @@ export function PayrollScreen(): ReactNode {
       }
       listHeader={
         <>
-          <MonthSelector
+          <MonthStepper
             month={month}
-            lastMonth={shiftMonth(currentMonth, SALARY_ADVANCE_TENOR)}
+            maxMonth={shiftMonth(currentMonth, SALARY_ADVANCE_TENOR)}
             onChange={setMonth}
           />
           {query.data && <PayrollHero page={query.data} />}
