@@ -1,0 +1,75 @@
+import { getMonthInterval, type CalendarMonth } from '@bekal/core/dates/calendar';
+import { simulateLoan } from '@bekal/core/loans/simulation';
+import { roundToRupiah, sumRupiah } from '@bekal/core/money/rupiah';
+import type { Report } from '@bekal/core/reports/routes';
+import type { DatabaseContext } from '../../platform/context';
+import { sumAmounts } from '../../platform/database/expressions';
+import { sumBondCoupons } from '../bonds/position';
+import { sumRealizedGoldGain } from '../gold/position';
+import { getLoanReturns } from '../portfolio/loan-holdings';
+import { getCashFlow, getTotalBalanceBefore } from './cash-flow';
+
+async function getLoanCosts(
+  { db }: DatabaseContext,
+  userId: string,
+  month: CalendarMonth,
+): Promise<Report['loanCosts']> {
+  const { start, end } = getMonthInterval(month);
+  const borrowerLoans = db.selectFrom('loans').where('borrowerId', '=', userId);
+  const disbursedLoans = await borrowerLoans
+    .selectAll()
+    .where('disbursedAt', '>=', start)
+    .where('disbursedAt', '<', end)
+    .execute();
+  const { interest } = await borrowerLoans
+    .innerJoin('repayments', 'repayments.loanId', 'loans.id')
+    .select(sumAmounts('interest').as('interest'))
+    .where('paidAt', '>=', start)
+    .where('paidAt', '<', end)
+    .executeTakeFirstOrThrow();
+
+  const totalFees = sumRupiah(
+    disbursedLoans.map((loan) => loan.amount - roundToRupiah(simulateLoan(loan).netReceived)),
+  );
+  const adminFee = sumRupiah(disbursedLoans.map((loan) => loan.adminFee));
+  const insurance = sumRupiah(disbursedLoans.map((loan) => loan.insurance));
+  return { interest, adminFee, insurance, origination: totalFees - adminFee - insurance };
+}
+
+async function getReturns(
+  context: DatabaseContext,
+  userId: string,
+  month: CalendarMonth,
+): Promise<Report['returns']> {
+  const interval = getMonthInterval(month);
+  const loanReturns = await getLoanReturns(context, userId, interval);
+  const coupons = await sumBondCoupons(context, userId, interval);
+  return {
+    loanInterest: loanReturns.interest,
+    bondCoupons: coupons.gross,
+    goldGain: await sumRealizedGoldGain(context, userId, interval),
+    tax: loanReturns.tax + coupons.tax,
+  };
+}
+
+/** Reads one snapshot, so the balances and the totals agree even while money is moving. */
+export function getReport(
+  { db, clock }: DatabaseContext,
+  userId: string,
+  month: CalendarMonth,
+): Promise<Report> {
+  const { start, end } = getMonthInterval(month);
+  return db
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute(async (snapshot) => {
+      const context = { db: snapshot, clock };
+      return {
+        ...(await getCashFlow(context, userId, month)),
+        openingBalance: await getTotalBalanceBefore(context, userId, start),
+        closingBalance: await getTotalBalanceBefore(context, userId, end),
+        loanCosts: await getLoanCosts(context, userId, month),
+        returns: await getReturns(context, userId, month),
+      };
+    });
+}
