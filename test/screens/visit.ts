@@ -39,6 +39,7 @@ export async function runVisit(visit, { page, environment, users, language }) {
       .reduce((branch, name) => branch[name], NAMESPACES[namespace][language]);
     return formatMessage({ [language]: text }, figures, language);
   };
+  await page.context().setOffline(false);
   await visit({
     page,
     environment,

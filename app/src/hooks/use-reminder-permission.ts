@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { i18n } from '@/i18n/i18n';
 import type { ReminderPermission } from '@/services/device/device';
 import { useServices } from '@/services/services';
 import { showError } from '@/services/toast';
+import { updatePreferences } from '@/store/preferences';
 
 const QUERY_KEY = ['reminderPermission'];
 
@@ -19,8 +19,9 @@ export function useReminderPermission(): {
     networkMode: 'always',
   });
   const requestPermission = useCallback(() => {
+    updatePreferences({ hasRequestedReminders: true });
     device.reminders
-      .requestPermission(i18n.t('inbox:reminders.channel'))
+      .requestPermission()
       .then((result) => queryClient.setQueryData(QUERY_KEY, result), showError);
   }, [device, queryClient]);
   return { permission, requestPermission };

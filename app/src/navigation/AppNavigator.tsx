@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactNode } from 'react';
+import { SessionEffects } from '@/components/account/SessionEffects';
 import { MoneyFlowSheet } from '@/components/money/MoneyFlowSheet';
 import { ConsoleLayout } from '@/components/reviewer/console/ConsoleLayout';
 import { usePalette } from '@/hooks/use-palette';
@@ -50,6 +51,7 @@ function StageNavigator({ stage }: { stage: AppStage }): ReactNode {
     >
       {stage === 'reviewer' ? <ConsoleLayout>{stack}</ConsoleLayout> : stack}
       {hasTabs && isReady && <MoneyFlowSheet />}
+      {hasTabs && isReady && <SessionEffects />}
     </NavigationContainer>
   );
 }

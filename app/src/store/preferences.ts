@@ -9,6 +9,8 @@ interface Preferences {
   language: Language;
   appearance: ColorScheme | 'system';
   isBalanceHidden: boolean;
+  /** The app prompts for notification permission by itself only once. */
+  hasRequestedReminders: boolean;
 }
 
 const STORAGE_KEY = 'bekal.preferences';
@@ -17,7 +19,12 @@ const INDONESIAN_CODES = ['id', 'in'];
 
 function getDefaultPreferences(): Preferences {
   const isIndonesian = INDONESIAN_CODES.includes(getLocales()[0].languageCode ?? '');
-  return { language: isIndonesian ? 'id' : 'en', appearance: 'system', isBalanceHidden: false };
+  return {
+    language: isIndonesian ? 'id' : 'en',
+    appearance: 'system',
+    isBalanceHidden: false,
+    hasRequestedReminders: false,
+  };
 }
 
 /** Settings of this device. They hold nothing personal and survive signing out. */

@@ -35,6 +35,7 @@ export function createTestDevice() {
       getPermission: jest.fn(async () => 'granted'),
       requestPermission: jest.fn(async () => 'granted'),
       replaceReminders: jest.fn(async () => undefined),
+      watchOpenedReminders: jest.fn(() => () => undefined),
     },
     PdfViewer: null,
     hashPin: async (pin) => pin,

@@ -7,6 +7,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { getServerNow } from '@/store/connection';
+import { InboxButton } from './InboxButton';
 
 function getPartOfDay(time: string): 'morning' | 'midday' | 'afternoon' | 'evening' {
   if (time < '12:00') return 'morning';
@@ -14,7 +15,13 @@ function getPartOfDay(time: string): 'morning' | 'midday' | 'afternoon' | 'eveni
   return time < '18:00' ? 'afternoon' : 'evening';
 }
 
-export function Greeting({ name }: { name: string }): ReactNode {
+export function Greeting({
+  name,
+  unreadCount = 0,
+}: {
+  name: string;
+  unreadCount?: number;
+}): ReactNode {
   const { t } = useTranslation('home');
   return (
     <Row style={styles.header}>
@@ -27,6 +34,7 @@ export function Greeting({ name }: { name: string }): ReactNode {
           {name}
         </Text>
       </Column>
+      <InboxButton unreadCount={unreadCount} />
     </Row>
   );
 }

@@ -1,3 +1,101 @@
 import { defineText } from '../define-text';
 
-export const reportsText = defineText({ en: {}, id: {} });
+export const reportsText = defineText({
+  en: {
+    title: 'Reports',
+    cashIn: 'Cash in',
+    cashOut: 'Cash out',
+    export: 'Export CSV',
+    views: { in: 'In', out: 'Out', loanCosts: 'Loan costs', returns: 'Returns' },
+    empty: {
+      title: 'Nothing this month',
+      message: 'Choose another month, or add money to get started.',
+    },
+    balances: {
+      opening: 'At the start',
+      closing: 'At the end',
+      current: 'Now',
+      note: 'These cover your account, cards and money set aside. Moves between them are not cash in or out.',
+    },
+    loanCosts: {
+      interest: 'Interest',
+      total: 'Total cost',
+      note: 'Interest counts when it is repaid. Fees count when a loan is disbursed.',
+    },
+    returns: {
+      loanInterest: 'Loan interest',
+      bondCoupons: 'Bond coupons',
+      goldGain: 'Gain on gold sold',
+      tax: 'Tax withheld',
+      total: 'After tax',
+      note: 'Principal that comes back is not a return.',
+    },
+    outlook: {
+      title: 'Next 30 days',
+      lowest: 'Left on {{endDate, date}}',
+      balance: 'Balance now',
+      due: 'Going out',
+      payments: 'Coming payments',
+      installment: 'Loan installment',
+      after: '{{date}} · leaves {{balanceAfter, rupiah}}',
+      covered: 'Your balance covers everything that is planned.',
+      short: 'Money runs short on {{date, date}}, by {{missingAmount, rupiah}}.',
+      links_one: '{{count}} open payment link',
+      links_other: '{{count}} open payment links',
+      linksNote: 'Not counted until paid',
+      empty: {
+        title: 'Nothing is planned',
+        message: 'Installments and scheduled transfers of the next 30 days will show here.',
+        action: 'Schedule a transfer',
+      },
+    },
+  },
+  id: {
+    title: 'Laporan',
+    cashIn: 'Kas masuk',
+    cashOut: 'Kas keluar',
+    export: 'Ekspor CSV',
+    views: { in: 'Masuk', out: 'Keluar', loanCosts: 'Biaya pinjaman', returns: 'Imbal hasil' },
+    empty: {
+      title: 'Tidak ada transaksi bulan ini',
+      message: 'Pilih bulan lain, atau isi saldo untuk memulai.',
+    },
+    balances: {
+      opening: 'Saldo awal',
+      closing: 'Saldo akhir',
+      current: 'Saat ini',
+      note: 'Mencakup akun, kartu, dan dana yang disisihkan. Perpindahan di antaranya bukan kas masuk atau keluar.',
+    },
+    loanCosts: {
+      interest: 'Bunga',
+      total: 'Total biaya',
+      note: 'Bunga dihitung saat dibayar. Biaya lain dihitung saat pinjaman cair.',
+    },
+    returns: {
+      loanInterest: 'Bunga pendanaan',
+      bondCoupons: 'Kupon SBN',
+      goldGain: 'Untung penjualan emas',
+      tax: 'Potongan pajak',
+      total: 'Setelah pajak',
+      note: 'Pokok yang kembali bukan imbal hasil.',
+    },
+    outlook: {
+      title: '30 hari ke depan',
+      lowest: 'Sisa pada {{endDate, date}}',
+      balance: 'Saldo saat ini',
+      due: 'Akan keluar',
+      payments: 'Pembayaran mendatang',
+      installment: 'Cicilan pinjaman',
+      after: '{{date}} · sisa {{balanceAfter, rupiah}}',
+      covered: 'Saldo Anda cukup untuk semua yang direncanakan.',
+      short: 'Saldo kurang {{missingAmount, rupiah}} pada {{date, date}}.',
+      links_other: '{{count}} tautan belum dibayar',
+      linksNote: 'Tidak dihitung sebelum dibayar',
+      empty: {
+        title: 'Belum ada rencana pembayaran',
+        message: 'Cicilan dan transfer terjadwal dalam 30 hari ke depan akan tampil di sini.',
+        action: 'Jadwalkan transfer',
+      },
+    },
+  },
+});

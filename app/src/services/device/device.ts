@@ -51,9 +51,11 @@ export type ReminderPermission = 'granted' | 'denied' | 'undetermined' | 'unsupp
 
 export interface ReminderScheduler {
   getPermission(): Promise<ReminderPermission>;
-  requestPermission(channelName: string): Promise<ReminderPermission>;
+  requestPermission(): Promise<ReminderPermission>;
   /** Cancels every scheduled reminder and schedules `reminders`. */
   replaceReminders(reminders: Reminder[]): Promise<void>;
+  /** Calls `listener` when the user taps a reminder. Returns a function that unsubscribes. */
+  watchOpenedReminders(listener: (target: Target) => void): () => void;
 }
 
 /** Everything that differs between a phone and a browser. An entry point hands one in. */

@@ -1,0 +1,95 @@
+import { getJakartaMonth, type CalendarMonth } from '@bekal/core/dates/calendar';
+import { reportRoutes } from '@bekal/core/reports/routes';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Screen } from '@/components/layout/Screen';
+import { StackHeader } from '@/components/layout/ScreenHeader';
+import { CashFlowCard } from '@/components/reports/CashFlowCard';
+import { CategoryBreakdown } from '@/components/reports/CategoryBreakdown';
+import { BalancesCard, LoanCostsCard, ReturnsCard } from '@/components/reports/TotalsCards';
+import { Button } from '@/components/ui/Button';
+import { RowCard } from '@/components/ui/Card';
+import { Chips } from '@/components/ui/Chips';
+import { Column } from '@/components/ui/Layout';
+import { ListRow } from '@/components/ui/ListRow';
+import { MonthStepper } from '@/components/ui/MonthStepper';
+import { SPACING } from '@/constants/theme';
+import { useFileShare } from '@/hooks/use-api-action';
+import { useApiQuery } from '@/hooks/use-api-query';
+import { openScreen } from '@/navigation/actions';
+import { getServerToday } from '@/store/connection';
+
+const VIEWS = ['in', 'out', 'loanCosts', 'returns'] as const;
+
+function OutlookRow(): ReactNode {
+  const { t } = useTranslation('reports', { keyPrefix: 'outlook' });
+  const outlook = useApiQuery(reportRoutes.getOutlook, {}, { savesOffline: true }).data;
+  const summary = outlook?.shortfall ? t('short', outlook.shortfall) : t('covered');
+  return (
+    <RowCard>
+      <ListRow
+        icon="telescope"
+        tone={outlook?.shortfall ? 'waiting' : 'good'}
+        title={t('title')}
+        subtitle={outlook && summary}
+        onPress={() => openScreen('Outlook')}
+      />
+    </RowCard>
+  );
+}
+
+export function ReportsScreen(): ReactNode {
+  const { t } = useTranslation(['reports', 'common']);
+  const [selectedMonth, setSelectedMonth] = useState<CalendarMonth>();
+  const [view, setView] = useState<(typeof VIEWS)[number]>('in');
+  const currentMonth = getJakartaMonth(getServerToday());
+  const month = selectedMonth ?? currentMonth;
+  const query = useApiQuery(reportRoutes.getReport, { params: { month } }, { savesOffline: true });
+  const csvShare = useFileShare(reportRoutes.exportReport);
+  const report = query.data;
+
+  const header = (
+    <>
+      <StackHeader title={t('title')} />
+      <Column style={styles.stepper}>
+        <MonthStepper month={month} maxMonth={currentMonth} onChange={setSelectedMonth} />
+      </Column>
+    </>
+  );
+  const footer = (
+    <Button
+      variant="outline"
+      icon="download-outline"
+      label={t('export')}
+      needsConnection
+      isLoading={csvShare.isPending}
+      onPress={() => csvShare.run({ params: { month }, fileName: `bekal-${month}.csv` })}
+    />
+  );
+  return (
+    <Screen title={t('title')} header={header} query={query} footer={footer}>
+      {report && (
+        <>
+          <CashFlowCard report={report} onSelectMonth={setSelectedMonth} />
+          <Chips
+            label={t('common:filter')}
+            options={VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
+            value={view}
+            onChange={setView}
+          />
+          {view === 'in' && <CategoryBreakdown month={month} totals={report.cashInCategories} />}
+          {view === 'out' && <CategoryBreakdown month={month} totals={report.cashOutCategories} />}
+          {view === 'loanCosts' && <LoanCostsCard report={report} />}
+          {view === 'returns' && <ReturnsCard report={report} />}
+          <OutlookRow />
+          <BalancesCard report={report} />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { paddingHorizontal: SPACING.large, paddingBottom: SPACING.small },
+});
