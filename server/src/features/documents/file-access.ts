@@ -21,9 +21,13 @@ const UNSUPPORTED_TYPE_CODES: Record<UploadKind, RefusalCode> = {
   invoice: 'invoice_type_unsupported',
 };
 
+/** Their two-byte signatures also begin text: a UTF-16 byte order mark, and the letters `BM`. */
+const TEXT_LIKE_SIGNATURE_TYPES = ['audio/mpeg', 'image/bmp'];
+
 /** CSV has no signature, so it is the type of whatever matches no binary format. */
 export async function detectMimeType(content: Buffer): Promise<string> {
-  return (await fileTypeFromBuffer(content))?.mime ?? CSV_TYPE;
+  const mimeType = (await fileTypeFromBuffer(content))?.mime;
+  return !mimeType || TEXT_LIKE_SIGNATURE_TYPES.includes(mimeType) ? CSV_TYPE : mimeType;
 }
 
 export async function uploadDocument(

@@ -3,6 +3,7 @@ import { resolveTerms, simulateLoan } from '@bekal/core/loans/simulation';
 import { implementRoute, type Feature } from '../../feature';
 import type { TransactionContext } from '../../platform/context';
 import { runInTransaction } from '../../platform/database/transaction';
+import { readUnreadStatements } from '../statements/reading';
 import { cancelLoan, loanExpirySweep } from './application/cancellation';
 import { openListing } from './application/listing';
 import { submitApplication } from './application/submission';
@@ -42,6 +43,7 @@ export const loansFeature: Feature = {
     ),
 
     implementRoute(loanRoutes.applyForLoan, async ({ context, user, body }) => {
+      await readUnreadStatements(context, user.id, body.docs);
       const loan = await runInTransaction(context, (transaction) =>
         submitApplication(transaction, user.id, body),
       );
