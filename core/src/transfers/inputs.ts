@@ -42,3 +42,7 @@ export const transferInputSchema = transferTermsSchema.safeExtend({
 export type TransferInput = z.output<typeof transferInputSchema>;
 
 export const bankReferenceSchema = z.object({ bankReference: createTextSchema(64) });
+
+/** Both dates are inclusive. */
+export const dateRangeSchema = z.object({ fromDate: dateSchema, toDate: dateSchema });
+export type DateRange = z.output<typeof dateRangeSchema>;

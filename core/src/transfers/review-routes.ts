@@ -43,7 +43,6 @@ export const transferReviewRoutes = {
     access: ACCESS.reviewer,
     query: searchQuerySchema,
     response: createPageSchema(reviewedTransferSchema).extend({
-      unresolvedCount: z.int(),
       blocked: z.array(blockedTransfersSchema),
     }),
   },

@@ -3,14 +3,18 @@ import { ACCESS } from '../api/access';
 import type { Routes } from '../api/route';
 import {
   createPageSchema,
-  dateSchema,
   idParamsSchema,
   idSchema,
   pageQuerySchema,
   rupiahSchema,
   searchQuerySchema,
 } from '../api/schemas';
-import { bankAccountSchema, transferInputSchema, transferTermsSchema } from './inputs';
+import {
+  bankAccountSchema,
+  dateRangeSchema,
+  transferInputSchema,
+  transferTermsSchema,
+} from './inputs';
 import { transferReviewRoutes } from './review-routes';
 import { payeeSchema, transferSchema } from './schemas';
 import { TRANSFER_STATUSES } from './status';
@@ -19,9 +23,7 @@ const transferListQuerySchema = searchQuerySchema.extend({
   /** `past` is every status but `scheduled`. */
   status: z.enum([...TRANSFER_STATUSES, 'past']).optional(),
   payeeId: idSchema.optional(),
-  /** Both dates are inclusive and apply to `effectiveAt`. */
-  fromDate: dateSchema.optional(),
-  toDate: dateSchema.optional(),
+  ...dateRangeSchema.partial().shape,
 });
 export type TransferListQuery = z.output<typeof transferListQuerySchema>;
 

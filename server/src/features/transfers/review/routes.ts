@@ -2,17 +2,11 @@ import { transferReviewRoutes as routes } from '@bekal/core/transfers/review-rou
 import { implementRoute, type RouteImplementation } from '../../../feature';
 import { attemptPayoutNow } from '../payout/attempt';
 import { decideTransfer } from './decision';
-import {
-  countUnresolvedTransfers,
-  getReviewedTransfer,
-  listTransferQueue,
-  summarizeBlockedTransfers,
-} from './queue';
+import { getReviewedTransfer, listTransferQueue, summarizeBlockedTransfers } from './queue';
 
 export const reviewRouteImplementations: RouteImplementation[] = [
   implementRoute(routes.listTransferQueue, async ({ context, query }) => ({
     ...(await listTransferQueue(context, query)),
-    unresolvedCount: await countUnresolvedTransfers(context),
     blocked: await summarizeBlockedTransfers(context),
   })),
 

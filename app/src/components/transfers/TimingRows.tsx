@@ -1,0 +1,31 @@
+import type { Instant } from '@bekal/core/dates/calendar';
+import type { Rupiah } from '@bekal/core/money/rupiah';
+import { chooseRail, getRtgsArrivalDate } from '@bekal/core/transfers/schedule';
+import type { Transfer } from '@bekal/core/transfers/schemas';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DetailRow } from '@/components/ui/DetailRow';
+
+export function ArrivalRow({ amount, sendsAt }: { amount: Rupiah; sendsAt: Instant }): ReactNode {
+  const { t } = useTranslation('transfers');
+  return (
+    <DetailRow
+      label={t('fields.arrival')}
+      value={t(`arrival.${chooseRail(amount)}`, { date: getRtgsArrivalDate(sendsAt) })}
+    />
+  );
+}
+
+export function RepeatRow({
+  recurrence = 'none',
+  endDate,
+}: Partial<Pick<Transfer, 'recurrence' | 'endDate'>>): ReactNode {
+  const { t } = useTranslation('transfers');
+  if (recurrence === 'none' || !endDate) return null;
+  return (
+    <DetailRow
+      label={t('fields.repeat')}
+      value={t('repeatsUntil', { recurrence: t(`recurrences.${recurrence}`), endDate })}
+    />
+  );
+}
