@@ -7,7 +7,13 @@ const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8')) as {
 
 rmSync('dist', { recursive: true, force: true });
 await build({
-  entryPoints: ['src/main.ts'],
+  entryPoints: {
+    main: 'src/main.ts',
+    // Forked by the server, which expects it in its own directory.
+    'reader-process': 'src/features/statements/reader/reader-process.ts',
+  },
+  // Keeps the reader's PDF and XLSX libraries from loading until a file needs them.
+  splitting: true,
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -7,6 +7,15 @@ import { cashFlowReviewSchema, statementRowSchema, statementSchema } from './sch
 export const statementPasswordSchema = z.object({ password: z.string().min(1).max(128) });
 
 export const statementRoutes = {
+  readStatement: {
+    method: 'POST',
+    path: '/statements/:id/read',
+    summary: 'Read an uploaded statement; a password is used once and never stored',
+    access: ACCESS.verifiedBusiness,
+    params: idParamsSchema,
+    body: statementPasswordSchema.partial(),
+    response: statementSchema,
+  },
   listStatements: {
     method: 'GET',
     path: '/statements',

@@ -21,7 +21,8 @@ interface PendingUpload {
 
 interface DocumentUploaderProps {
   kind: 'statement' | 'invoice';
-  onUploaded: (document: DocumentSummary) => void;
+  /** The file stays listed as in progress until a returned promise settles. */
+  onUploaded: (document: DocumentSummary) => Promise<void> | void;
 }
 
 // Phones label CSV files with many different types, so statements are not filtered by type here.
@@ -30,7 +31,7 @@ const PICKER_TYPES = { statement: ['*/*'], invoice: [PDF_TYPE] };
 /** Picks files and uploads them, with progress, retry and removal. The caller lists the finished ones. */
 export function DocumentUploader({ kind, onUploaded }: DocumentUploaderProps): ReactNode {
   const { files } = useServices().device;
-  const { t } = useTranslation('documents');
+  const { t } = useTranslation(['documents', 'statements']);
   const uploadDocument = useDocumentUpload(kind);
   const [uploads, setUploads] = useState<PendingUpload[]>([]);
 
@@ -42,7 +43,9 @@ export function DocumentUploader({ kind, onUploaded }: DocumentUploaderProps): R
   async function startUpload(file: PickedFile): Promise<void> {
     replaceUpload({ file, progress: 0 });
     try {
-      onUploaded(await uploadDocument(file, (progress) => replaceUpload({ file, progress })));
+      const document = await uploadDocument(file, (progress) => replaceUpload({ file, progress }));
+      replaceUpload({ file, progress: 1 });
+      await onUploaded(document);
       removeUpload(file);
     } catch (error) {
       replaceUpload({ file, progress: 0, errorMessage: describeError(error) });
@@ -64,7 +67,11 @@ export function DocumentUploader({ kind, onUploaded }: DocumentUploaderProps): R
           icon="cloud-upload"
           tone="info"
           title={fileName}
-          subtitle={t('uploading', { percentage: Math.round(progress * 100) })}
+          subtitle={
+            kind === 'statement' && progress === 1
+              ? t('statements:reading')
+              : t('uploading', { percentage: Math.round(progress * 100) })
+          }
         />
       );
     const actions = (

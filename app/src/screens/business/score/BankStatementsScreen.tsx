@@ -1,0 +1,66 @@
+import { statementRoutes } from '@bekal/core/statements/routes';
+import type { Statement } from '@bekal/core/statements/schemas';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListScreen } from '@/components/layout/ListScreen';
+import { StatementCard } from '@/components/statements/StatementCard';
+import { StatementUploader } from '@/components/statements/StatementUploader';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { useApiAction } from '@/hooks/use-api-action';
+import { usePagedQuery } from '@/hooks/use-api-query';
+
+export function BankStatementsScreen(): ReactNode {
+  const { t } = useTranslation('statements');
+  // A summary holds another bank's account number, which stays off the device.
+  const query = usePagedQuery(
+    statementRoutes.listStatements,
+    { query: {} },
+    { savesOffline: false },
+  );
+  const [selected, setSelected] = useState({ id: '', fileName: '' });
+  const [isConfirming, setIsConfirming] = useState(false);
+  const removal = useApiAction(statementRoutes.removeStatement, {
+    onError: null,
+    onSuccess: () => setIsConfirming(false),
+  });
+
+  function confirmRemoval(statement: Statement): void {
+    setSelected(statement);
+    setIsConfirming(true);
+  }
+
+  return (
+    <>
+      <ListScreen
+        title={t('title')}
+        query={query}
+        variant="cards"
+        listHeader={<StatementUploader onAdded={() => query.refetch()} />}
+        renderItem={(statement) => (
+          <StatementCard
+            statement={statement}
+            onRemove={statement.isAttached ? undefined : () => confirmRemoval(statement)}
+          />
+        )}
+        emptyState={{
+          icon: 'document-text',
+          title: t('list.emptyTitle'),
+          message: t('list.emptyMessage'),
+        }}
+      />
+      <ConfirmSheet
+        isOpen={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        title={t('list.removeTitle')}
+        subtitle={t('list.removeMessage', { fileName: selected.fileName })}
+        error={removal.error}
+        confirmButton={{
+          label: t('list.remove'),
+          variant: 'danger',
+          isLoading: removal.isPending,
+          onPress: () => removal.run({ params: { id: selected.id } }),
+        }}
+      />
+    </>
+  );
+}

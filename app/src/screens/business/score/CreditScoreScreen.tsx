@@ -1,0 +1,130 @@
+import { BAND_MIN_SCORES, isHealthyBand } from '@bekal/core/score/bands';
+import { scoreRoutes, type CreditScore, type ScoreStatus } from '@bekal/core/score/routes';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '@/components/layout/Screen';
+import { FactorSection } from '@/components/score/FactorSection';
+import { RefreshButton } from '@/components/score/RefreshButton';
+import { ScoreGauge } from '@/components/score/ScoreGauge';
+import { ScoreHistoryRow } from '@/components/score/ScoreHistoryRow';
+import { Button } from '@/components/ui/Button';
+import { RowCard } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Hero } from '@/components/ui/Hero';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { useApiAction } from '@/hooks/use-api-action';
+import { useApiQuery } from '@/hooks/use-api-query';
+import { openScreen } from '@/navigation/actions';
+
+/** The current score and the three before it. */
+const RECENT_SCORE_COUNT = 4;
+
+function ScoreHero({ score: { score, band } }: { score: CreditScore }): ReactNode {
+  const { t } = useTranslation('score');
+  return (
+    <Hero>
+      <ScoreGauge score={score} band={band} />
+      <Text variant="caption" color="heroLabel" align="center">
+        {isHealthyBand(band)
+          ? t('fastTrack')
+          : t('pointsToFastTrack', { count: BAND_MIN_SCORES.B - score })}
+      </Text>
+    </Hero>
+  );
+}
+
+function StatementsLink(): ReactNode {
+  const { t } = useTranslation('score');
+  return (
+    <RowCard>
+      <ListRow
+        icon="cloud-upload"
+        tone="info"
+        title={t('addStatements')}
+        subtitle={t('addStatementsHint')}
+        onPress={() => openScreen('BankStatements')}
+      />
+    </RowCard>
+  );
+}
+
+function EarlierScores(): ReactNode {
+  const { t } = useTranslation(['score', 'common']);
+  const { data } = useApiQuery(
+    scoreRoutes.listScores,
+    { query: { limit: RECENT_SCORE_COUNT } },
+    { savesOffline: true },
+  );
+  if (!data || data.items.length < 2) return null;
+  const seeAll = { label: t('common:seeAll'), onPress: (): void => openScreen('ScoreHistory') };
+  return (
+    <Section title={t('history.title')} action={data.nextCursor ? seeAll : undefined}>
+      <RowCard>
+        {data.items.slice(1).map((score) => (
+          <ScoreHistoryRow key={score.id} score={score} />
+        ))}
+      </RowCard>
+    </Section>
+  );
+}
+
+function ScoreContent({ current, hasNewStatements, nextRefreshDate }: ScoreStatus): ReactNode {
+  const { t } = useTranslation('score');
+  if (!current)
+    return (
+      <>
+        <EmptyState
+          icon="speedometer"
+          tone="good"
+          title={t('introTitle')}
+          message={t('introMessage')}
+        />
+        <StatementsLink />
+      </>
+    );
+  return (
+    <>
+      <ScoreHero score={current} />
+      {hasNewStatements && (
+        <Notice tone="info" message={t(nextRefreshDate ? 'newStatementsLater' : 'newStatements')} />
+      )}
+      {current.hasLittleHistory && !hasNewStatements && (
+        <Notice
+          tone="waiting"
+          icon="hourglass"
+          title={t('littleHistoryTitle')}
+          message={t('littleHistory')}
+        />
+      )}
+      <FactorSection score={current} />
+      <StatementsLink />
+      <EarlierScores />
+    </>
+  );
+}
+
+export function CreditScoreScreen(): ReactNode {
+  const { t } = useTranslation('score');
+  const query = useApiQuery(scoreRoutes.getScore, {}, { savesOffline: true });
+  // The button stays busy until the score shows: a second tap would use up the 30-day refresh.
+  const firstCheck = useApiAction(scoreRoutes.refreshScore, { onSuccess: () => query.refetch() });
+  const status = query.data;
+  const footer = status?.current ? (
+    <RefreshButton nextRefreshDate={status.nextRefreshDate} />
+  ) : (
+    <Button
+      label={t('check')}
+      needsConnection
+      isLoading={firstCheck.isPending}
+      onPress={() => firstCheck.run({})}
+    />
+  );
+  return (
+    <Screen title={t('title')} query={query} footer={status && footer}>
+      {status && <ScoreContent {...status} />}
+    </Screen>
+  );
+}
