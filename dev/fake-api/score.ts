@@ -93,7 +93,7 @@ export function createScoreRoutes(state: FakeState): FakeRoute[] {
       { finding: 'steadiness', figures: { percentage: 18 }, points: 70, maxPoints: 70 },
       {
         finding: 'cash_flow',
-        figures: { surplusCount: 4, monthCount: 6 },
+        figures: { percentage: 8 },
         points: 10,
         maxPoints: 30,
       },

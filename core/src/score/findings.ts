@@ -86,8 +86,8 @@ export const FINDINGS = {
   cash_flow: {
     title: { en: 'Cash flow', id: 'Arus kas' },
     detail: {
-      en: 'Months with more in than out: {{surplusCount}} of {{monthCount}}',
-      id: 'Uang masuk lebih besar di {{surplusCount}} dari {{monthCount}} bulan',
+      en: '{{percentage}}% of money in is left after spending',
+      id: '{{percentage}}% uang masuk tersisa setelah pengeluaran',
     },
     advice: {
       en: 'Spend less than comes in each month. Loans, and money that goes straight out again, do not count.',

@@ -14,7 +14,8 @@ export interface CashMetrics {
   monthCount: number;
   /** Months in which income arrived and stayed. */
   activeMonthCount: number;
-  surplusMonthCount: number;
+  /** The share of the money in that was not spent. Never negative. */
+  margin: number;
   /** Null without balances. */
   balanceRatios: BalanceRatios | null;
 }
@@ -55,6 +56,14 @@ function sumKeptIncome(settledDays: CashDay[]): Rupiah {
   return Math.min(sumValues(increases), sumValues(settledDays.map((day) => day.cashIn)));
 }
 
+/** A deficit counts as zero: as a negative ratio, it could be diluted by cycling money through. */
+function measureMargin(days: CashDay[]): number {
+  let surplus = 0;
+  const runningSurpluses = days.map((day) => (surplus += day.cashIn - day.cashOut));
+  const settledSurplus = Math.min(surplus, ...runningSurpluses.slice(-ROUND_TRIP_DAYS - 1));
+  return settledSurplus > 0 ? settledSurplus / sumValues(days.map((day) => day.cashIn)) : 0;
+}
+
 function measureBalanceRatios(settledDays: CashDay[]): BalanceRatios | null {
   const balances = settledDays
     .flatMap(({ balance }) => balance ?? [])
@@ -82,9 +91,7 @@ export function measureCash(days: CashDay[]): CashMetrics {
   return {
     monthCount: months.length,
     activeMonthCount: months.filter((month) => sumKeptIncome(month) >= MIN_MONTHLY_INCOME).length,
-    surplusMonthCount: months.filter(
-      (month) => sumValues(month.map((day) => day.cashIn - day.cashOut)) > 0,
-    ).length,
+    margin: measureMargin(settledDays),
     balanceRatios: measureBalanceRatios(settledDays),
   };
 }

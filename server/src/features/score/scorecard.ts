@@ -31,7 +31,7 @@ interface Scale {
 
 const CUSHION_SCALE: Scale = { worstRatio: 0, bestRatio: 1, minPoints: -60, maxPoints: 90 };
 const VARIATION_SCALE: Scale = { worstRatio: 0.8, bestRatio: 0.2, minPoints: -60, maxPoints: 70 };
-const SURPLUS_SCALE: Scale = { worstRatio: 0, bestRatio: 1, minPoints: -30, maxPoints: 30 };
+const MARGIN_SCALE: Scale = { worstRatio: 0, bestRatio: 0.15, minPoints: -15, maxPoints: 30 };
 
 const POINTS = {
   perMissingMonth: -12,
@@ -75,12 +75,12 @@ function scoreBalances(ratios: BalanceRatios | null): ScoreFactor[] {
 }
 
 function scoreStatements(metrics: CashMetrics): ScoreFactor[] {
-  const { monthCount, surplusMonthCount, activeMonthCount } = metrics;
+  const { monthCount, margin, activeMonthCount } = metrics;
   if (monthCount === 0) return [];
   const cashFlow: ScoreFactor = {
     finding: 'cash_flow',
-    figures: { surplusCount: surplusMonthCount, monthCount },
-    ...applyScale(SURPLUS_SCALE, surplusMonthCount / monthCount),
+    figures: { percentage: Math.round(margin * 100) },
+    ...applyScale(MARGIN_SCALE, margin),
   };
   const weight = Math.min(1, activeMonthCount / RELIABLE_MONTH_COUNT);
   return [...scoreBalances(metrics.balanceRatios), cashFlow].map((factor) =>
