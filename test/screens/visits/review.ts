@@ -1,5 +1,6 @@
 import { loanReviewRoutes } from '@bekal/core/loans/review-routes';
 import { verificationRoutes } from '@bekal/core/verification/routes';
+import { createAdvanceAtStage, hireEmployee } from '@bekal/dev/scenarios/employment';
 import { createLoanAtStage } from '@bekal/dev/scenarios/loans';
 import { createUser } from '@bekal/dev/scenarios/users';
 import { enterPin, tapButton } from '../../e2e/support/actions';
@@ -12,11 +13,11 @@ async function openVerification({ users, openPath }, matches) {
   await openPath(users.reviewer, `review/verifications?selected=${items.find(matches).id}`);
 }
 
-async function openFirstLoan({ users, openPath }, queue) {
+async function openFirstLoan({ users, openPath }, queue, matches = () => true) {
   const { items } = await users.reviewer.callRoute(loanReviewRoutes.listLoanQueue, {
     query: { queue },
   });
-  await openPath(users.reviewer, `review/loans?queue=${queue}&selected=${items[0].id}`);
+  await openPath(users.reviewer, `review/loans?queue=${queue}&selected=${items.find(matches).id}`);
 }
 
 /** Opens the loan of `businessName` in `queue`, and creates it at `stage` if there is none. */
@@ -81,6 +82,21 @@ export const reviewVisits: ScreenVisits = {
       product: 'invoice',
       amount: 32_000_000,
     }),
+  async 'review-salary-advance'({ environment, users, openPath }) {
+    const owner = await createUser(environment, {
+      role: 'business',
+      businessName: 'Laundry Bersih',
+    });
+    const employee = await createUser(environment, { role: 'employee', name: 'Andi Saputra' });
+    const id = await createAdvanceAtStage(
+      environment,
+      'review',
+      await hireEmployee(owner, employee),
+    );
+    await openPath(users.reviewer, `review/loans/${id}`);
+  },
+  'review-submitted': (visit) =>
+    openFirstLoan(visit, 'applications', (loan) => loan.status === 'submitted'),
   async 'review-rejection'(visit) {
     await openOwnLoan(visit, CASH_APPLICATION);
     await tapButton(visit.page, visit.translate('review:loan.decisions.reject.button'));

@@ -7,22 +7,31 @@ import { describeError } from '@/i18n/errors';
 import { useIsConsole } from './console/use-console';
 
 interface DecisionBarProps {
+  /** Leads to a decision. It is opposite `buttons`, so a double click cannot also decide. */
+  leadingButton?: ButtonProps;
   buttons: ButtonProps[];
   /** The failure of the last action, such as a colleague's earlier decision. */
   error: Error | null;
 }
 
-export function DecisionBar({ buttons, error }: DecisionBarProps): ReactNode {
+export function DecisionBar({ leadingButton, buttons, error }: DecisionBarProps): ReactNode {
   const isConsole = useIsConsole();
+
+  function renderButton(button: ButtonProps): ReactNode {
+    return (
+      <View key={button.label} style={isConsole ? styles.consoleButton : styles.phoneButton}>
+        <Button needsConnection {...button} />
+      </View>
+    );
+  }
+
   return (
     <>
       {error && <Notice tone="bad" message={describeError(error)} />}
       <Row wraps justify="flex-end">
-        {buttons.map((button) => (
-          <View key={button.label} style={isConsole ? styles.consoleButton : styles.phoneButton}>
-            <Button needsConnection {...button} />
-          </View>
-        ))}
+        {leadingButton && renderButton(leadingButton)}
+        {isConsole && <View style={styles.spacer} />}
+        {buttons.map(renderButton)}
       </Row>
     </>
   );
@@ -30,5 +39,6 @@ export function DecisionBar({ buttons, error }: DecisionBarProps): ReactNode {
 
 const styles = StyleSheet.create({
   consoleButton: { minWidth: 190, maxWidth: '100%' },
+  spacer: { flexGrow: 1 },
   phoneButton: { flexGrow: 1, maxWidth: '100%' },
 });

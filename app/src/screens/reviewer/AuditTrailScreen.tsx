@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListScreen } from '@/components/layout/ListScreen';
 import { StackHeader } from '@/components/layout/ScreenHeader';
 import { AuditEventRow } from '@/components/reviewer/audit/AuditEventRow';
+import { useIsConsole } from '@/components/reviewer/console/use-console';
 import { buildNoMatchState } from '@/components/reviewer/queue/no-match-state';
 import { SearchField } from '@/components/ui/TextField';
 import { usePagedQuery } from '@/hooks/use-api-query';
@@ -19,6 +20,7 @@ function findLoanOpener({ action, subjectId }: AuditEvent): (() => void) | undef
 export function AuditTrailScreen({ params }: ScreenProps<'AuditTrail'>): ReactNode {
   const { t } = useTranslation(['audit', 'review']);
   const [searchText, setSearchText] = useState('');
+  const isConsole = useIsConsole();
   const subjectId = params?.subjectId;
   const query = usePagedQuery(
     auditRoutes.listAuditEvents,
@@ -38,6 +40,7 @@ export function AuditTrailScreen({ params }: ScreenProps<'AuditTrail'>): ReactNo
         <AuditEventRow
           event={event}
           showsSubject
+          isWide={isConsole}
           onPress={subjectId ? undefined : findLoanOpener(event)}
         />
       )}

@@ -5,21 +5,14 @@ import { roundToRupiah } from '@bekal/core/money/rupiah';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
-import { ScheduleSection } from '@/components/loans/ScheduleSection';
 import { RecentAuditCard } from '@/components/reviewer/audit/RecentAuditCard';
-import { SplitColumns } from '@/components/reviewer/console/SplitColumns';
 import { DecisionBar } from '@/components/reviewer/DecisionBar';
-import {
-  BorrowerCard,
-  FinancedInvoiceCard,
-  OtherLoansCard,
-} from '@/components/reviewer/loan/BorrowerCards';
 import { DecisionSheets } from '@/components/reviewer/loan/DecisionSheets';
 import { DisbursementResult } from '@/components/reviewer/loan/DisbursementSheet';
 import { LoanDocumentsCard } from '@/components/reviewer/loan/LoanDocumentsCard';
+import { LoanPanels } from '@/components/reviewer/loan/LoanPanels';
 import { LoanReviewHero } from '@/components/reviewer/loan/LoanReviewHero';
 import { LoanStateNotice } from '@/components/reviewer/loan/LoanStateNotice';
-import { TermsCard } from '@/components/reviewer/loan/TermsCard';
 import { useLoanDecisions } from '@/components/reviewer/loan/use-loan-decisions';
 import { useTermsForm } from '@/components/reviewer/loan/use-terms-form';
 import type { DetailPaneProps } from '@/components/reviewer/queue/QueuePanes';
@@ -39,11 +32,12 @@ function LoadedLoan({ loan, query, nextButton, onBack }: LoadedLoanProps): React
   const { formatRefusal } = useFormat();
   const terms = useTermsForm(loan);
   const decisions = useLoanDecisions(loan, terms);
-  const { blocker, error } = decisions;
+  const { startButton, buttons, blocker, error } = decisions;
   const installment = roundToRupiah((terms.simulation ?? simulateLoan(loan)).monthlyInstallment);
-  const showsNext = nextButton && !AWAITING_REVIEWER_STATUSES.includes(loan.status);
-  const buttons = showsNext ? [...decisions.buttons, nextButton] : decisions.buttons;
-  const footer = (buttons.length > 0 || error) && <DecisionBar buttons={buttons} error={error} />;
+  const leadingButton = AWAITING_REVIEWER_STATUSES.includes(loan.status) ? startButton : nextButton;
+  const footer = (leadingButton || buttons.length > 0 || error) && (
+    <DecisionBar leadingButton={leadingButton} buttons={buttons} error={error} />
+  );
   return (
     <>
       <Screen
@@ -63,21 +57,7 @@ function LoadedLoan({ loan, query, nextButton, onBack }: LoadedLoanProps): React
           />
         )}
         <LoanStateNotice loan={loan} />
-        <SplitColumns
-          side={
-            <>
-              <TermsCard loan={loan} terms={terms} />
-              <FinancedInvoiceCard loan={loan} />
-            </>
-          }
-          main={
-            <>
-              <BorrowerCard loan={loan} />
-              <OtherLoansCard loan={loan} />
-              <ScheduleSection installments={loan.installments} />
-            </>
-          }
-        />
+        <LoanPanels loan={loan} terms={terms} installment={installment} />
         <LoanDocumentsCard loan={loan} />
         <RecentAuditCard title={t('sections.audit')} subjectId={loan.id} />
       </Screen>

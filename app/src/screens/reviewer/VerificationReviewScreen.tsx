@@ -49,10 +49,13 @@ export function VerificationReviewScreen({
       onPress: () => approval.run({ params }),
     },
   ];
-  const nextButtons = nextButton ? [nextButton] : [];
-  const buttons = verification.status === 'pending' ? decisionButtons : nextButtons;
-  const footer = (buttons.length > 0 || approval.error) && (
-    <DecisionBar buttons={buttons} error={approval.error} />
+  const isPending = verification.status === 'pending';
+  const footer = (isPending || nextButton || approval.error) && (
+    <DecisionBar
+      leadingButton={isPending ? undefined : nextButton}
+      buttons={isPending ? decisionButtons : []}
+      error={approval.error}
+    />
   );
   return (
     <Screen title={verification.name} query={query} onBack={onBack} footer={footer}>

@@ -1,8 +1,11 @@
 import type { AuditAction, AuditEvent } from '@bekal/core/audit/routes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { IconName } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { describeAuditDetails } from './audit-details';
@@ -34,23 +37,42 @@ const ACTION_APPEARANCE: Record<AuditAction, { icon: IconName; tone: Tone }> = {
 interface AuditEventRowProps {
   event: AuditEvent;
   showsSubject: boolean;
+  /** Puts the actor and the time in a column of their own. */
+  isWide?: boolean;
   onPress?: () => void;
 }
 
-export function AuditEventRow({ event, showsSubject, onPress }: AuditEventRowProps): ReactNode {
+export function AuditEventRow({
+  event,
+  showsSubject,
+  isWide,
+  onPress,
+}: AuditEventRowProps): ReactNode {
   const { t } = useTranslation('audit');
   const { formatDateTime } = useFormat();
   const details = describeAuditDetails(event);
-  const lines = [
-    (showsSubject ? [event.subjectName, ...details] : details).join(' · '),
-    `${event.actorEmail ?? t('operatorCommand')} · ${formatDateTime(event.at)}`,
-  ];
+  const summary = (showsSubject ? [event.subjectName, ...details] : details).join(' · ');
+  const actor = event.actorEmail ?? t('operatorCommand');
+  const time = formatDateTime(event.at);
+  const rowProps = {
+    ...ACTION_APPEARANCE[event.action],
+    title: t(`actions.${event.action}`),
+    onPress,
+  };
+  if (!isWide) return <ListRow {...rowProps} subtitle={`${summary}\n${actor} · ${time}`.trim()} />;
   return (
-    <ListRow
-      {...ACTION_APPEARANCE[event.action]}
-      title={t(`actions.${event.action}`)}
-      subtitle={lines.filter(Boolean).join('\n')}
-      onPress={onPress}
-    />
+    <Row>
+      <Column fills>
+        <ListRow {...rowProps} subtitle={summary} />
+      </Column>
+      <Column gap="none" style={styles.actor}>
+        <Text align="right">{actor}</Text>
+        <Text variant="caption" color="secondaryText" align="right">
+          {time}
+        </Text>
+      </Column>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({ actor: { width: 220 } });

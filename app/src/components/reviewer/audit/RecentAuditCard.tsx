@@ -36,7 +36,7 @@ export function RecentAuditCard({
       <Section title={title} action={query.data.nextCursor ? seeAll : undefined} />
       <Column gap="none">
         {query.data.items.map((event) => (
-          <AuditEventRow key={event.id} event={event} showsSubject={false} />
+          <AuditEventRow key={event.id} event={event} showsSubject={!subjectId} />
         ))}
       </Column>
     </Card>

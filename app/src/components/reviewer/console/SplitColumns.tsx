@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/ui/Layout';
-
-const MIN_SPLIT_WIDTH = 1280;
+import { useHasTwoColumns } from './use-console';
 
 /** Two columns of cards in a wide window. In a narrow one, `side` is above `main`. */
 export function SplitColumns({ main, side }: { main: ReactNode; side: ReactNode }): ReactNode {
-  const { width } = useWindowDimensions();
-  if (width < MIN_SPLIT_WIDTH) {
+  if (!useHasTwoColumns()) {
     return (
       <Column gap="card">
         {side}

@@ -8,7 +8,7 @@ import { Column } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { useFormat } from '@/hooks/use-format';
-import { openScreen } from '@/navigation/actions';
+import { pushScreen } from '@/navigation/actions';
 
 export function BorrowerCard({ loan }: { loan: ReviewedLoan }): ReactNode {
   const { t } = useTranslation(['review', 'verification', 'common']);
@@ -64,7 +64,7 @@ export function OtherLoansCard({ loan }: { loan: ReviewedLoan }): ReactNode {
             {...PRODUCT_APPEARANCE[product]}
             title={t('loan.openPrincipal', { amount: amount - repaidPrincipal })}
             subtitle={`${t(`loans:products.${product}`)} · ${t(`loans:statuses.${status}`)}`}
-            onPress={() => openScreen('LoanReview', { id })}
+            onPress={() => pushScreen('LoanReview', { id })}
           />
         ))}
       </Column>

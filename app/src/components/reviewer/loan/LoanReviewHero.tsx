@@ -4,16 +4,17 @@ import { PENDING_LOAN_STATUSES } from '@bekal/core/loans/status';
 import type { Rupiah } from '@bekal/core/money/rupiah';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GRADE_TONES } from '@/components/loans/appearance';
 import { LoanStatusPill } from '@/components/loans/LoanStatusPill';
 import { AmountText } from '@/components/ui/AmountText';
 import { Hero } from '@/components/ui/Hero';
-import { Column, Row } from '@/components/ui/Layout';
+import { Column, Divider, Row } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
-import type { Stat } from '@/components/ui/Stats';
+import { Stats, type Stat } from '@/components/ui/Stats';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/use-format';
+import { useHasTwoColumns } from '../console/use-console';
 
 interface LoanReviewHeroProps {
   loan: ReviewedLoan;
@@ -56,9 +57,22 @@ function useRepaymentStats(loan: ReviewedLoan): Stat[] {
   ];
 }
 
+function StatGrid({ stats }: { stats: Stat[] }): ReactNode {
+  return (
+    <Row wraps gap="small" align="flex-end">
+      {stats.map((stat) => (
+        <View key={stat.label} style={styles.gridCell}>
+          <Stats stats={[stat]} isOnHero />
+        </View>
+      ))}
+    </Row>
+  );
+}
+
 export function LoanReviewHero({ loan, installment }: LoanReviewHeroProps): ReactNode {
   const { t } = useTranslation(['review', 'loans', 'common']);
   const { formatRupiah } = useFormat();
+  const hasTwoColumns = useHasTwoColumns();
   const affordabilityStats = useAffordabilityStats({ loan, installment });
   const repaymentStats = useRepaymentStats(loan);
   const stats = [
@@ -66,7 +80,7 @@ export function LoanReviewHero({ loan, installment }: LoanReviewHeroProps): Reac
     ...(loan.installments.length > 0 ? repaymentStats : affordabilityStats),
   ];
   return (
-    <Hero stats={stats}>
+    <Hero>
       <Column gap="tiny">
         <Text variant="caption" color="heroLabel">
           {t(`loans:products.${loan.product}`)} · {loan.purpose ?? loan.beneficiaryName}
@@ -85,8 +99,13 @@ export function LoanReviewHero({ loan, installment }: LoanReviewHeroProps): Reac
           </Row>
         </Row>
       </Column>
+      <Divider color="heroOverlay" />
+      {hasTwoColumns ? <Stats stats={stats} isOnHero /> : <StatGrid stats={stats} />}
     </Hero>
   );
 }
 
-const styles = StyleSheet.create({ pills: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  pills: { flexShrink: 1 },
+  gridCell: { flexGrow: 1, flexBasis: '40%' },
+});

@@ -17,7 +17,6 @@ type SheetDecision = 'reject' | 'stop' | 'markLate' | 'markDefaulted' | 'disburs
 type Decision = SheetDecision | 'start' | 'approve' | 'liftMark';
 
 const DECISIONS_BY_STATUS: Partial<Record<LoanStatus, Decision[]>> = {
-  submitted: ['start'],
   review: ['reject', 'approve'],
   approved: ['stop'],
   listed: ['stop'],
@@ -28,6 +27,8 @@ const DECISIONS_BY_STATUS: Partial<Record<LoanStatus, Decision[]>> = {
 };
 
 export interface LoanDecisions {
+  /** Defined until a reviewer takes the application. */
+  startButton: ButtonProps | undefined;
   buttons: ButtonProps[];
   /** The rule that prevents the loan's approval or disbursement. */
   blocker: Refusal | null;
@@ -111,6 +112,7 @@ export function useLoanDecisions(loan: ReviewedLoan, { form }: TermsForm): LoanD
   }
 
   return {
+    startButton: loan.status === 'submitted' ? buildButton('start') : undefined,
     buttons: listDecisions(loan).map(buildButton),
     blocker,
     error,
