@@ -3,6 +3,7 @@ import { verificationRoutes } from '@bekal/core/verification/routes';
 import { advanceLoan } from '@bekal/dev/scenarios/loans';
 import { createUser, getDefaultReviewer } from '@bekal/dev/scenarios/users';
 import { enterPin, fillField, findDetail, findText, tapButton, tapTab } from './support/actions';
+import { repayInstallment } from './support/borrowing';
 import { expect, test } from './support/fixtures';
 import { chooseRole, signInWithCode, submitVerification } from './support/onboarding';
 
@@ -80,10 +81,7 @@ test('a salary advance goes from the invitation to paid', async ({ environment, 
 
   await tapButton(ownerPage, /^Ketut Arini, Due/);
   await tapButton(ownerPage, /^Rp\s2,000,000/);
-  await tapButton(ownerPage, 'Repay');
-  await tapButton(ownerPage, /^Pay Rp/);
-  await enterPin(ownerPage);
-  await tapButton(ownerPage, 'Done');
+  await repayInstallment(ownerPage);
   await tapTab(employeePage, 'Advances');
   await expect(findText(employeePage, /^Settled$/)).toBeVisible();
   expect(await owner.getBalance()).toBe(0);
