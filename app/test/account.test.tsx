@@ -2,7 +2,7 @@ import { accountRoutes } from '@bekal/core/accounts/routes';
 import { homeRoutes } from '@bekal/core/home/routes';
 import { reportRoutes } from '@bekal/core/reports/routes';
 import { fakeRoute } from '@bekal/dev/fake-api/fake-route';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   advanceTime,
   createFixture,
@@ -17,7 +17,8 @@ import {
 async function signOut() {
   await showScreen('Profile');
   await tapButton('Sign out');
-  await tapButton('Sign out');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+  await advanceTime();
 }
 
 async function signIn() {
