@@ -1,5 +1,5 @@
 // The facts come from dna-ardhi/kode-bank-indonesia (November 2026); see banks.LICENSE.
-import bankRecords from './banks.json';
+import bankRecords from './banks.json' with { type: 'json' };
 
 export interface BankEntry {
   /** The three-digit clearing code. */
