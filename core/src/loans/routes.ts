@@ -68,6 +68,14 @@ export const loanRoutes = {
     params: idParamsSchema,
     response: loanDetailSchema,
   },
+  downloadDraftAgreement: {
+    method: 'GET',
+    path: '/loans/:id/draft-agreement',
+    summary: 'Download the agreement that accepting the offer would conclude, as a PDF',
+    access: ACCESS.verifiedBusiness,
+    kind: 'download',
+    params: idParamsSchema,
+  },
   acceptLoanOffer: {
     method: 'POST',
     path: '/loans/:id/accept',

@@ -4,6 +4,7 @@ import type { Control, FieldPath } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormAmountField } from '@/components/form/FormAmountField';
 import { FormPercentField } from '@/components/form/FormPercentField';
+import { Column, Row } from '@/components/ui/Layout';
 
 /** The four editable terms, for any form whose values include them. */
 export function TermsFields<Values extends Partial<LoanTerms>, Output>({
@@ -14,14 +15,17 @@ export function TermsFields<Values extends Partial<LoanTerms>, Output>({
   const { t } = useTranslation('loans');
   return (
     <>
-      {(['annualRate', 'originationRate'] as const).map((name) => (
-        <FormPercentField
-          key={name}
-          control={control}
-          name={name as FieldPath<Values>}
-          label={t(`terms.${name}`)}
-        />
-      ))}
+      <Row align="flex-start">
+        {(['annualRate', 'originationRate'] as const).map((name) => (
+          <Column key={name} fills>
+            <FormPercentField
+              control={control}
+              name={name as FieldPath<Values>}
+              label={t(`terms.${name}`)}
+            />
+          </Column>
+        ))}
+      </Row>
       {(['adminFee', 'insurance'] as const).map((name) => (
         <FormAmountField
           key={name}

@@ -15,10 +15,10 @@ export const borrowingText = defineText({
       employees: 'Employee loans',
       score: 'Credit score',
       scoreDetail: '{{score}} · Band {{band}}',
-      checkScore: 'Check it before you apply',
+      checkScore: 'See where you stand',
       pitch: {
         cash: 'From {{minAmount, rupiah}}',
-        invoice: 'Get up to {{maxRate, percent}} of an invoice',
+        invoice: 'Get up to {{maxRate, percent}} now',
         salary: 'Pay salaries early',
       },
       open: {
@@ -61,6 +61,7 @@ export const borrowingText = defineText({
         invoice: 'Up to {{maxRate, percent}} of an unpaid invoice',
       },
       amountRange: 'From {{minAmount, rupiah}} to {{maxAmount, rupiah}}',
+      maxAdvanceRate: 'You can borrow up to {{maxRate, percent}} of it.',
       maxAdvance: 'You can borrow up to {{amount, rupiah}} on this invoice.',
       useAmount: 'Use {{amount, rupiah}}',
       suggestedTenor_one:
@@ -114,7 +115,7 @@ export const borrowingText = defineText({
       checkScore: 'Cek sebelum mengajukan',
       pitch: {
         cash: 'Mulai {{minAmount, rupiah}}',
-        invoice: 'Cairkan hingga {{maxRate, percent}} nilai faktur',
+        invoice: 'Cair hingga {{maxRate, percent}}',
         salary: 'Bayar gaji lebih awal',
       },
       open: {
@@ -154,6 +155,7 @@ export const borrowingText = defineText({
         invoice: 'Hingga {{maxRate, percent}} dari faktur yang belum dibayar',
       },
       amountRange: 'Mulai {{minAmount, rupiah}} hingga {{maxAmount, rupiah}}',
+      maxAdvanceRate: 'Anda dapat meminjam hingga {{maxRate, percent}} dari nilainya.',
       maxAdvance: 'Anda dapat meminjam hingga {{amount, rupiah}} dengan faktur ini.',
       useAmount: 'Pakai {{amount, rupiah}}',
       suggestedTenor_other:

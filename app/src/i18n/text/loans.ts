@@ -36,6 +36,7 @@ export const loansText = defineText({
     longerTenor: 'One month more',
     tenorPresets: 'Common tenors, in months',
     leftToRepay: 'Left to repay',
+    openReceipt: 'Receipt for installment {{no}}, {{amount, rupiah}}',
     installmentPosition: 'Installment {{no}} of {{tenor}}',
     installmentRange: 'Installments {{firstNo}}–{{lastNo}} of {{tenor}}',
     due: {
@@ -92,7 +93,7 @@ export const loansText = defineText({
       defaulted: 'Gagal bayar',
       cancelled: 'Dibatalkan',
     },
-    installmentStatuses: { due: 'Belum bayar', paid: 'Lunas', late: 'Terlambat' },
+    installmentStatuses: { due: 'Belum', paid: 'Lunas', late: 'Terlambat' },
     milestones: {
       applied: 'Diajukan',
       approve: 'Disetujui',
@@ -109,6 +110,7 @@ export const loansText = defineText({
     longerTenor: 'Tambah satu bulan',
     tenorPresets: 'Pilihan tenor, dalam bulan',
     leftToRepay: 'Sisa pembayaran',
+    openReceipt: 'Bukti pembayaran cicilan ke-{{no}}, {{amount, rupiah}}',
     installmentPosition: 'Cicilan ke-{{no}} dari {{tenor}}',
     installmentRange: 'Cicilan {{firstNo}}–{{lastNo}} dari {{tenor}}',
     due: {

@@ -1,9 +1,10 @@
 import { loanRoutes } from '@bekal/core/loans/routes';
 import { resolveTerms, simulateLoan } from '@bekal/core/loans/simulation';
 import { implementRoute, type Feature } from '../../feature';
-import type { TransactionContext } from '../../platform/context';
+import type { DatabaseContext, TransactionContext } from '../../platform/context';
 import { runInTransaction } from '../../platform/database/transaction';
 import { readUnreadStatements } from '../statements/reading';
+import { renderAgreement } from './application/agreement';
 import { cancelLoan, loanExpirySweep } from './application/cancellation';
 import { openListing } from './application/listing';
 import { submitApplication } from './application/submission';
@@ -17,6 +18,15 @@ import { renderReceipt } from './repayment/receipt';
 import { reminderSweep } from './repayment/reminders';
 import { payInstallments } from './repayment/repayment';
 import type { LoanRow } from './tables';
+import { requireNextStatus } from './transition';
+
+async function getOwnLoan(
+  context: DatabaseContext,
+  userId: string,
+  loanId: string,
+): Promise<LoanRow> {
+  return requireBorrower(await getLoan(context, loanId), userId);
+}
 
 async function lockOwnLoan(
   context: TransactionContext,
@@ -63,8 +73,14 @@ export const loansFeature: Feature = {
     })),
 
     implementRoute(loanRoutes.getLoan, async ({ context, user, params }) =>
-      loadLoanDetail(context, requireBorrower(await getLoan(context, params.id), user.id)),
+      loadLoanDetail(context, await getOwnLoan(context, user.id, params.id)),
     ),
+
+    implementRoute(loanRoutes.downloadDraftAgreement, async ({ context, user, params }) => {
+      const loan = await getOwnLoan(context, user.id, params.id);
+      requireNextStatus(context, loan, 'list');
+      return renderAgreement(context, loan, 'draft');
+    }),
 
     implementRoute(loanRoutes.acceptLoanOffer, async ({ context, user, params }) => {
       const loan = await lockOwnLoan(context, user.id, params.id);
@@ -98,7 +114,7 @@ export const loansFeature: Feature = {
     }),
 
     implementRoute(loanRoutes.downloadLoanReceipt, async ({ context, user, params, language }) => {
-      const loan = requireBorrower(await getLoan(context, params.id), user.id);
+      const loan = await getOwnLoan(context, user.id, params.id);
       return renderReceipt(context, loan, params.installmentNo, language);
     }),
 

@@ -2,7 +2,11 @@ import type { LocalizedText } from '@bekal/core/i18n/language';
 
 export const AGREEMENT_LABELS = {
   title: { en: 'Loan agreement', id: 'Perjanjian pinjaman' },
-  subtitle: {
+  draft: {
+    en: 'Loan {{reference}} · DRAFT, not yet accepted',
+    id: 'Pinjaman {{reference}} · DRAF, belum disetujui',
+  },
+  concluded: {
     en: 'Loan {{reference}} · concluded {{concludedAt, datetime}}',
     id: 'Pinjaman {{reference}} · disepakati {{concludedAt, datetime}}',
   },
@@ -23,6 +27,7 @@ export const AGREEMENT_LABELS = {
     id: 'Kasbon, dibayarkan kepada {{beneficiaryName}}',
   },
   amount: { en: 'Amount', id: 'Jumlah pinjaman' },
+  tenor: { en: 'Tenor in months', id: 'Tenor dalam bulan' },
   grade: { en: 'Grade', id: 'Peringkat' },
   interest: {
     en: 'Interest, {{annualRate, percent}} ÷ 12',
@@ -56,7 +61,7 @@ export const AGREEMENT_CLAUSES: LocalizedText[] = [
     id: 'Tidak ada agunan maupun denda keterlambatan. Cicilan dinyatakan terlambat sehari setelah jatuh tempo, dan pinjaman dinyatakan gagal bayar {{defaultAfterDays}} hari setelahnya. Penyelenggara dapat menetapkannya lebih awal dengan menyebutkan alasan.',
   },
   {
-    en: 'The borrower accepted these terms in the Bekal app with their PIN. They do not change afterwards. Complaints: {{complaintsEmail}}, {{complaintsPhone}}.',
+    en: 'The borrower accepts these terms in the Bekal app with their PIN. They do not change afterwards. Complaints: {{complaintsEmail}}, {{complaintsPhone}}.',
     id: 'Penerima dana menyetujui ketentuan ini di aplikasi Bekal dengan PIN. Ketentuan tidak berubah setelahnya. Pengaduan: {{complaintsEmail}}, {{complaintsPhone}}.',
   },
 ];

@@ -15,7 +15,7 @@ import {
   renderPdf,
   type Pdf,
 } from '../../../platform/files/pdf';
-import { storeDocument } from '../../documents/storage';
+import type { DocumentFile } from '../../documents/storage';
 import { getBusinessByOwner, getUser } from '../../users/users';
 import type { LoanRow } from '../tables';
 import { AGREEMENT_CLAUSES, AGREEMENT_LABELS as LABELS } from './agreement-text';
@@ -34,6 +34,7 @@ function drawTerms(pdf: Pdf, loan: LoanRow, language: Language): void {
     [LABELS.product[language], formatMessage(LABELS[loan.product], figures, language)],
     [LABELS.grade[language], loan.grade],
     [LABELS.amount[language], formatRupiah(loan.amount, language)],
+    [LABELS.tenor[language], String(loan.tenor)],
     [
       formatMessage(LABELS.interest, figures, language),
       formatRupiah(loan.totalAmount - loan.amount, language),
@@ -58,23 +59,26 @@ function drawTerms(pdf: Pdf, loan: LoanRow, language: Language): void {
   );
 }
 
-/** Renders the agreement in the borrower's language and stores it. Returns the document's id. */
-export async function storeAgreement(context: DataContext, loan: LoanRow): Promise<string> {
+/** Renders the agreement of an approved loan in the borrower's language. */
+export async function renderAgreement(
+  context: DataContext,
+  loan: LoanRow,
+  stage: 'draft' | 'concluded',
+): Promise<DocumentFile> {
   const { name: operatorName, registrations, ...complaintsContact } = context.settings.operator;
   const { name: ownerName, language } = await getUser(context, loan.borrowerId);
   const business = await getBusinessByOwner(context, loan.borrowerId);
   const title = LABELS.title[language];
+  const reference = getLoanReference(loan.id);
+  const figures = {
+    ...complaintsContact,
+    reference,
+    concludedAt: context.clock.getNow(),
+    defaultAfterDays: DEFAULT_AFTER_DAYS,
+  };
 
   const content = await renderPdf(title, (pdf) => {
-    drawLetterhead(
-      pdf,
-      title,
-      formatMessage(
-        LABELS.subtitle,
-        { reference: getLoanReference(loan.id), concludedAt: context.clock.getNow() },
-        language,
-      ),
-    );
+    drawLetterhead(pdf, title, formatMessage(LABELS[stage], figures, language));
     drawHeading(pdf, LABELS.parties[language]);
     drawRows(pdf, [
       [LABELS.borrower[language], business.name],
@@ -84,24 +88,14 @@ export async function storeAgreement(context: DataContext, loan: LoanRow): Promi
     ]);
     drawTerms(pdf, loan, language);
     drawHeading(pdf, LABELS.conditions[language]);
-    for (const clause of AGREEMENT_CLAUSES) {
-      drawParagraph(
-        pdf,
-        formatMessage(
-          clause,
-          { ...complaintsContact, defaultAfterDays: DEFAULT_AFTER_DAYS },
-          language,
-        ),
-      );
-    }
+    for (const clause of AGREEMENT_CLAUSES)
+      drawParagraph(pdf, formatMessage(clause, figures, language));
   });
-  const fileName = `${title} ${getLoanReference(loan.id)}.pdf`;
-  const document = await storeDocument(context, {
+  return {
     ownerId: loan.borrowerId,
     kind: 'agreement',
-    fileName,
+    fileName: `${title} ${reference}.pdf`,
     mimeType: PDF_TYPE,
     content,
-  });
-  return document.id;
+  };
 }

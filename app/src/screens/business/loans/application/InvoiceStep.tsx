@@ -16,7 +16,7 @@ export function useMaxAdvanceHint({ control }: StepProps['form']): string {
   const invoiceValue = useWatch({ control, name: 'invoiceValue' });
   return typeof invoiceValue === 'number'
     ? t('application.maxAdvance', { amount: getMaxAmount({ product: 'invoice', invoiceValue }) })
-    : t('hub.pitch.invoice', { maxRate: MAX_INVOICE_ADVANCE_RATE });
+    : t('application.maxAdvanceRate', { maxRate: MAX_INVOICE_ADVANCE_RATE });
 }
 
 export function InvoiceStep({ form }: StepProps): ReactNode {

@@ -1,5 +1,6 @@
 import { documentRoutes } from '@bekal/core/documents/routes';
 import { getLoanReference } from '@bekal/core/loans/reference';
+import { loanRoutes } from '@bekal/core/loans/routes';
 import type { LoanDetail } from '@bekal/core/loans/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,6 +28,25 @@ export function AgreementButton({ loan: { id, agreementId } }: { loan: LoanDetai
       isDisabled={download.isPending}
       onPress={() => download.run({ params: { id: agreementId }, fileName })}
     />
+  );
+}
+
+export function DraftAgreementCard({ loan: { id } }: { loan: LoanDetail }): ReactNode {
+  const { t } = useTranslation('loanPage');
+  const download = useFileShare(loanRoutes.downloadDraftAgreement);
+  const title = t('draftAgreement.title');
+  return (
+    <RowCard>
+      <ListRow
+        icon="reader"
+        tone="purple"
+        title={title}
+        subtitle={t('draftAgreement.detail')}
+        onPress={() =>
+          download.run({ params: { id }, fileName: `${title} ${getLoanReference(id)}.pdf` })
+        }
+      />
+    </RowCard>
   );
 }
 

@@ -24,7 +24,7 @@ import { restartApplication } from '@/services/loan-application';
 import { showConfirmation } from '@/services/toast';
 import { useLoan } from '../use-loan';
 import { AutoPayCard } from './AutoPayCard';
-import { AgreementButton, LoanDocuments } from './LoanDocuments';
+import { AgreementButton, DraftAgreementCard, LoanDocuments } from './LoanDocuments';
 import { LoanHero } from './LoanHero';
 import { NextInstallmentCard } from './NextInstallmentCard';
 import { OfferComparison } from './OfferComparison';
@@ -85,6 +85,7 @@ function LoanContent({ loan }: { loan: LoanDetail }): ReactNode {
       <StatusNotices loan={loan} />
       {isOffer && <OfferComparison loan={loan} />}
       {isOffer && <PlannedSchedule schedule={simulateLoan(loan).schedule} />}
+      {isOffer && <DraftAgreementCard loan={loan} />}
       {showsProgress && <LoanMilestones loan={loan} />}
       {nextInstallment && <NextInstallmentCard loan={loan} installment={nextInstallment} />}
       {nextInstallment && <AutoPayCard loan={loan} />}

@@ -1,15 +1,15 @@
 import type { LoanDetail } from '@bekal/core/loans/schemas';
 import { simulateLoan, type LoanSimulation } from '@bekal/core/loans/simulation';
 import { ExactDecimal } from '@bekal/core/money/decimal';
-import { roundToRupiah } from '@bekal/core/money/rupiah';
+import { roundToRupiah, type Rupiah } from '@bekal/core/money/rupiah';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import type { ColorName } from '@/constants/theme';
+import { SIZES, SPACING, type ColorName } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 
 const COMPARED_FIGURES = [
@@ -22,75 +22,105 @@ const COMPARED_FIGURES = [
   { name: 'total', labelKey: 'figures.total', unit: 'rupiah' },
   { name: 'yearlyCost', labelKey: 'figures.shortYearlyCost', unit: 'percent' },
 ] as const;
+type ComparedFigure = (typeof COMPARED_FIGURES)[number];
 
-interface ComparisonRowProps {
-  figure: (typeof COMPARED_FIGURES)[number];
-  simulated: LoanSimulation;
-  offered: LoanSimulation;
-}
+const CHARACTER_WIDTH = 8.6;
+const MIN_COLUMN_LENGTH = 10;
 
-function getOfferColor({ figure: { name }, simulated, offered }: ComparisonRowProps): ColorName {
+function getOfferColor(
+  { name }: ComparedFigure,
+  simulated: LoanSimulation,
+  offered: LoanSimulation,
+): ColorName {
   const change = new ExactDecimal(offered[name] ?? 0).minus(simulated[name] ?? 0);
   if (change.isZero()) return 'text';
   const isBetter = name === 'netReceived' ? change.isPositive() : change.isNegative();
   return isBetter ? 'good' : 'waiting';
 }
 
-function ComparisonRow(props: ComparisonRowProps): ReactNode {
-  const { t } = useTranslation('loans');
-  const { formatNumber, formatPercent } = useFormat();
-  const { name, labelKey, unit } = props.figure;
+function calculateCost({ total, netReceived }: LoanSimulation): Rupiah {
+  return roundToRupiah(total) - roundToRupiah(netReceived);
+}
 
-  function formatFigure(simulation: LoanSimulation): string {
-    const value = String(simulation[name]);
-    return unit === 'percent' ? formatPercent(value) : formatNumber(roundToRupiah(value));
-  }
-
+/** True if the card is too narrow for three columns as wide as `longestValue`. */
+function useIsStacked(longestValue: string): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  const availableWidth = Math.min(width, SIZES.contentWidth) - 2 * (SPACING.large + SPACING.card);
   return (
-    <View role="group" aria-label={t(labelKey)} style={styles.row}>
-      <Text color="secondaryText" style={styles.label}>
-        {t(labelKey)}
+    3 * Math.max(longestValue.length, MIN_COLUMN_LENGTH) * CHARACTER_WIDTH * fontScale >
+    availableWidth
+  );
+}
+
+interface ComparisonRowProps {
+  label: string;
+  simulated: string;
+  offered: string;
+  color?: ColorName;
+  /** Puts the label above the two values. */
+  isStacked: boolean;
+}
+
+function ComparisonRow({
+  label,
+  simulated,
+  offered,
+  color,
+  isStacked,
+}: ComparisonRowProps): ReactNode {
+  return (
+    <View role="group" aria-label={label} style={styles.row}>
+      <Text
+        variant={isStacked ? 'caption' : 'body'}
+        color="secondaryText"
+        style={isStacked ? styles.stackedLabel : styles.cell}
+      >
+        {label}
       </Text>
-      <View style={styles.values}>
-        <Text color="secondaryText" align="right" style={styles.value}>
-          {formatFigure(props.simulated)}
-        </Text>
-        <Text variant="strong" color={getOfferColor(props)} align="right" style={styles.value}>
-          {formatFigure(props.offered)}
-        </Text>
-      </View>
+      <Text align={isStacked ? 'left' : 'right'} style={styles.cell}>
+        {simulated}
+      </Text>
+      <Text variant="strong" color={color} align="right" style={styles.cell}>
+        {offered}
+      </Text>
     </View>
   );
 }
 
 /** The reviewer's terms beside the ones that the borrower simulated. */
 export function OfferComparison({ loan }: { loan: LoanDetail }): ReactNode {
-  const { t } = useTranslation('loanPage');
+  const { t } = useTranslation(['loanPage', 'loans']);
+  const { formatNumber, formatPercent } = useFormat();
+  const isStacked = useIsStacked(formatNumber(loan.totalAmount));
   const offered = simulateLoan(loan);
   const simulated = simulateLoan({ ...loan, ...loan.requestedTerms });
-  const getCost = ({ total, netReceived }: LoanSimulation): number =>
-    roundToRupiah(total) - roundToRupiah(netReceived);
-  const extraCost = getCost(offered) - getCost(simulated);
+  const extraCost = calculateCost(offered) - calculateCost(simulated);
   const changeKey = extraCost > 0 ? 'offer.costsMore' : 'offer.costsLess';
+
+  function formatFigure({ name, unit }: ComparedFigure, simulation: LoanSimulation): string {
+    const value = String(simulation[name]);
+    return unit === 'percent' ? formatPercent(value) : formatNumber(roundToRupiah(value));
+  }
+
   return (
     <Card>
       <Section title={t('offer.title')} />
-      <View style={styles.row}>
-        <Text variant="caption" color="secondaryText" style={styles.label}>
-          {t('offer.unit')}
-        </Text>
-        <View style={styles.values}>
-          <Text variant="label" color="secondaryText" align="right" style={styles.value}>
-            {t('offer.simulated')}
-          </Text>
-          <Text variant="label" align="right" style={styles.value}>
-            {t('offer.offered')}
-          </Text>
-        </View>
-      </View>
+      <ComparisonRow
+        label={t('offer.unit')}
+        simulated={t('offer.simulated')}
+        offered={t('offer.offered')}
+        isStacked={isStacked}
+      />
       <Divider />
       {COMPARED_FIGURES.map((figure) => (
-        <ComparisonRow key={figure.name} figure={figure} simulated={simulated} offered={offered} />
+        <ComparisonRow
+          key={figure.name}
+          label={t(`loans:${figure.labelKey}`)}
+          simulated={formatFigure(figure, simulated)}
+          offered={formatFigure(figure, offered)}
+          color={getOfferColor(figure, simulated, offered)}
+          isStacked={isStacked}
+        />
       ))}
       <Divider />
       <Text variant="strong">
@@ -100,10 +130,8 @@ export function OfferComparison({ loan }: { loan: LoanDetail }): ReactNode {
   );
 }
 
-// The two values move under their label when the card is too narrow for three columns.
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  label: { flexBasis: 100 },
-  values: { flexDirection: 'row', flexGrow: 1, flexBasis: 212 },
-  value: { flex: 1 },
+  stackedLabel: { width: '100%' },
+  cell: { flexGrow: 1, flexBasis: '30%' },
 });

@@ -1,6 +1,7 @@
 import { addDays } from '@bekal/core/dates/calendar';
 import { DEFAULT_AFTER_DAYS } from '@bekal/core/loans/limits';
 import type { LoanDetail } from '@bekal/core/loans/schemas';
+import { PENDING_LOAN_STATUSES } from '@bekal/core/loans/status';
 import { sumRupiah } from '@bekal/core/money/rupiah';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -40,7 +41,13 @@ export function StatusNotices({ loan }: { loan: LoanDetail }): ReactNode {
   const isQueued = loan.status === 'submitted' || loan.status === 'funded';
   return (
     <>
-      {statusText && <Notice {...statusText} tone={LOAN_STATUS_TONES[loan.status]} />}
+      {statusText && (
+        <Notice
+          {...statusText}
+          tone={LOAN_STATUS_TONES[loan.status]}
+          icon={PENDING_LOAN_STATUSES.includes(loan.status) ? 'time' : undefined}
+        />
+      )}
       {isQueued && loan.isFastTrack && (
         <Notice tone="good" icon="flash" title={t('loans:fastTrack')} message={t('fastTrack')} />
       )}
