@@ -1,6 +1,10 @@
+import { addDays } from '@bekal/core/dates/calendar';
+import { loanReviewRoutes } from '@bekal/core/loans/review-routes';
 import { createLoanAtStage } from '@bekal/dev/scenarios/loans';
-import { createUser } from '@bekal/dev/scenarios/users';
-import { fillField, findDetail, findText, tapButton } from './support/actions';
+import { createUser, getDefaultReviewer } from '@bekal/dev/scenarios/users';
+import { getToday } from '@bekal/server/platform/clock';
+import { fillField, findButton, findDetail, findText, tapButton } from './support/actions';
+import { enterInvoice } from './support/borrowing';
 import { expect, test } from './support/fixtures';
 import { disburseLoan } from './support/reviewing';
 
@@ -31,6 +35,74 @@ test('acceptance 2: an amount above the cash loan limit blocks the application',
 
   await expect(findText(page, 'The limit for a loan is Rp 2,000,000,000.')).toBeVisible();
   await expect(page.getByRole('group', { name: /^Step 1 of/ })).toBeVisible();
+});
+
+test('acceptance 3: an advance above 80% of the invoice is rejected with the maximum', async ({
+  environment,
+  openApp,
+}) => {
+  const page = await openApp(await createUser(environment, { role: 'business' }));
+  await enterInvoice(page, {
+    invoiceValue: '50000000',
+    invoiceDue: addDays(getToday(environment.clock), 45),
+  });
+  await fillField(page, 'Purpose', 'Fabric for the next order');
+  await fillField(page, 'Amount', '45000000');
+
+  await expect(findText(page, 'The maximum for this invoice is Rp 40,000,000')).toBeVisible();
+  await tapButton(page, 'Continue');
+  await expect(page.getByRole('group', { name: 'Step 2 of 4' })).toBeVisible();
+});
+
+test('a rejection shows its reason and starts again from the old answers', async ({
+  environment,
+  openApp,
+}) => {
+  const owner = await createUser(environment, { role: 'business', businessName: 'Sablon Kita' });
+  const { id } = await createLoanAtStage(
+    environment,
+    'review',
+    { owner },
+    { purpose: 'A heat press' },
+  );
+  const reviewer = await getDefaultReviewer(environment);
+  await reviewer.callRoute(loanReviewRoutes.rejectLoan, {
+    params: { id },
+    body: { reason: 'Ask for a smaller amount' },
+  });
+
+  const page = await openApp(owner, `loans/${id}`);
+  await expect(findText(page, 'Ask for a smaller amount')).toBeVisible();
+  await tapButton(page, 'Start again with these answers');
+  await fillField(page, 'Amount', '6000000');
+  await tapButton(page, 'Continue');
+  await expect(findButton(page, /^Remove /)).toBeVisible();
+  await tapButton(page, 'Continue');
+  await tapButton(page, 'Submit application');
+
+  await expect(findText(page, 'We have your application')).toBeVisible();
+  await expect(findDetail(page, 'Purpose')).toContainText('A heat press');
+  await expect(findDetail(page, 'Amount')).toContainText('Rp 6,000,000');
+});
+
+test('an offer is compared with the simulation and can be declined', async ({
+  environment,
+  openApp,
+}) => {
+  const owner = await createUser(environment, { role: 'business', businessName: 'Tahu Bulat' });
+  const { id, requestedTerms } = await createLoanAtStage(environment, 'review', { owner });
+  const reviewer = await getDefaultReviewer(environment);
+  await reviewer.callRoute(loanReviewRoutes.approveLoan, {
+    params: { id },
+    body: { ...requestedTerms, annualRate: '12' },
+  });
+
+  const page = await openApp(owner, `loans/${id}`);
+  await expect(findDetail(page, 'Annual rate')).toContainText(/9%.*12%/);
+  await expect(findText(page, 'It costs Rp 25,000 more than you simulated.')).toBeVisible();
+  await tapButton(page, 'Decline');
+  await tapButton(page, 'Decline offer');
+  await expect(findText(page, 'You declined the offer. You owe nothing.')).toBeVisible();
 });
 
 test('acceptance 12: disbursing credits the net amount and creates the installments', async ({

@@ -1,9 +1,16 @@
+import { addDays, createJakartaInstant } from '@bekal/core/dates/calendar';
 import { createSampleStatement } from '@bekal/dev/samples/statement';
+import { createLoanAtStage } from '@bekal/dev/scenarios/loans';
 import { createUser } from '@bekal/dev/scenarios/users';
 import { getToday } from '@bekal/server/platform/clock';
 import { sumAmounts } from '@bekal/server/platform/database/expressions';
-import { findText } from './support/actions';
-import { acceptOffer, applyFromSimulator, repayInstallment } from './support/borrowing';
+import { findText, tapButton } from './support/actions';
+import {
+  acceptOffer,
+  applyFromSimulator,
+  confirmPayment,
+  repayInstallment,
+} from './support/borrowing';
 import { expect, test } from './support/fixtures';
 import { fundLoan } from './support/funding';
 import { addMoney, chooseRole, signInWithCode, submitVerification } from './support/onboarding';
@@ -62,4 +69,32 @@ test('a cash loan goes from sign-up to paid through the screens alone', async ({
     .select(sumAmounts('amount').as('total'))
     .executeTakeFirstOrThrow();
   expect(ledger.total).toBe(0);
+});
+
+test('a cash loan goes through late, cured, defaulted and recovered', async ({
+  environment,
+  openApp,
+}) => {
+  const owner = await createUser(environment, { role: 'business', businessName: 'Warung Senja' });
+  const { id, installments } = await createLoanAtStage(environment, 'disbursed', { owner });
+  async function openLoanOn(date) {
+    await environment.advanceClock(createJakartaInstant(date, '09:00'));
+    return openApp(owner, `loans/${id}`);
+  }
+
+  const latePage = await openLoanOn(addDays(installments[0].dueDate, 1));
+  await expect(findText(latePage, 'Rp 839,583 is overdue')).toBeVisible();
+  await expect(findText(latePage, '1 day late')).toBeVisible();
+  await repayInstallment(latePage);
+  await expect(findText(latePage, /^Repaying$/)).toBeVisible();
+
+  const page = await openLoanOn(addDays(installments[1].dueDate, 90));
+  await expect(findText(page, /^Defaulted$/)).toBeVisible();
+  await tapButton(page, 'Pay off early');
+  await expect(findText(page, 'Your balance is Rp 310,000 short.')).toBeVisible();
+  await tapButton(page, 'Add money');
+  await owner.depositMoney(310_000);
+  await tapButton(page, 'Back');
+  await confirmPayment(page);
+  await expect(findText(page, /The default of .* stays on its record/)).toBeVisible();
 });
