@@ -6,7 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TrendChart } from '@/components/charts/TrendChart';
 import { QueryFallback } from '@/components/layout/QueryFallback';
-import { Card } from '@/components/ui/Card';
+import { Card, Inset } from '@/components/ui/Card';
 import { Chips } from '@/components/ui/Chips';
 import { Divider, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
@@ -50,20 +50,24 @@ function PriceChart({ range }: { range: GoldPriceRange }): ReactNode {
 
 export function GoldPriceSection({ price }: { price: CurrentGoldPrice }): ReactNode {
   const { t } = useTranslation('gold');
-  const { formatPercent, formatRupiah } = useFormat();
+  const { formatRupiah } = useFormat();
   const [range, setRange] = useState<GoldPriceRange>('month');
   return (
     <Section title={t('pricePerGram')}>
       <Card>
-        <Stats
-          stats={[
-            { label: t('buyPrice'), value: formatRupiah(price.buyPrice) },
-            { label: t('sellPrice'), value: formatRupiah(price.sellPrice) },
-            { label: t('spread'), value: formatPercent(calculateSpreadPercent(price)) },
-          ]}
-        />
+        <Inset>
+          <Stats
+            stats={[
+              { label: t('buyPrice'), value: formatRupiah(price.buyPrice) },
+              { label: t('sellPrice'), value: formatRupiah(price.sellPrice) },
+            ]}
+          />
+        </Inset>
         <Text variant="caption" color="secondaryText">
-          {t('prices.updated', { publishedAt: price.publishedAt })}
+          {t('prices.summary', {
+            spread: calculateSpreadPercent(price),
+            publishedAt: price.publishedAt,
+          })}
         </Text>
         <Divider />
         <PriceChart range={range} />

@@ -24,7 +24,7 @@ export const goldText = defineText({
       message: 'You can buy and sell again once a new price is published.',
     },
     prices: {
-      updated: 'Updated {{publishedAt, datetime}}',
+      summary: 'Spread {{spread, percent}} · {{publishedAt, datetime}}',
       chart: 'Buy price over time',
       range: 'Period',
       ranges: { week: '1W', month: '1M', half_year: '6M', year: '1Y' },
@@ -120,7 +120,7 @@ export const goldText = defineText({
       message: 'Anda dapat bertransaksi lagi setelah harga baru diterbitkan.',
     },
     prices: {
-      updated: 'Diperbarui {{publishedAt, datetime}}',
+      summary: 'Selisih {{spread, percent}} · {{publishedAt, datetime}}',
       chart: 'Pergerakan harga beli',
       range: 'Periode',
       ranges: { week: '1Mg', month: '1B', half_year: '6B', year: '1T' },

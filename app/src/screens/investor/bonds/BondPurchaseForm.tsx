@@ -22,18 +22,45 @@ import { useAccount } from '@/hooks/use-account';
 import { useFormSteps, type FormStep } from '@/hooks/use-form-steps';
 import { useFormat } from '@/hooks/use-format';
 import { useMoneyAction } from '@/hooks/use-money-action';
-import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useSchemaForm, type SchemaForm } from '@/hooks/use-schema-form';
 
 interface BondPurchaseFormProps {
   offering: BondOfferingDetail;
   onPlaced: (order: BondOrder) => void;
 }
 
+type OrderValues = Pick<BondOrder, 'offeringId' | 'amount'>;
+
 const PRESET_MULTIPLES = [1, 5, 10, 25];
-const STEPS: FormStep<Pick<BondOrder, 'offeringId' | 'amount'>, 'amount' | 'review'>[] = [
+const STEPS: FormStep<OrderValues, 'amount' | 'review'>[] = [
   { name: 'amount', fields: ['amount'] },
   { name: 'review', fields: [] },
 ];
+
+function AmountField({
+  control,
+  offering,
+}: {
+  control: SchemaForm<OrderValues>['control'];
+  offering: BondOfferingDetail;
+}): ReactNode {
+  const { t } = useTranslation(['bonds', 'common']);
+  const { formatCompactNumber } = useFormat();
+  const { minOrder, availableAmount } = offering;
+  const presets = PRESET_MULTIPLES.map((multiple) => multiple * minOrder)
+    .filter((value) => value <= availableAmount)
+    .map((value) => ({ value, label: formatCompactNumber(value) }));
+  return (
+    <FormAmountField
+      control={control}
+      name="amount"
+      label={t('common:amount')}
+      hint={t('purchase.hint', { minOrder, availableAmount })}
+      presets={presets}
+      isLarge
+    />
+  );
+}
 
 function ReviewRows({
   offering,
@@ -62,8 +89,8 @@ function ReviewRows({
 
 export function BondPurchaseForm({ offering, onPlaced }: BondPurchaseFormProps): ReactNode {
   const { t } = useTranslation(['bonds', 'common']);
-  const { formatCompactNumber } = useFormat();
-  const { series, closes, minOrder, availableAmount } = offering;
+  const account = useAccount().data;
+  const { series, closes } = offering;
   const form = useSchemaForm(bondRoutes.placeBondOrder.body, {
     defaultValues: { offeringId: offering.id },
     draftKey: `bond-order-${offering.id}`,
@@ -82,9 +109,6 @@ export function BondPurchaseForm({ offering, onPlaced }: BondPurchaseFormProps):
   const typedAmount = useWatch({ control: form.control, name: 'amount' });
   const amount = typeof typedAmount === 'number' ? typedAmount : 0;
   const coupon = calculateMonthlyCoupon(amount, offering.coupon, offering.taxRate);
-  const presets = PRESET_MULTIPLES.map((multiple) => multiple * minOrder)
-    .filter((value) => value <= availableAmount)
-    .map((value) => ({ value, label: formatCompactNumber(value) }));
   const submit = form.handleSubmit(
     (body) => placeOrder({ body }, t('purchase.summary', { amount, series })),
     () => steps.goToStep(0),
@@ -99,6 +123,7 @@ export function BondPurchaseForm({ offering, onPlaced }: BondPurchaseFormProps):
           <Button
             label={t('purchase.confirm', { amount })}
             needsConnection
+            isDisabled={account && account.balance < amount}
             onPress={() => void submit()}
           />
         ) : (
@@ -116,14 +141,7 @@ export function BondPurchaseForm({ offering, onPlaced }: BondPurchaseFormProps):
         {steps.isLastStep ? (
           <ReviewRows offering={offering} amount={amount} netCoupon={coupon.net} />
         ) : (
-          <FormAmountField
-            control={form.control}
-            name="amount"
-            label={t('common:amount')}
-            hint={t('purchase.hint', { minOrder, availableAmount })}
-            presets={presets}
-            isLarge
-          />
+          <AmountField control={form.control} offering={offering} />
         )}
       </Card>
       <Card>

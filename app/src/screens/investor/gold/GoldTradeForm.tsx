@@ -9,22 +9,17 @@ import {
   type GoldOrder,
   type GoldPosition,
   type GoldSide,
-  type PricedGoldOrder,
 } from '@bekal/core/gold/trades';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormAmountField } from '@/components/form/FormAmountField';
+import { GoldAmountCards } from '@/components/gold/GoldAmountCards';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { DetailRow } from '@/components/ui/DetailRow';
-import { Divider, Row } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { StepPills } from '@/components/ui/StepPills';
-import { useAccount } from '@/hooks/use-account';
 import { useFormSteps, type FormStep } from '@/hooks/use-form-steps';
-import { useFormat } from '@/hooks/use-format';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { replaceScreen } from '@/navigation/actions';
 import { storeResponse } from '@/services/api/query-cache';
@@ -37,33 +32,14 @@ interface GoldTradeFormProps {
   holding: GoldPosition;
 }
 
-const PRESET_AMOUNTS = [50_000, 100_000, 500_000, 1_000_000];
 const STEPS: FormStep<GoldOrder, 'amount' | 'review'>[] = [
   { name: 'amount', fields: ['idr'] },
   { name: 'review', fields: [] },
 ];
 
-function EstimateCard({ trade }: { trade: PricedGoldOrder }): ReactNode {
-  const { t } = useTranslation('gold');
-  const { formatRupiah } = useFormat();
-  return (
-    <Card>
-      <DetailRow label={t('pricePerGram')} value={formatRupiah(trade.pricePerGram)} />
-      <Divider />
-      <DetailRow
-        label={t(`${trade.side}.estimate`)}
-        value={t('grams', { grams: trade.grams })}
-        isTotal
-      />
-    </Card>
-  );
-}
-
 export function GoldTradeForm({ side, prices, holding }: GoldTradeFormProps): ReactNode {
-  const { t } = useTranslation(['gold', 'common', 'money']);
-  const { formatCompactNumber } = useFormat();
+  const { t } = useTranslation(['gold', 'common']);
   const { queryClient } = useServices();
-  const account = useAccount().data;
   const [sellsAll, setSellsAll] = useState(false);
   const form = useSchemaForm(goldOrderSchema, {
     defaultValues: { side },
@@ -127,21 +103,11 @@ export function GoldTradeForm({ side, prices, holding }: GoldTradeFormProps): Re
       }
     >
       {stepPills}
-      <Card>
-        <FormAmountField
-          control={form.control}
-          name="idr"
-          label={t('common:amount')}
-          hint={
-            side === 'sell'
-              ? t('form.holdingHint', { grams: holding.grams, value: holding.value })
-              : account && t('money:balanceHint', { balance: account.balance })
-          }
-          presets={PRESET_AMOUNTS.map((value) => ({ value, label: formatCompactNumber(value) }))}
-          isLarge
-        />
-      </Card>
-      <EstimateCard trade={priceGoldOrder(typedOrder, prices, holding)} />
+      <GoldAmountCards
+        control={form.control}
+        estimate={priceGoldOrder(typedOrder, prices, holding)}
+        holding={holding}
+      />
       {side === 'buy' && <Notice message={t('disclosure')} />}
     </Screen>
   );

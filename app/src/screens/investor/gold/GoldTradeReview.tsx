@@ -66,6 +66,7 @@ export function GoldTradeReview({
 }: GoldTradeReviewProps): ReactNode {
   const { t } = useTranslation('gold');
   const { formatRefusal } = useFormat();
+  const account = useAccount().data;
   const quoteQuery = useGoldQuote();
   const { data: quote, secondsLeft, error } = quoteQuery;
   const { priceMove, wasQuoteExpired, confirmTrade } = useTradeConfirmation({ ...props, quote });
@@ -77,6 +78,7 @@ export function GoldTradeReview({
   const { grams, idr } = trade;
   // A new price can turn the amount of a sale into more grams than are held.
   const refusal = checkGoldOrder(order, quote, holding);
+  const exceedsBalance = side === 'buy' && account !== undefined && idr > account.balance;
   return (
     <Screen
       title={t(`${side}.title`)}
@@ -85,7 +87,7 @@ export function GoldTradeReview({
         <Button
           label={t(`${side}.confirm`, { idr })}
           needsConnection
-          isDisabled={refusal !== null || secondsLeft === 0}
+          isDisabled={refusal !== null || exceedsBalance || secondsLeft === 0}
           onPress={() => confirmTrade(t(`${side}.summary`, { grams, idr }))}
         />
       }

@@ -22,8 +22,8 @@ import { openScreen } from '@/navigation/actions';
 
 function ReviewedOfferingCard({ offering }: { offering: ReviewedBondOffering }): ReactNode {
   const { t } = useTranslation('bonds');
-  const { formatNumber, formatPercent, formatRupiah } = useFormat();
-  const { id, phase } = offering;
+  const { formatNumber, formatRupiah } = useFormat();
+  const { id, phase, coupon, opens, closes } = offering;
   return (
     <CardButton
       label={`${offering.series}, ${t(`phases.${phase}`)}`}
@@ -35,13 +35,15 @@ function ReviewedOfferingCard({ offering }: { offering: ReviewedBondOffering }):
           stats={[
             { label: t('operations.ordered'), value: formatRupiah(offering.orderedAmount) },
             { label: t('operations.orders'), value: formatNumber(offering.orderCount) },
-            { label: t('operations.coupon'), value: formatPercent(offering.coupon) },
           ]}
         />
       </Inset>
+      <Text variant="caption" color="secondaryText">
+        {t('operations.termsSummary', { coupon, opens, closes })}
+      </Text>
       {phase === 'closed' && (
         <Text variant="label" color="waiting">
-          {t('operations.allotBy', { deadline: getAllotmentDeadline(offering.closes) })}
+          {t('operations.allotBy', { deadline: getAllotmentDeadline(closes) })}
         </Text>
       )}
     </CardButton>

@@ -76,6 +76,7 @@ export function NewBondOfferingScreen(): ReactNode {
           control={control}
           name="tenorMonths"
           label={t('terms.tenor')}
+          layout="wrap"
           options={TENOR_OPTIONS_MONTHS.map((value) => ({ value, label: formatTenor(value) }))}
         />
       </Card>

@@ -38,7 +38,7 @@ export function AllotOfferingButton({ offering }: { offering: ReviewedBondOfferi
       <ConfirmSheet
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
-        title={t('operations.allotTitle', { series })}
+        title={t('operations.allotTitle')}
         subtitle={t('operations.allotMessage')}
         confirmButton={{ label: t('operations.allotConfirm'), onPress: confirmAllotment }}
       >
@@ -72,7 +72,7 @@ export function CancelOfferingButton({ offering }: { offering: ReviewedBondOffer
       <ReasonSheet
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
-        title={t('operations.cancelTitle', { series: offering.series })}
+        title={t('operations.cancelTitle')}
         subtitle={t('operations.cancelMessage')}
         confirmLabel={t('operations.cancelConfirm')}
         subjectId={offering.id}

@@ -46,7 +46,7 @@ function LiabilityHeader({ price, grams, value, holderCount }: GoldLiability): R
         <Notice tone="waiting" title={t('paused.title')} message={t('operations.pausedMessage')} />
       )}
       <Section title={t('operations.formTitle')}>
-        <GoldPriceForm currentPrices={price} />
+        <GoldPriceForm key={price?.publishedAt} currentPrices={price} />
       </Section>
       <Section title={t('operations.history')} />
     </>
