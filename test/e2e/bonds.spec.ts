@@ -1,4 +1,5 @@
 import { addDays, addMonths, createJakartaInstant } from '@bekal/core/dates/calendar';
+import { placeBondOrder, publishBondOffering } from '@bekal/dev/scenarios/bonds';
 import { createUser, getDefaultReviewer } from '@bekal/dev/scenarios/users';
 import { getToday } from '@bekal/server/platform/clock';
 import {
@@ -73,4 +74,22 @@ test('a bond runs from its order to maturity', async ({ environment, openApp }) 
     await expect(findText(page, 'This bond has matured')).toBeVisible();
     expect(await investor.getBalance()).toBe(10_000_000 + 12 * 47_628);
   });
+});
+
+test("a reviewer's cancellation of an offering refunds its orders", async ({
+  environment,
+  openApp,
+}) => {
+  const investor = await createUser(environment, { role: 'investor', balance: 5_000_000 });
+  const offering = await publishBondOffering(environment);
+  await placeBondOrder(investor, offering, 5_000_000);
+  const reviewer = await getDefaultReviewer(environment);
+  const page = await openApp(reviewer, `review/bonds/offerings/${offering.id}`);
+
+  await tapButton(page, 'Cancel offering');
+  await fillField(page, 'Reason', 'Withdrawn by the issuer');
+  await tapButton(page, 'Cancel and refund');
+
+  await expect(findText(page, 'This offering was cancelled')).toBeVisible();
+  await expect.poll(() => investor.getBalance()).toBe(5_000_000);
 });

@@ -148,6 +148,7 @@ export const bondsText = defineText({
       cancelTitle: 'Cancel this offering?',
       cancelMessage: 'Every order is refunded in full.',
       cancelConfirm: 'Cancel and refund',
+      cancelled: 'Offering cancelled',
     },
   },
   id: {
@@ -299,6 +300,7 @@ export const bondsText = defineText({
       cancelTitle: 'Batalkan penawaran ini?',
       cancelMessage: 'Semua dana pesanan dikembalikan penuh.',
       cancelConfirm: 'Batalkan dan kembalikan dana',
+      cancelled: 'Penawaran dibatalkan',
     },
   },
 });

@@ -7,7 +7,6 @@ import { ReasonSheet } from '@/components/reviewer/ReasonSheet';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { DetailRow } from '@/components/ui/DetailRow';
-import { useApiAction } from '@/hooks/use-api-action';
 import { useFormat } from '@/hooks/use-format';
 import { useMoneyAction } from '@/hooks/use-money-action';
 import { showConfirmation } from '@/services/toast';
@@ -56,10 +55,6 @@ export function AllotOfferingButton({ offering }: { offering: ReviewedBondOfferi
 export function CancelOfferingButton({ offering }: { offering: ReviewedBondOffering }): ReactNode {
   const { t } = useTranslation('bonds');
   const [isConfirming, setIsConfirming] = useState(false);
-  const cancellation = useApiAction(bondRoutes.cancelBondOffering, {
-    onSuccess: () => setIsConfirming(false),
-    onError: null,
-  });
   return (
     <>
       <Button
@@ -76,7 +71,8 @@ export function CancelOfferingButton({ offering }: { offering: ReviewedBondOffer
         subtitle={t('operations.cancelMessage')}
         confirmLabel={t('operations.cancelConfirm')}
         subjectId={offering.id}
-        action={cancellation}
+        route={bondRoutes.cancelBondOffering}
+        onSuccess={() => showConfirmation(t('operations.cancelled'))}
       />
     </>
   );
