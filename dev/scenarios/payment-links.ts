@@ -5,15 +5,16 @@ import { paymentLinkRoutes, type NewLinkValues } from '@bekal/core/payment-links
 import { getAmountDue } from '@bekal/core/payment-links/rules';
 import type { PaymentLinkDetail } from '@bekal/core/payment-links/schemas';
 import { buildVirtualAccountNo } from '@bekal/server/features/accounts/virtual-accounts';
-import { findActiveCheckout } from '@bekal/server/features/payment-links/checkouts';
+import {
+  findActiveCheckout,
+  type PaymentOption,
+} from '@bekal/server/features/payment-links/checkouts';
 import { getLink } from '@bekal/server/features/payment-links/queries';
 import type { CheckoutChannel } from '@bekal/server/gateways/bank/collections';
 import { getToday } from '@bekal/server/platform/clock';
 import type { Environment } from '../environment';
 import type { NoticeResponse } from '../stand-ins/bank/bank-context';
 import type { TestUser } from './users';
-
-export type PaymentOption = CheckoutChannel | 'bank_transfer';
 
 /** By default the link is for 500,000, allows every method and is due in a week. */
 export function createPaymentLink(

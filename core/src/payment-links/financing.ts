@@ -13,7 +13,7 @@ import { resolveTerms } from '../loans/simulation';
 import { checkLinkOpen, getAmountDue } from './rules';
 import type { PaymentLink } from './schemas';
 
-export type FinancingRequest = Omit<ApplicationInput, 'purpose' | 'docs'>;
+type FinancingRequest = Omit<ApplicationInput, 'purpose' | 'docs'>;
 
 /** Returns the largest invoice-financing request for `link`, or null if it would be refused. */
 export function buildFinancingRequest(

@@ -7,8 +7,15 @@ import type { BankContext, NoticeResponse } from './bank-context';
 import { renderCheckoutPage } from './checkout-page';
 import { BANK_VARIABLES } from './credentials';
 
-const STATUS_CODES = { paid: '00', pending: '03', expired: '05', failed: '06' } as const;
-export type CheckoutOutcome = keyof typeof STATUS_CODES;
+export const CHECKOUT_OUTCOMES = ['paid', 'pending', 'expired', 'failed'] as const;
+type CheckoutOutcome = (typeof CHECKOUT_OUTCOMES)[number];
+
+const STATUS_CODES: Record<CheckoutOutcome, string> = {
+  paid: '00',
+  pending: '03',
+  expired: '05',
+  failed: '06',
+};
 
 interface NoticeOverrides {
   /** Defaults to the checkout's amount. */

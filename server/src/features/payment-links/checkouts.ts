@@ -26,7 +26,11 @@ import { recordLinkPayment } from './payments';
 import type { LinkRecord } from './queries';
 import type { CheckoutRow } from './tables';
 
-export type ActiveCheckout = CheckoutRow & { payload: string };
+/** What a customer can choose on the pay page. */
+export const PAYMENT_OPTIONS = ['bank_transfer', ...CHECKOUT_CHANNELS] as const;
+export type PaymentOption = (typeof PAYMENT_OPTIONS)[number];
+
+type ActiveCheckout = CheckoutRow & { payload: string };
 
 const CHECKOUT_LIFETIME_MS = 30 * MINUTE_MS;
 const REFERENCE_BYTES = 10;

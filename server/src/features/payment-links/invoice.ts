@@ -54,6 +54,7 @@ interface TextColumn {
 }
 
 const CELL_PADDING = 14;
+const CAPTION_TOP_GAP = 5;
 const AMOUNT_COLUMN_WIDTH = 190;
 const PAYMENT_PANEL_HEIGHT = 140;
 const QR_SIZE = 112;
@@ -68,6 +69,7 @@ function drawColumns(pdf: Pdf, top: number, columns: TextColumn[]): number {
     pdf.y = top;
     for (const [style, text, url] of lines) {
       const { font, size, color } = TEXT_STYLES[style];
+      if (style === 'caption' && pdf.y > top) pdf.y += CAPTION_TOP_GAP;
       pdf.font(font).fontSize(size).fillColor(color);
       // Collapsing whitespace bounds the height of users' text, so a row never crosses a page.
       pdf.text(text.replace(/\s+/g, ' '), PDF_MARGIN + offset, pdf.y, {
@@ -226,7 +228,7 @@ function drawPaymentPanel(pdf: Pdf, top: number, url: string, instructions: Text
     .scale(QR_SIZE / qrCode.size);
   pdf.path(buildQrPath(qrCode.data)).fill(PDF_COLORS.navy).restore();
   const offset = QR_SIZE + 2 * CELL_PADDING;
-  drawColumns(pdf, qrTop + 12, [
+  drawColumns(pdf, qrTop + 8, [
     { offset, width: getContentWidth(pdf) - offset - 8, lines: instructions },
   ]);
 }

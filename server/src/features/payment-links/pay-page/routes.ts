@@ -5,13 +5,12 @@ import formbody from '@fastify/formbody';
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteShorthandOptions } from 'fastify';
 import { z } from 'zod';
 import type { ServerContext } from '../../../feature';
-import { CHECKOUT_CHANNELS } from '../../../gateways/bank/collections';
 import { FONTS } from '../../../platform/files/pdf';
 import { sendDownload } from '../../../platform/http/file-transfer';
 import { getRequestLanguage } from '../../../platform/http/language';
 import { enforceRateLimit, type RateLimit } from '../../../platform/rate-limit';
 import { RefusalError, requireFound } from '../../../platform/refusal-error';
-import { startCheckout } from '../checkouts';
+import { PAYMENT_OPTIONS, startCheckout } from '../checkouts';
 import { renderInvoice } from '../invoice';
 import { findLink, type LinkRecord } from '../queries';
 import { INLINE_CODE_DIRECTIVES, renderPage } from './template';
@@ -29,7 +28,7 @@ const querySchema = z.object({
   lang: z.enum(LANGUAGES).optional().catch(undefined),
   step: z.enum(PAGE_STEPS).catch('options'),
 });
-const choiceSchema = z.object({ option: z.enum([...CHECKOUT_CHANNELS, 'bank_transfer']) });
+const choiceSchema = z.object({ option: z.enum(PAYMENT_OPTIONS) });
 
 function readPageRequest(request: FastifyRequest): PageRequest {
   const { lang, step } = querySchema.parse(request.query);

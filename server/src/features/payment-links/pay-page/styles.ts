@@ -43,9 +43,9 @@ header a, .link { min-height: 44px; }
 .card { padding: 16px; border: 1px solid var(--border); border-radius: 20px; background: var(--card); }
 .centered { justify-items: center; text-align: center; }
 .description { white-space: pre-line; padding-bottom: 12px; border-bottom: 1px solid var(--border); }
-dl div { display: flex; justify-content: space-between; gap: 12px; }
+dl div { display: flex; flex-wrap: wrap; column-gap: 12px; }
 dt { flex: none; color: var(--secondary); }
-dd { font-weight: 700; text-align: right; }
+dd { flex-grow: 1; font-weight: 700; text-align: right; }
 .options { gap: 0; padding-block: 4px; }
 .option { display: flex; align-items: center; gap: 12px; padding: 12px 0; color: inherit; font-weight: 500; text-align: left; }
 .option + .option { border-top: 1px solid var(--border); }
@@ -62,7 +62,7 @@ dd { font-weight: 700; text-align: right; }
 .purple { color: var(--purple); background: var(--purple-tint); }
 .qr { width: 100%; max-width: 260px; border-radius: 14px; background: #FFF; }
 .account { width: 100%; padding: 12px 8px; border-radius: 14px; background: var(--inset); }
-.account b { font-size: clamp(1.0625rem, 5.6vw, 1.375rem); user-select: all; }
+.account b { font-size: clamp(1.0625rem, 5.6vw, 1.375rem); word-spacing: .15em; user-select: all; }
 .button { display: grid; place-items: center; width: 100%; min-height: 52px; border: 1px solid var(--outline);
   border-radius: 14px; color: inherit; font-size: .9375rem; font-weight: 700; }
 button.button { border: 0; background: var(--primary); color: var(--on-primary); }
