@@ -1,6 +1,7 @@
 import { auditRoutes } from '@bekal/core/audit/routes';
 import { loanReviewRoutes } from '@bekal/core/loans/review-routes';
 import { verificationRoutes } from '@bekal/core/verification/routes';
+import { createAdvanceAtStage, hireEmployee } from '@bekal/dev/scenarios/employment';
 import { createLoanAtStage } from '@bekal/dev/scenarios/loans';
 import { createUser } from '@bekal/dev/scenarios/users';
 import { expect, test } from 'vitest';
@@ -58,6 +59,24 @@ test('a refused action is not recorded', async () => {
   const { id } = await createOtherLoan('review');
   await reviewer.sendRequest(loanReviewRoutes.startLoanReview, { params: { id } });
   expect(await listActions({ subjectId: id })).toEqual(['loan_review_started']);
+});
+
+test('a second approval of a salary advance names the first reviewer', async () => {
+  const employer = await createUser(environment, { role: 'business' });
+  const employee = await createUser(environment, { role: 'employee' });
+  const params = {
+    id: await createAdvanceAtStage(environment, 'review', await hireEmployee(employer, employee)),
+  };
+  const { requestedTerms: body } = await reviewer.callRoute(loanReviewRoutes.getReviewedLoan, {
+    params,
+  });
+  await reviewer.callRoute(loanReviewRoutes.approveLoan, { params, body });
+  const colleague = await createUser(environment, { role: 'reviewer' });
+  const response = await colleague.sendRequest(loanReviewRoutes.approveLoan, { params, body });
+  expect(response.body).toMatchObject({
+    code: 'loan_already_handled',
+    reviewerEmail: reviewer.email,
+  });
 });
 
 test('opening a verification is recorded, and listing it is not', async () => {

@@ -78,6 +78,27 @@ describe('arrears', () => {
   });
 });
 
+describe('the age of the overdue queue', () => {
+  async function getOldestQueuedAt() {
+    const { overdue } = await reviewer.callRoute(reviewOverviewRoutes.getQueueSummaries);
+    return overdue.oldestQueuedAt;
+  }
+
+  test('a defaulted loan counts from its oldest unpaid due date', async () => {
+    const loan = await disburseLoan(5_000_000);
+    await advanceToDaysLate(loan, 100);
+    expect(await getOldestQueuedAt()).toBe(createJakartaInstant(loan.nextDueDate));
+  });
+
+  test('a loan marked late before its due date counts from the mark', async () => {
+    const { statusChangedAt } = await markLoan(
+      loanReviewRoutes.markLoanLate,
+      await disburseLoan(5_000_000),
+    );
+    expect(await getOldestQueuedAt()).toBe(statusChangedAt);
+  });
+});
+
 describe('TKB90', () => {
   test('it is null for an empty book', async () => {
     expect((await getLoanBook()).tkb90).toBeNull();

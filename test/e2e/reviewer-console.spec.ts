@@ -156,8 +156,8 @@ test("the sidebar follows the browser's Back button", async ({ environment, open
   const page = await openApp(await createReviewer(environment));
   const sidebar = page.getByRole('navigation');
   await tapButton(sidebar, 'Profile');
-  await tapButton(sidebar, 'Audit trail');
-  await expect(findButton(sidebar, 'Audit trail')).toHaveAttribute('aria-current', 'page');
+  await tapButton(sidebar, 'Gold');
+  await expect(findButton(sidebar, 'Gold')).toHaveAttribute('aria-current', 'page');
   await page.goBack();
   await expect(findButton(sidebar, 'Profile')).toHaveAttribute('aria-current', 'page');
 });

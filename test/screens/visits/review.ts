@@ -6,7 +6,7 @@ import { createUser } from '@bekal/dev/scenarios/users';
 import { enterPin, tapButton } from '../../e2e/support/actions';
 import type { ScreenVisits } from '../visit';
 
-async function openVerification({ users, openPath }, matches) {
+async function selectApplicant({ users, openPath }, matches) {
   const { items } = await users.reviewer.callRoute(verificationRoutes.listVerifications, {
     query: {},
   });
@@ -59,10 +59,10 @@ async function openDisbursementSheet(visit) {
 export const reviewVisits: ScreenVisits = {
   'review-overview': ({ users, openPath }) => openPath(users.reviewer, 'review/overview'),
   'review-verifications': ({ users, openPath }) => openPath(users.reviewer, 'review/verifications'),
-  'review-verification': (visit) => openVerification(visit, (item) => item.isIdNumberInUse),
+  'review-verification': (visit) => selectApplicant(visit, (item) => item.isIdNumberInUse),
   async 'review-verification-enlarged'(visit) {
     const { page, translate } = visit;
-    await openVerification(visit, (item) => item.role === 'business');
+    await selectApplicant(visit, (item) => item.role === 'business');
     await tapButton(
       page,
       translate('review:verification.enlarge', { label: translate('documents:kinds.id_photo') }),

@@ -24,12 +24,14 @@ type LoanOperation = (
 ) => Promise<LoanRow>;
 
 /** If a reviewer's action put the loan in its current status, refuses with that reviewer's name. */
-async function throwIfAlreadyHandled({ db }: TransactionContext, loanId: string): Promise<void> {
+async function throwIfAlreadyHandled({ db }: TransactionContext, loan: LoanRow): Promise<void> {
   const lastEvent = await db
     .selectFrom('loanEvents')
     .leftJoin('users', 'users.id', 'loanEvents.reviewerId')
     .select(['users.email', 'loanEvents.at'])
-    .where('loanId', '=', loanId)
+    .where('loanId', '=', loan.id)
+    // Listing a salary advance is part of the reviewer's approval.
+    .$if(loan.product === 'salary', (query) => query.where('action', '<>', 'list'))
     .orderBy('loanEvents.id', 'desc')
     .limit(1)
     .executeTakeFirst();
@@ -47,13 +49,12 @@ export async function applyReviewAction(
   operation: LoanOperation,
 ): Promise<ReviewedLoan> {
   await lockBusiness(context, (await getLoan(context, params.id)).borrowerId);
-  const loan = await operation(context, await lockLoan(context, params.id), user.id).catch(
-    async (error: unknown) => {
-      if (isRefusalError(error, 'loan_status_conflict'))
-        await throwIfAlreadyHandled(context, params.id);
-      throw error;
-    },
-  );
+  const lockedLoan = await lockLoan(context, params.id);
+  const loan = await operation(context, lockedLoan, user.id).catch(async (error: unknown) => {
+    if (isRefusalError(error, 'loan_status_conflict'))
+      await throwIfAlreadyHandled(context, lockedLoan);
+    throw error;
+  });
 
   const reviewedLoan = await loadReviewedLoan(context, loan);
   await recordAuditEvent(context, {

@@ -1,4 +1,4 @@
-import type { Instant } from '@bekal/core/dates/calendar';
+import { createJakartaInstant, type CalendarDate, type Instant } from '@bekal/core/dates/calendar';
 import { LOAN_QUEUE_STATUSES, type LoanQueue } from '@bekal/core/loans/review-routes';
 import type { QueueSummaries, QueueSummary } from '@bekal/core/review-overview/routes';
 import type { DatabaseContext } from '../../platform/context';
@@ -29,11 +29,24 @@ function summarizeLoanQueue(
     .executeTakeFirstOrThrow();
 }
 
+/** A loan counts from its oldest unpaid due date, or from a reviewer's mark if that is earlier. */
+async function summarizeOverdueQueue(context: DatabaseContext): Promise<QueueSummary> {
+  const summary = await summarizeLoanQueue(context, 'overdue', 'statusChangedAt');
+  const { oldestDueDate } = await context.db
+    .selectFrom('loans')
+    .select(({ fn }) => fn.min<CalendarDate | null>('nextDueDate').as('oldestDueDate'))
+    .where('status', 'in', LOAN_QUEUE_STATUSES.overdue)
+    .executeTakeFirstOrThrow();
+  if (!oldestDueDate || !summary.oldestQueuedAt) return summary;
+  const dueAt = createJakartaInstant(oldestDueDate);
+  return dueAt < summary.oldestQueuedAt ? { ...summary, oldestQueuedAt: dueAt } : summary;
+}
+
 export async function getQueueSummaries(context: DatabaseContext): Promise<QueueSummaries> {
   return {
     verifications: await summarizeVerificationQueue(context),
     applications: await summarizeLoanQueue(context, 'applications', 'submittedAt'),
     disbursement: await summarizeLoanQueue(context, 'disbursement', 'statusChangedAt'),
-    overdue: await summarizeLoanQueue(context, 'overdue', 'statusChangedAt'),
+    overdue: await summarizeOverdueQueue(context),
   };
 }

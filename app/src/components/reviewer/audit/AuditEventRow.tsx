@@ -48,7 +48,7 @@ export function AuditEventRow({
   isWide,
   onPress,
 }: AuditEventRowProps): ReactNode {
-  const { t } = useTranslation('audit');
+  const { t } = useTranslation(['audit', 'common']);
   const { formatDateTime } = useFormat();
   const details = describeAuditDetails(event);
   const summary = (showsSubject ? [event.subjectName, ...details] : details).join(' · ');
@@ -63,7 +63,12 @@ export function AuditEventRow({
   return (
     <Row>
       <Column fills>
-        <ListRow {...rowProps} subtitle={summary} />
+        <ListRow
+          {...rowProps}
+          subtitle={summary}
+          value={onPress && t('common:open')}
+          valueColor="good"
+        />
       </Column>
       <Column gap="none" style={styles.actor}>
         <Text align="right">{actor}</Text>

@@ -15,7 +15,7 @@ import type { QueueCardProps } from './QueueCard';
 /** What a queue passes to the screen in its detail pane. */
 export interface DetailPaneProps {
   params: { id: string };
-  /** Selects the first other item of the queue. */
+  /** Selects the following item, or the first one if this item has left the queue. */
   nextButton?: ButtonProps;
   onBack?: () => void;
 }
@@ -42,7 +42,8 @@ export function QueuePanes<Item extends { id: string }>(props: QueuePanesProps<I
   const styles = useStyles();
   const { t } = useTranslation('review');
   const isConsole = useIsConsole();
-  const nextItem = query.items.find((item) => item.id !== selectedId);
+  const selectedIndex = query.items.findIndex((item) => item.id === selectedId);
+  const nextItem = query.items[selectedIndex + 1];
   const nextButton = nextItem && {
     label: t('queue.next', { name: getItemName(nextItem) }),
     onPress: (): void => onSelect(nextItem.id),

@@ -1,4 +1,5 @@
 import type { QueuedLoan } from '@bekal/core/loans/review-routes';
+import { PENDING_LOAN_STATUSES } from '@bekal/core/loans/status';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LOAN_STATUS_TONES } from '@/components/loans/appearance';
@@ -25,18 +26,20 @@ export function QueuedLoanCard({
   const { t } = useTranslation('loans');
   const { formatRupiah } = useFormat();
   const timingText = useTimingText(loan);
-  // In these two statuses the queue already implies the status, so the pill shows the priority.
-  const showsFastTrack =
-    loan.isFastTrack && (loan.status === 'submitted' || loan.status === 'funded');
+  const facts = [t(`shortProducts.${loan.product}`), formatRupiah(loan.amount), timingText];
+  const statusLabel = t(`statuses.${loan.status}`);
+  const showsFastTrack = loan.isFastTrack && PENDING_LOAN_STATUSES.includes(loan.status);
+  // The queue implies these two statuses. Any other moves from the pill to the facts.
+  const isStatusImplied = loan.status === 'submitted' || loan.status === 'funded';
   return (
     <QueueCard
       {...cardProps}
       title={loan.businessName}
-      facts={[t(`shortProducts.${loan.product}`), formatRupiah(loan.amount), timingText]}
+      facts={showsFastTrack && !isStatusImplied ? [statusLabel, ...facts] : facts}
       pill={
         showsFastTrack
           ? { label: t('fastTrack'), tone: 'good' }
-          : { label: t(`statuses.${loan.status}`), tone: LOAN_STATUS_TONES[loan.status] }
+          : { label: statusLabel, tone: LOAN_STATUS_TONES[loan.status] }
       }
     />
   );
