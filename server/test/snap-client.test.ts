@@ -2,17 +2,18 @@ import { generateKeyPairSync } from 'node:crypto';
 import { addMilliseconds, MINUTE_MS } from '@bekal/core/dates/calendar';
 import { BANK_VARIABLES } from '@bekal/dev/stand-ins/bank/credentials';
 import { createSnapServer } from '@bekal/dev/stand-ins/bank/snap-server';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { z } from 'zod';
 import { createCallSignature } from '../src/gateways/bank/signatures';
 import { createSnapClient } from '../src/gateways/bank/snap-client';
 
 const TOKEN_PATH = '/v1.0/access-token/b2b';
 const SERVICE_PATH = '/v1.0/balance-inquiry';
+const SUCCESS_REPLY = { statusCode: 200, caseCode: '00', message: 'Successful' };
 const generateKeys = () => generateKeyPairSync('rsa', { modulusLength: 2048 });
 const operatorKeys = generateKeys();
 
-async function connectToBank(settingChanges = {}) {
+async function connectToBank(settingChanges = {}, handleCall = () => SUCCESS_REPLY) {
   let now = '2027-01-07T03:00:00.000Z';
   const clock = { getNow: () => now };
   const bank = createSnapServer(clock, operatorKeys.publicKey);
@@ -22,7 +23,7 @@ async function connectToBank(settingChanges = {}) {
     path: 'balance-inquiry',
     serviceCode: '11',
     schema: z.object({}),
-    handleCall: () => ({ statusCode: 200, caseCode: '00', message: 'Successful' }),
+    handleCall,
   });
   const settings = {
     url: await bank.http.listen({ host: '127.0.0.1', port: 0 }),
@@ -105,4 +106,14 @@ test("timestamps are in Jakarta's offset", async () => {
   const { callService, requests } = await connectToBank();
   await callService();
   expect(requests[1].headers['x-timestamp']).toBe('2027-01-07T10:00:00+07:00');
+});
+
+test('ten consecutive timeouts suspend calls for 30 seconds', async () => {
+  const withholdReply = vi.fn(() => new Promise(() => undefined));
+  const { callService, advanceBy } = await connectToBank({ timeoutMs: 2000 }, withholdReply);
+  await Promise.all(Array.from({ length: 10 }, callService));
+  withholdReply.mockResolvedValue(SUCCESS_REPLY);
+  expect(await callService()).toEqual({ type: 'not_sent', cause: 'circuit open' });
+  advanceBy(MINUTE_MS / 2);
+  expect(await callService()).toMatchObject({ type: 'response', statusCode: 200 });
 });

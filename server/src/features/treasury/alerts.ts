@@ -13,7 +13,7 @@ const ALERTS = {
     },
   },
   no_access: {
-    title: { en: 'Bekal cannot sign in to the bank', id: 'Bekal tidak dapat masuk ke bank' },
+    title: { en: 'Bekal cannot reach the bank', id: 'Bekal tidak dapat mengakses bank' },
     body: {
       en: "The bank is unreachable or refuses Bekal's credentials. Transfers wait until access is restored.",
       id: 'Bank tidak dapat dihubungi atau menolak kredensial Bekal. Transfer menunggu sampai akses pulih.',

@@ -3,6 +3,7 @@ import { addMilliseconds, SECOND_MS, type Instant } from '@bekal/core/dates/cale
 import { z } from 'zod';
 import type { Clock } from '../../platform/clock';
 import type { BankSettings } from '../../platform/settings';
+import { addCircuitBreaker } from './circuit-breaker';
 import { createCallSignature, createRsaSignature, formatSnapTimestamp } from './signatures';
 
 export type SnapResult =
@@ -10,7 +11,7 @@ export type SnapResult =
   | { type: 'response'; statusCode: number; caseCode: string; body: Record<string, unknown> }
   /** A timeout, a network error or an unreadable reply: the bank may have acted on the request. */
   | { type: 'no_response'; cause: string }
-  /** No access token could be obtained, so the bank has not acted on the request. */
+  /** There is no access token or the circuit is open, so the bank has not acted on the request. */
   | { type: 'not_sent'; cause: string };
 
 export interface SnapClient {
@@ -128,7 +129,7 @@ export function createSnapClient(settings: BankSettings, clock: Clock): SnapClie
     return result;
   }
 
-  return {
+  const client: SnapClient = {
     async callService(servicePath, body) {
       const url = buildServiceUrl(settings, servicePath);
       const result = await sendSignedRequest(url, JSON.stringify(body));
@@ -136,6 +137,7 @@ export function createSnapClient(settings: BankSettings, clock: Clock): SnapClie
       return isUnauthorized(result) ? sendSignedRequest(url, JSON.stringify(body)) : result;
     },
   };
+  return addCircuitBreaker(client, clock);
 }
 
 function isUnauthorized(result: SnapResult): boolean {
