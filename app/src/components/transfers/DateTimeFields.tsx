@@ -77,7 +77,7 @@ export function DateTimeFields({ value, onChange, errorMessage }: DateTimeFields
         <Field label={t('fields.hour')}>
           <Chips
             label={t('fields.hour')}
-            layout="wrap"
+            layout="fill"
             options={HOUR_OPTIONS}
             value={hour}
             onChange={(nextHour) => onChange(createJakartaInstant(date, `${nextHour}:${minute}`))}

@@ -2,6 +2,7 @@ import { transferRoutes } from '@bekal/core/transfers/routes';
 import type { Payee } from '@bekal/core/transfers/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button, IconButton } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Column, Row } from '@/components/ui/Layout';
@@ -19,7 +20,7 @@ interface PayeeRowProps {
 export function PayeeRow({ payee, onSelect, onShowOptions }: PayeeRowProps): ReactNode {
   const { t } = useTranslation('transfers');
   return (
-    <Row gap="none" style={{ marginRight: -SPACING.small }}>
+    <Row gap="none" style={styles.row}>
       <Column fills>
         <ListRow
           icon={payee.isSaved ? 'star' : 'time'}
@@ -76,3 +77,5 @@ export function PayeeOptionsSheet({
     </ConfirmSheet>
   );
 }
+
+const styles = StyleSheet.create({ row: { marginRight: -SPACING.small } });

@@ -8,9 +8,8 @@ import { useFormat } from '@/hooks/use-format';
 import type { TermsForm } from './ScheduleFields';
 
 const DEFAULT_PRESETS = [100_000, 500_000, 1_000_000];
-const RECENT_PRESET_COUNT = 2;
 
-/** Its presets are the amounts last sent to the payee, or round amounts for a new one. */
+/** Its presets are the amounts last sent to the payee, filled up with round amounts. */
 export function TransferAmountField({
   form,
   balance,
@@ -21,15 +20,11 @@ export function TransferAmountField({
   payeeTransfers: Transfer[];
 }): ReactNode {
   const { t } = useTranslation(['transfers', 'common']);
-  const { formatNumber, formatCompactNumber } = useFormat();
-  const recentAmounts = [...new Set(payeeTransfers.map(({ amount }) => amount))].slice(
-    0,
-    RECENT_PRESET_COUNT,
-  );
-  const presets =
-    recentAmounts.length > 0
-      ? recentAmounts.map((value) => ({ value, label: formatNumber(value) }))
-      : DEFAULT_PRESETS.map((value) => ({ value, label: formatCompactNumber(value) }));
+  const { formatNumber } = useFormat();
+  const amounts = new Set([...payeeTransfers.map(({ amount }) => amount), ...DEFAULT_PRESETS]);
+  const presets = [...amounts]
+    .slice(0, DEFAULT_PRESETS.length)
+    .map((value) => ({ value, label: formatNumber(value) }));
   return (
     <FormAmountField
       control={form.control}

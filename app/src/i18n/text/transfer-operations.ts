@@ -11,7 +11,6 @@ export const transferOperationsText = defineText({
       explanation:
         'Transfers that the bank has not confirmed for an hour. Search to find any other, such as one that was returned.',
       search: 'Reference or account number',
-      parties: '{{senderName}} to {{accountName}}',
       empty: {
         title: 'Nothing needs you',
         message: 'No transfer has been waiting on the bank for an hour.',
@@ -40,7 +39,7 @@ export const transferOperationsText = defineText({
         message: "Top up the operator's bank account. Bekal then sends by itself.",
       },
       no_access: {
-        title: 'Cannot sign in to the bank',
+        title: 'Cannot reach the bank',
         message: "Check the bank's service and Bekal's credentials. Bekal keeps trying.",
       },
     },
@@ -126,7 +125,6 @@ export const transferOperationsText = defineText({
       explanation:
         'Transfer yang belum dikonfirmasi bank selama satu jam. Gunakan pencarian untuk transfer lain, misalnya yang diretur.',
       search: 'Referensi atau no. rekening',
-      parties: '{{senderName}} ke {{accountName}}',
       empty: {
         title: 'Tidak ada yang perlu ditangani',
         message: 'Tidak ada transfer yang menunggu bank lebih dari satu jam.',
@@ -157,7 +155,7 @@ export const transferOperationsText = defineText({
         message: 'Isi rekening bank operator. Bekal akan mengirim secara otomatis.',
       },
       no_access: {
-        title: 'Tidak dapat masuk ke bank',
+        title: 'Bank tidak dapat diakses',
         message: 'Periksa layanan bank dan kredensial Bekal. Bekal terus mencoba.',
       },
     },

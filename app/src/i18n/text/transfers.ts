@@ -1,4 +1,5 @@
 import { defineText } from '../define-text';
+import { transferListsText } from './transfer-lists';
 
 export const transfersText = defineText({
   en: {
@@ -141,41 +142,7 @@ export const transfersText = defineText({
         confirm: 'Cancel all repeats',
       },
     },
-    scheduled: {
-      title: 'Scheduled transfers',
-      outlook_one: '{{count}} transfer in the next {{dayCount}} days',
-      outlook_other: '{{count}} transfers in the next {{dayCount}} days',
-      share: 'Share of your balance',
-      left: 'Left after',
-      shortBy: 'Short by',
-      notCovered: 'Your balance does not cover all of these yet.',
-      upcoming: 'Coming up',
-      create: 'Schedule a transfer',
-      empty: {
-        title: 'Nothing scheduled',
-        message: 'Set up rent, wages or a supplier once, and Bekal pays on time for free.',
-      },
-    },
-    history: {
-      title: 'Transfer history',
-      search: 'Search transfers',
-      refunded: 'Failed, refunded',
-      noMatch: 'Search by name, bank, note, amount or reference, or try other filters.',
-      clearFilters: 'Clear filters',
-      empty: {
-        title: 'No transfers yet',
-        message: 'Send money to any bank in Indonesia, with no fee.',
-      },
-      dates: {
-        title: 'Filter by date',
-        month: 'Month',
-        from: 'From',
-        to: 'To',
-        apply: 'Show transfers',
-        range: '{{fromDate, date}} to {{toDate, date}}',
-        clear: 'Clear',
-      },
-    },
+    ...transferListsText.en,
   },
   id: {
     now: 'Sekarang',
@@ -193,7 +160,7 @@ export const transfersText = defineText({
       cancelled: 'Dibatalkan',
     },
     recurrences: { none: 'Sekali', weekly: 'Mingguan', monthly: 'Bulanan' },
-    arrival: { instant: 'Dalam hitungan menit', rtgs: '{{date, date}}' },
+    arrival: { instant: 'Beberapa menit', rtgs: '{{date, date}}' },
     fields: {
       bank: 'Bank',
       accountNo: 'Nomor rekening',
@@ -320,40 +287,6 @@ export const transfersText = defineText({
         confirm: 'Batalkan semuanya',
       },
     },
-    scheduled: {
-      title: 'Transfer terjadwal',
-      outlook_other: '{{count}} transfer dalam {{dayCount}} hari ke depan',
-      share: 'Porsi dari saldo Anda',
-      left: 'Sisa saldo',
-      shortBy: 'Kurang',
-      notCovered: 'Saldo Anda belum cukup untuk semuanya.',
-      upcoming: 'Akan datang',
-      create: 'Buat jadwal transfer',
-      empty: {
-        title: 'Belum ada jadwal',
-        message:
-          'Atur sewa, gaji, atau pemasok sekali saja. Bekal membayarnya tepat waktu, gratis.',
-      },
-    },
-    history: {
-      title: 'Riwayat transfer',
-      search: 'Cari transfer',
-      refunded: 'Gagal, dana kembali',
-      noMatch: 'Cari nama, bank, catatan, jumlah, atau referensi, atau coba saringan lain.',
-      clearFilters: 'Hapus saringan',
-      empty: {
-        title: 'Belum ada transfer',
-        message: 'Kirim uang ke bank mana pun di Indonesia, tanpa biaya.',
-      },
-      dates: {
-        title: 'Saring tanggal',
-        month: 'Bulan',
-        from: 'Dari',
-        to: 'Sampai',
-        apply: 'Tampilkan transfer',
-        range: '{{fromDate, date}} sampai {{toDate, date}}',
-        clear: 'Hapus',
-      },
-    },
+    ...transferListsText.id,
   },
 });

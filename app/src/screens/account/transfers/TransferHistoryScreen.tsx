@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@bekal/core/dates/calendar';
 import type { DateRange } from '@bekal/core/transfers/inputs';
 import { transferRoutes, type TransferListQuery } from '@bekal/core/transfers/routes';
 import { useState, type ReactNode } from 'react';
@@ -20,6 +21,7 @@ interface Filters {
   dateRange?: DateRange;
 }
 
+const POLL_INTERVAL_MS = 5 * SECOND_MS;
 const NO_FILTERS: Filters = { searchText: '', status: 'past' };
 const FILTER_STATUSES = ['done', 'processing', 'failed', 'cancelled'] as const;
 
@@ -87,7 +89,11 @@ export function TransferHistoryScreen(): ReactNode {
   const query = usePagedQuery(
     transferRoutes.listTransfers,
     { query: { status, search, ...dateRange } },
-    { savesOffline: !isFiltered },
+    {
+      savesOffline: !isFiltered,
+      getPollInterval: ({ items }) =>
+        items.some((transfer) => transfer.status === 'processing') && POLL_INTERVAL_MS,
+    },
   );
   return (
     <ListScreen

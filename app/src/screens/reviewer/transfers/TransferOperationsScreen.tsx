@@ -61,18 +61,15 @@ function BankCheckSection(): ReactNode {
 
 function QueuedTransferRow({ transfer }: { transfer: ReviewedTransfer }): ReactNode {
   const { t } = useTranslation(['transferOperations', 'transfers']);
-  const { formatRupiah, formatRecentInstant } = useFormat();
-  const { id, status, bankState, senderName, accountName } = transfer;
+  const { formatNumber, formatRecentInstant } = useFormat();
+  const { id, status, bankState, senderName } = transfer;
   const state = bankState ? t(`bankStates.${bankState}.title`) : t(`transfers:statuses.${status}`);
   return (
     <ListRow
       {...STATUS_APPEARANCE[status]}
-      title={t('queue.parties', { senderName, accountName })}
-      subtitle={[
-        formatRupiah(transfer.amount),
-        formatRecentInstant(transfer.effectiveAt),
-        state,
-      ].join(' · ')}
+      title={senderName}
+      subtitle={`${formatRecentInstant(transfer.effectiveAt)} · ${state}`}
+      value={formatNumber(transfer.amount)}
       onPress={() => openScreen('TransferReview', { id })}
     />
   );
