@@ -73,10 +73,7 @@ describe('the list', () => {
   });
 
   test('has no TKB90 while no principal is outstanding', async () => {
-    expect(await investor.callRoute(fundingRoutes.getMarketplaceSummary)).toEqual({
-      openCount: 3,
-      tkb90: null,
-    });
+    expect(await investor.callRoute(fundingRoutes.getTkb90)).toEqual({ tkb90: null });
   });
 });
 

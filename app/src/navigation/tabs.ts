@@ -24,7 +24,7 @@ const LOANS_TAB: TabDefinition = {
   activeIcon: 'cash',
 };
 const INVEST_TAB: TabDefinition = {
-  screen: 'Marketplace',
+  screen: 'InvestHub',
   labelKey: 'invest',
   icon: 'trending-up-outline',
   activeIcon: 'trending-up',

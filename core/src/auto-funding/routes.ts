@@ -33,6 +33,14 @@ const PLAN_SETTINGS_CHECKS = [
   applyRule<PlanSettings>(YIELD_BAND_FIELDS, checkYieldBand),
 ];
 
+const planRequestSchema = planSettingsSchema
+  .extend({
+    /** Must be true if the investor has never funded a loan. */
+    acknowledgesRisk: z.boolean().optional(),
+  })
+  .check(...PLAN_SETTINGS_CHECKS);
+export type PlanRequest = z.output<typeof planRequestSchema>;
+
 const planSchema = planSettingsSchema.extend({
   id: idSchema,
   status: z.enum(PLAN_STATUSES),
@@ -116,12 +124,7 @@ export const autoFundingRoutes = {
     summary: 'Start a plan and set its amount aside',
     access: ACCESS.verifiedInvestor,
     kind: 'money',
-    body: planSettingsSchema
-      .extend({
-        /** Must be true if the investor has never funded a loan. */
-        acknowledgesRisk: z.boolean().optional(),
-      })
-      .check(...PLAN_SETTINGS_CHECKS),
+    body: planRequestSchema,
     response: planSchema,
   },
   stopPlan: {

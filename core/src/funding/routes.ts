@@ -38,12 +38,12 @@ const positionQuerySchema = pageQuerySchema.extend({ group: z.enum(POSITION_GROU
 export type PositionQuery = z.output<typeof positionQuerySchema>;
 
 export const fundingRoutes = {
-  getMarketplaceSummary: {
+  getTkb90: {
     method: 'GET',
-    path: '/marketplace-summary',
-    summary: 'Get the number of open loans and the TKB90 of the loan book',
+    path: '/marketplace/tkb90',
+    summary: 'Get the TKB90 of the loan book',
     access: ACCESS.verifiedInvestor,
-    response: z.object({ openCount: z.int(), tkb90: decimalSchema.nullable() }),
+    response: z.object({ tkb90: decimalSchema.nullable() }),
   },
   listListings: {
     method: 'GET',

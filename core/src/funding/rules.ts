@@ -25,3 +25,11 @@ export function checkRiskAcknowledgement(
     ? { code: 'risk_not_acknowledged', field: 'acknowledgesRisk' }
     : null;
 }
+
+export function checkFundable(listing: {
+  isOpen: boolean;
+  isOwnBusiness: boolean;
+}): Refusal | null {
+  if (!listing.isOpen) return { code: 'listing_closed' };
+  return listing.isOwnBusiness ? { code: 'funding_own_business' } : null;
+}

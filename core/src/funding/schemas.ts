@@ -3,6 +3,7 @@ import { dateSchema, decimalSchema, idSchema, instantSchema, rupiahSchema } from
 import { LOAN_PRODUCTS } from '../loans/limits';
 import { LOAN_STATUSES, type LoanAction } from '../loans/status';
 import { BANDS } from '../score/bands';
+import { cashFlowSummarySchema } from '../statements/schemas';
 import { BUSINESS_TYPES } from '../users/business-types';
 
 /** A loan as investors see it: no document, ID number, employee name or reviewer's reason. */
@@ -45,7 +46,10 @@ export const factSheetSchema = listingSchema.extend({
   joinedAt: instantSchema,
   installmentAmounts: z.array(rupiahSchema),
   taxRate: decimalSchema,
-  repaymentRecord: repaymentRecordSchema,
+  /** Null once the listing has closed: the business's later affairs are not public. */
+  repaymentRecord: repaymentRecordSchema.nullable(),
+  /** Null if no statement was readable, and once the listing has closed. */
+  cashFlow: cashFlowSummarySchema.nullable(),
 });
 export type FactSheet = z.output<typeof factSheetSchema>;
 

@@ -1,3 +1,237 @@
 import { defineText } from '../define-text';
 
-export const portfolioText = defineText({ en: {}, id: {} });
+export const portfolioText = defineText({
+  en: {
+    subtitle: 'What you hold and what it has earned',
+    value: 'Portfolio value',
+    history: 'Value over six months',
+    valuation:
+      'Loans and bonds count at their unpaid principal and gold at the latest sell price. The line also rises and falls as you invest and are repaid, so it is not a measure of profit.',
+    empty: {
+      title: 'Nothing invested yet',
+      message: 'Fund a business, or buy gold or bonds, and follow it all here.',
+      action: 'Start investing',
+    },
+    hub: {
+      subtitle: 'Put spare cash to work',
+      earned: 'Earned in {{monthCount}} months',
+      balance: 'Balance to invest',
+      openPortfolio: 'See portfolio',
+      closingSoon: 'Closing soon',
+      products: { loans: 'Fund a business', plan: 'Auto-funding', gold: 'Gold', bonds: 'Bonds' },
+      descriptions: {
+        loans: 'Lend to small businesses',
+        plan: 'Target {{minYield, number}}–{{maxYield, percent}} a year',
+        gold: 'Save in small amounts',
+        bonds: 'Monthly coupons from the state',
+      },
+      openLoans_one: '{{count}} loan open',
+      openLoans_other: '{{count}} loans open',
+      planRunning: '{{amount, rupiah}} left to place',
+      held: 'You hold {{amount, rupiah}}',
+    },
+    overdue: {
+      late: '{{amount, rupiah}} of your principal is in late loans.',
+      defaulted: '{{amount, rupiah}} is in defaulted loans and is not counted in the value.',
+      action: 'View',
+    },
+    split: {
+      title: 'Where it is',
+      loans: 'Loans',
+      plan: 'Waiting in your plan',
+      gold: 'Gold',
+      bonds: 'Bonds',
+    },
+    principal: {
+      title: 'Principal in loans',
+      current: 'On schedule',
+      undisbursed: 'Not yet paid out',
+      late: 'Late',
+      defaulted: 'Defaulted',
+    },
+    returns: {
+      title: 'Returns, last {{monthCount}} months',
+      interest: 'Loan interest',
+      coupons: 'Bond coupons',
+      goldGain: 'Gain on gold sold',
+      goldLoss: 'Loss on gold sold',
+      tax: 'Tax withheld',
+      net: 'Earned after tax',
+      beforeDefaults:
+        'This is before the {{amount, rupiah}} in defaulted loans, which you may not get back.',
+      principal: 'Principal repaid',
+      principalNote: 'Your own money back from loans, not earnings.',
+    },
+    upcoming: {
+      title: 'Due to you',
+      note: 'Principal and earnings after tax, if paid on time. Late and defaulted loans are left out.',
+    },
+    fundings: {
+      title: 'My fundings',
+      groups: { active: 'Active', overdue: 'Late or defaulted', closed: 'Finished' },
+      empty: {
+        all: 'You have not funded a loan yet',
+        active: 'No active fundings',
+        overdue: 'Nothing is late or defaulted',
+        closed: 'No finished fundings yet',
+        message: 'Each loan that you fund has a page with its payouts and news.',
+        action: 'See open loans',
+      },
+    },
+    position: {
+      title: 'Your funding',
+      outstanding: 'Principal still out',
+      stake: 'You funded',
+      received: 'Received',
+      refunded: 'Refunded',
+      progress: '{{paidInstallmentCount}} of {{tenor}} paid',
+      nextDue: 'Next {{nextDueDate, date}}',
+      daysLate_one: '{{count}} day late',
+      daysLate_other: '{{count}} days late',
+      fundedOn: 'First funded on {{fundedAt, date}}.',
+      fundedByPlan:
+        'First funded on {{fundedAt, date}}. Auto-funding placed {{autoStake, rupiah}}.',
+      payouts: 'Payouts',
+      stillDue: 'Still due',
+      notices: {
+        listed:
+          'This loan needs {{neededAmount, rupiah}} more. If it is not filled by {{expiresAt, date}}, you are refunded in full.',
+        funded:
+          'This loan is fully funded. If it is not paid out by {{expiresAt, date}}, you are refunded in full.',
+        late: 'This loan is late, so your payouts may be delayed. You receive your share as soon as the business pays.',
+        defaulted:
+          'This loan has defaulted, and you may lose the principal that is still out. Anything recovered is paid to you.',
+        cancelled: 'This loan was cancelled before it was paid out. You were refunded in full.',
+      },
+    },
+    news: {
+      title: 'Loan news',
+      list: 'Opened for funding',
+      fill: 'Fully funded',
+      disburse: 'Paid out to the business',
+      mark_late: 'Became late',
+      cure: 'Back on schedule',
+      mark_defaulted: 'Defaulted',
+      settle: 'Repaid in full',
+      cancel: 'Cancelled and refunded',
+    },
+  },
+  id: {
+    subtitle: 'Aset Anda dan hasilnya',
+    value: 'Nilai portofolio',
+    history: 'Nilai selama enam bulan',
+    valuation:
+      'Pinjaman dan obligasi dihitung dari sisa pokok, emas dari harga jual terakhir. Grafik juga naik turun saat Anda berinvestasi dan menerima pengembalian, jadi bukan ukuran keuntungan.',
+    empty: {
+      title: 'Belum ada investasi',
+      message: 'Danai usaha, atau beli emas atau obligasi, lalu pantau semuanya di sini.',
+      action: 'Mulai investasi',
+    },
+    hub: {
+      subtitle: 'Kembangkan dana yang menganggur',
+      earned: 'Hasil {{monthCount}} bulan',
+      balance: 'Saldo tersedia',
+      openPortfolio: 'Lihat portofolio',
+      closingSoon: 'Segera ditutup',
+      products: {
+        loans: 'Danai usaha',
+        plan: 'Pendanaan otomatis',
+        gold: 'Emas',
+        bonds: 'Obligasi',
+      },
+      descriptions: {
+        loans: 'Modali usaha kecil',
+        plan: 'Target {{minYield, number}}–{{maxYield, percent}} per tahun',
+        gold: 'Menabung sedikit demi sedikit',
+        bonds: 'Kupon bulanan dari negara',
+      },
+      openLoans_other: '{{count}} pinjaman dibuka',
+      planRunning: '{{amount, rupiah}} belum disalurkan',
+      held: 'Milik Anda {{amount, rupiah}}',
+    },
+    overdue: {
+      late: 'Pokok {{amount, rupiah}} ada di pinjaman yang terlambat.',
+      defaulted: '{{amount, rupiah}} gagal bayar dan tidak dihitung dalam nilai.',
+      action: 'Lihat',
+    },
+    split: {
+      title: 'Sebaran aset',
+      loans: 'Pinjaman',
+      plan: 'Belum disalurkan',
+      gold: 'Emas',
+      bonds: 'Obligasi',
+    },
+    principal: {
+      title: 'Sisa pokok',
+      current: 'Lancar',
+      undisbursed: 'Belum dicairkan',
+      late: 'Terlambat',
+      defaulted: 'Gagal bayar',
+    },
+    returns: {
+      title: 'Hasil {{monthCount}} bulan terakhir',
+      interest: 'Bunga pinjaman',
+      coupons: 'Kupon obligasi',
+      goldGain: 'Untung jual emas',
+      goldLoss: 'Rugi jual emas',
+      tax: 'Potongan pajak',
+      net: 'Hasil setelah pajak',
+      beforeDefaults:
+        'Belum dikurangi {{amount, rupiah}} yang gagal bayar dan mungkin tidak kembali.',
+      principal: 'Pokok kembali',
+      principalNote: 'Dana Anda sendiri yang kembali dari pinjaman, bukan hasil.',
+    },
+    upcoming: {
+      title: 'Akan Anda terima',
+      note: 'Pokok dan hasil setelah pajak, jika dibayar tepat waktu. Pinjaman terlambat dan gagal bayar tidak dihitung.',
+    },
+    fundings: {
+      title: 'Pendanaan saya',
+      groups: { active: 'Aktif', overdue: 'Menunggak', closed: 'Selesai' },
+      empty: {
+        all: 'Anda belum mendanai pinjaman',
+        active: 'Tidak ada pendanaan aktif',
+        overdue: 'Tidak ada yang menunggak',
+        closed: 'Belum ada pendanaan yang selesai',
+        message: 'Tiap pinjaman yang Anda danai punya halaman berisi pengembalian dan kabarnya.',
+        action: 'Lihat pinjaman',
+      },
+    },
+    position: {
+      title: 'Pendanaan Anda',
+      outstanding: 'Sisa pokok',
+      stake: 'Dana Anda',
+      received: 'Diterima',
+      refunded: 'Dikembalikan',
+      progress: '{{paidInstallmentCount}} dari {{tenor}} dibayar',
+      nextDue: 'Berikutnya {{nextDueDate, date}}',
+      daysLate_other: 'Terlambat {{count}} hari',
+      fundedOn: 'Didanai sejak {{fundedAt, date}}.',
+      fundedByPlan:
+        'Didanai sejak {{fundedAt, date}}. Pendanaan otomatis menyalurkan {{autoStake, rupiah}}.',
+      payouts: 'Pengembalian',
+      stillDue: 'Belum dibayar',
+      notices: {
+        listed:
+          'Pinjaman ini butuh {{neededAmount, rupiah}} lagi. Jika tidak terpenuhi hingga {{expiresAt, date}}, dana Anda kembali penuh.',
+        funded:
+          'Pinjaman ini terdanai penuh. Jika tidak dicairkan hingga {{expiresAt, date}}, dana Anda kembali penuh.',
+        late: 'Pinjaman ini terlambat, jadi pengembalian Anda dapat tertunda. Bagian Anda dikirim begitu usaha ini membayar.',
+        defaulted:
+          'Pinjaman ini gagal bayar, dan sisa pokok Anda dapat hilang. Setiap dana yang tertagih dibayarkan kepada Anda.',
+        cancelled: 'Pinjaman ini dibatalkan sebelum dicairkan. Dana Anda telah dikembalikan penuh.',
+      },
+    },
+    news: {
+      title: 'Kabar pinjaman',
+      list: 'Pendanaan dibuka',
+      fill: 'Terdanai penuh',
+      disburse: 'Dicairkan ke usaha',
+      mark_late: 'Mulai terlambat',
+      cure: 'Kembali lancar',
+      mark_defaulted: 'Gagal bayar',
+      settle: 'Lunas',
+      cancel: 'Dibatalkan, dana dikembalikan',
+    },
+  },
+});

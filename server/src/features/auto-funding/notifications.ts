@@ -8,6 +8,6 @@ export const allocationNotification: NotificationTemplate = {
   },
   body: {
     en: '{{amount, rupiah}} in a grade {{grade}} loan that yields {{investorYield, percent}} a year. Left to place: {{unplacedAmount, rupiah}}.',
-    id: '{{amount, rupiah}} pada pinjaman peringkat {{grade}} dengan imbal hasil {{investorYield, percent}} per tahun. Belum disalurkan: {{unplacedAmount, rupiah}}.',
+    id: '{{amount, rupiah}} pada pinjaman kelas {{grade}} dengan imbal hasil {{investorYield, percent}} per tahun. Belum disalurkan: {{unplacedAmount, rupiah}}.',
   },
 };

@@ -56,7 +56,7 @@ export function listAllocations(
 }
 
 /** Returns the unplaced money of the investor's plans at each of `instants`, in their order. */
-export async function listUnplacedAmounts(
+export async function listUnplacedAmountsAt(
   { db }: DatabaseContext,
   investorId: string,
   instants: Instant[],

@@ -7,6 +7,7 @@ import { sumAmounts } from '../../platform/database/expressions';
 import { requireFound } from '../../platform/refusal-error';
 import { getLoan } from '../loans/queries';
 import type { LoanRow } from '../loans/tables';
+import { getCashFlowSummary } from '../statements/cash-flow';
 import { matchOpenListing, matchOwnBusiness, selectListings } from './listings';
 import { isFirstFunding } from './risk-acknowledgement';
 
@@ -76,6 +77,7 @@ export async function getFactSheet(
     isFirstFunding: await isFirstFunding(context, investorId),
     installmentAmounts: simulateLoan(loan).schedule.map((installment) => installment.amount),
     taxRate: context.settings.loanTaxRate,
-    repaymentRecord: await getRepaymentRecord(context, loan),
+    repaymentRecord: listing.isOpen ? await getRepaymentRecord(context, loan) : null,
+    cashFlow: listing.isOpen ? await getCashFlowSummary(context, loan.businessId) : null,
   };
 }

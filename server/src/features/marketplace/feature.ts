@@ -3,13 +3,12 @@ import { implementRoute, type Feature } from '../../feature';
 import { getTkb90 } from '../loan-review/loan-book';
 import { fundLoan } from '../loans/funding/fund-loan';
 import { getFactSheet } from './fact-sheet';
-import { countListings, searchListings, selectFundableListings } from './listings';
+import { searchListings } from './listings';
 import { assertRiskAcknowledged } from './risk-acknowledgement';
 
 export const marketplaceFeature: Feature = {
   routes: [
-    implementRoute(fundingRoutes.getMarketplaceSummary, async ({ context, user }) => ({
-      openCount: await countListings(selectFundableListings(context, user.id)),
+    implementRoute(fundingRoutes.getTkb90, async ({ context }) => ({
       tkb90: await getTkb90(context),
     })),
     implementRoute(fundingRoutes.listListings, ({ context, user, query }) =>

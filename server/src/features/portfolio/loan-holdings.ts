@@ -41,7 +41,7 @@ export function getLoanPrincipal(
  * Returns the investor's outstanding principal at each of `instants`, which must ascend.
  * A loan stops counting when it defaults or is cancelled.
  */
-export async function listLoanValues(
+export async function listLoanValuesAt(
   { db }: DatabaseContext,
   investorId: string,
   instants: Instant[],
@@ -86,19 +86,19 @@ export function getLoanReturns(
     .executeTakeFirstOrThrow();
 }
 
-/** Lists the payouts due before `endDate`. Late and defaulted loans are left out. */
+/** Lists the payouts due through `lastDate`. Late and defaulted loans are left out. */
 export async function listExpectedLoanPayouts(
   context: DataContext,
   investorId: string,
-  endDate: CalendarDate,
+  lastDate: CalendarDate,
 ): Promise<ExpectedPayout[]> {
   const unpaidInstallments = sql<Pick<InstallmentRow, 'no' | 'dueDate' | 'amount'>[]>`(
     SELECT json_agg(json_build_object('no', no, 'dueDate', due_date, 'amount', amount) ORDER BY no)
-    FROM installments WHERE loan_id = loans.id AND paid_at IS NULL AND due_date < ${endDate})`;
+    FROM installments WHERE loan_id = loans.id AND paid_at IS NULL AND due_date <= ${lastDate})`;
   const positions = await selectPositions(context, investorId)
     .select(unpaidInstallments.as('installments'))
     .where('loans.status', 'in', CURRENT_STATUSES)
-    .where('nextDueDate', '<', endDate)
+    .where('nextDueDate', '<=', lastDate)
     .execute();
   return positions.flatMap(({ installments, stake, ...loan }) =>
     projectPayouts({ loan, installments, stake, taxRate: context.settings.loanTaxRate }),
