@@ -37,6 +37,8 @@ interface PlanFormProps {
   onStarted: (plan: AutoPlan) => void;
 }
 
+const DRAFT_KEY = 'auto-funding-plan';
+
 function PlanReview({ settings }: { settings: PlanSettings }): ReactNode {
   const { t } = useTranslation('autoFunding');
   const account = useAccount().data;
@@ -67,7 +69,7 @@ export function PlanForm({ isFirstFunding, onStarted }: PlanFormProps): ReactNod
       maxYield: MAX_TARGET_YIELD,
       acknowledgesRisk: false,
     },
-    draftKey: 'auto-funding-plan',
+    draftKey: DRAFT_KEY,
     checkRules: (values) => [checkRiskAcknowledgement(isFirstFunding, values.acknowledgesRisk)],
   });
   const steps = useFormSteps(form, [
@@ -76,10 +78,8 @@ export function PlanForm({ isFirstFunding, onStarted }: PlanFormProps): ReactNod
   ]);
   const startPlan = useMoneyAction(autoFundingRoutes.startPlan, {
     target: { type: 'auto_plan', id: null },
-    onSuccess(plan) {
-      form.clearDraft();
-      onStarted(plan);
-    },
+    draftKey: DRAFT_KEY,
+    onSuccess: onStarted,
   });
   const submit = form.handleSubmit((body) =>
     startPlan({ body }, t('form.summary', { amount: body.amount })),

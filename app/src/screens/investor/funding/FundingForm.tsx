@@ -36,9 +36,10 @@ export function FundingForm({ listing, onFunded }: FundingFormProps): ReactNode 
   const { formatCompactNumber, formatRefusal } = useFormat();
   const { id, businessName, grade, investorYield, isFirstFunding } = listing;
   const neededAmount = listing.amount - listing.fundedAmount;
+  const draftKey = `funding:${id}`;
   const form = useSchemaForm(fundingRoutes.fundLoan.body, {
     defaultValues: { acknowledgesRisk: false },
-    draftKey: `funding:${id}`,
+    draftKey,
     checkRules: ({ amount, acknowledgesRisk }) => [
       typeof amount === 'number' ? checkFundingAmount(amount, neededAmount) : null,
       checkRiskAcknowledgement(isFirstFunding, acknowledgesRisk),
@@ -51,10 +52,8 @@ export function FundingForm({ listing, onFunded }: FundingFormProps): ReactNode 
   ]);
   const fundLoan = useMoneyAction(fundingRoutes.fundLoan, {
     target: { type: 'funding', id },
-    onSuccess(funding) {
-      form.clearDraft();
-      onFunded(funding);
-    },
+    draftKey,
+    onSuccess: onFunded,
   });
   const submit = form.handleSubmit(
     (body) =>
