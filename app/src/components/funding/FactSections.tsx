@@ -33,10 +33,7 @@ export function LoanFactsSection({ listing }: { listing: FactSheet }): ReactNode
         </Column>
         <Divider />
         <DetailRow label={t('facts.amount')} value={formatRupiah(listing.amount)} />
-        <DetailRow
-          label={t('filters.grade')}
-          value={t('facts.gradeScale', { grade: listing.grade })}
-        />
+        <DetailRow label={t('facts.gradeScale')} value={listing.grade} />
         <DetailRow
           label={t('facts.businessType')}
           value={t(`common:businessTypes.${listing.businessType}`)}

@@ -22,12 +22,16 @@ export function BusinessHeading({
     <Row>
       <Disc shape="square" tone={GRADE_TONES[grade]} text={grade} />
       <Column fills gap="none">
-        <Text variant="strong">{businessName}</Text>
+        <Row gap="small">
+          <Column fills>
+            <Text variant="strong">{businessName}</Text>
+          </Column>
+          {accessory}
+        </Row>
         <Text variant="caption" color="secondaryText">
           {caption}
         </Text>
       </Column>
-      {accessory}
     </Row>
   );
 }

@@ -63,7 +63,7 @@ export const fundingText = defineText({
       about: 'About this loan',
       salaryPurpose: 'Paying part of a salary early. The employer repays.',
       amount: 'Loan amount',
-      gradeScale: '{{grade}}, from A (best) to E',
+      gradeScale: 'Grade, from A (best) to E',
       businessType: 'Business type',
       joined: 'With Bekal since',
       investors: 'Investors',
@@ -87,8 +87,7 @@ export const fundingText = defineText({
       none: 'We could not read this business’s bank statements automatically, so there is no summary.',
     },
     payouts: {
-      parts:
-        'Principal\u00a0{{principal, number}} · interest\u00a0{{interest, number}} · tax\u00a0{{tax, number}}',
+      parts: 'Principal {{principal, rupiah}}\nInterest {{interest, rupiah}} · tax {{tax, rupiah}}',
       late: '{{dueDate, date}} · late',
     },
     form: {
@@ -173,7 +172,7 @@ export const fundingText = defineText({
       about: 'Tentang pinjaman ini',
       salaryPurpose: 'Membayar sebagian gaji lebih awal. Pemberi kerja yang melunasi.',
       amount: 'Jumlah pinjaman',
-      gradeScale: '{{grade}}, dari A (terbaik) sampai E',
+      gradeScale: 'Kelas, A (terbaik) sampai E',
       businessType: 'Jenis usaha',
       joined: 'Di Bekal sejak',
       investors: 'Pendana',
@@ -197,8 +196,7 @@ export const fundingText = defineText({
       none: 'Rekening koran usaha ini tidak dapat dibaca otomatis, jadi tidak ada ringkasan.',
     },
     payouts: {
-      parts:
-        'Pokok\u00a0{{principal, number}} · bunga\u00a0{{interest, number}} · pajak\u00a0{{tax, number}}',
+      parts: 'Pokok {{principal, rupiah}}\nBunga {{interest, rupiah}} · pajak {{tax, rupiah}}',
       late: '{{dueDate, date}} · terlambat',
     },
     form: {

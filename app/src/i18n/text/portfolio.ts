@@ -27,8 +27,8 @@ export const portfolioText = defineText({
       },
       openLoans_one: '{{count}} loan open',
       openLoans_other: '{{count}} loans open',
-      planRunning: '{{amount, rupiah}} left to place',
-      held: 'You hold {{amount, rupiah}}',
+      planRunning: '{{amountText}} left to place',
+      held: 'You hold {{amountText}}',
     },
     overdue: {
       late: '{{amount, rupiah}} of your principal is in late loans.',
@@ -146,8 +146,8 @@ export const portfolioText = defineText({
         bonds: 'Kupon bulanan dari negara',
       },
       openLoans_other: '{{count}} pinjaman dibuka',
-      planRunning: '{{amount, rupiah}} belum disalurkan',
-      held: 'Milik Anda {{amount, rupiah}}',
+      planRunning: '{{amountText}} belum disalurkan',
+      held: 'Milik Anda {{amountText}}',
     },
     overdue: {
       late: 'Pokok {{amount, rupiah}} ada di pinjaman yang terlambat.',

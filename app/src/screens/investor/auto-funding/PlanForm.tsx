@@ -67,8 +67,8 @@ export function PlanForm({ isFirstFunding, onStarted }: PlanFormProps): ReactNod
       risk: 'low',
       minYield: MIN_TARGET_YIELD,
       maxYield: MAX_TARGET_YIELD,
-      acknowledgesRisk: false,
     },
+    prefilledValues: { acknowledgesRisk: false },
     draftKey: DRAFT_KEY,
     checkRules: (values) => [checkRiskAcknowledgement(isFirstFunding, values.acknowledgesRisk)],
   });

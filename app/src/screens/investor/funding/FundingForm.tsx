@@ -38,7 +38,8 @@ export function FundingForm({ listing, onFunded }: FundingFormProps): ReactNode 
   const neededAmount = listing.amount - listing.fundedAmount;
   const draftKey = `funding:${id}`;
   const form = useSchemaForm(fundingRoutes.fundLoan.body, {
-    defaultValues: { acknowledgesRisk: false },
+    defaultValues: {},
+    prefilledValues: { acknowledgesRisk: false },
     draftKey,
     checkRules: ({ amount, acknowledgesRisk }) => [
       typeof amount === 'number' ? checkFundingAmount(amount, neededAmount) : null,

@@ -52,10 +52,11 @@ function ProductTiles({
   openCount,
 }: Pick<Portfolio, 'holdings'> & { openCount?: number }): ReactNode {
   const { t } = useTranslation('portfolio');
+  const { formatCompactRupiah } = useFormat();
   const plan = useApiQuery(autoFundingRoutes.getLatestPlan, {}, { savesOffline: true }).data?.plan;
   const describeHolding = (asset: 'gold' | 'bonds'): string =>
     holdings[asset] > 0
-      ? t('hub.held', { amount: holdings[asset] })
+      ? t('hub.held', { amountText: formatCompactRupiah(holdings[asset]) })
       : t(`hub.descriptions.${asset}`);
   const tiles = [
     {
@@ -68,7 +69,7 @@ function ProductTiles({
       screen: 'AutoFunding',
       detail:
         plan?.status === 'running'
-          ? t('hub.planRunning', { amount: plan.unplacedAmount })
+          ? t('hub.planRunning', { amountText: formatCompactRupiah(plan.unplacedAmount) })
           : t('hub.descriptions.plan', { minYield: MIN_TARGET_YIELD, maxYield: MAX_TARGET_YIELD }),
     },
     { asset: 'gold', screen: 'Gold', detail: describeHolding('gold') },
