@@ -25,7 +25,7 @@ interface SampleRow {
 
 const PROFILES: Record<StatementProfile, ProfileSettings> = {
   strong: { reserveReceiptCount: 22, spendingRatio: 0.76, purchaseDays: [5, 11, 19, 27] },
-  good: { reserveReceiptCount: 7, spendingRatio: 0.86, purchaseDays: [5, 11, 19, 27] },
+  good: { reserveReceiptCount: 7.5, spendingRatio: 0.86, purchaseDays: [5, 11, 19, 27] },
   fair: { reserveReceiptCount: 2.5, spendingRatio: 0.92, purchaseDays: [11, 27] },
   weak: { reserveReceiptCount: 1.2, spendingRatio: 0.98, purchaseDays: [27] },
   poor: { reserveReceiptCount: -3, spendingRatio: 1.02, purchaseDays: [27] },

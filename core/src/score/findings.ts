@@ -64,8 +64,8 @@ export const FINDINGS = {
   steadiness: {
     title: { en: 'Balance steadiness', id: 'Kestabilan saldo' },
     detail: {
-      en: 'Moves about {{percentage}}% around its average',
-      id: 'Naik turun sekitar {{percentage}}% dari rata-ratanya',
+      en: 'Typically swings by {{percentage}}%',
+      id: 'Biasanya naik turun {{percentage}}%',
     },
     advice: {
       en: 'Spread large payments over the month, and avoid emptying the account after a good week.',
@@ -86,8 +86,8 @@ export const FINDINGS = {
   cash_flow: {
     title: { en: 'Cash flow', id: 'Arus kas' },
     detail: {
-      en: '{{percentage}}% of money in is left after spending',
-      id: '{{percentage}}% uang masuk tersisa setelah pengeluaran',
+      en: '{{percentage}}% of money in is left over',
+      id: '{{percentage}}% uang masuk tersisa',
     },
     advice: {
       en: 'Spend less than comes in each month. Loans, and money that goes straight out again, do not count.',
@@ -97,8 +97,8 @@ export const FINDINGS = {
   short_history: {
     title: { en: 'Short history', id: 'Riwayat singkat' },
     detail: {
-      en: 'Income seen in {{activeCount}} of the {{monthCount}} months needed',
-      id: 'Pemasukan terlihat di {{activeCount}} dari {{monthCount}} bulan yang diperlukan',
+      en: 'Income seen in {{activeCount}} of {{monthCount}} months',
+      id: 'Pemasukan terlihat di {{activeCount}} dari {{monthCount}} bulan',
     },
     advice: {
       en: 'Add bank statements for the last {{monthCount}} months, from the account that sales are paid into.',
@@ -108,8 +108,8 @@ export const FINDINGS = {
   account_income: {
     title: { en: 'Income through Bekal', id: 'Pemasukan lewat Bekal' },
     detail: {
-      en: 'Received and kept in {{activeCount}} of the last {{monthCount}} months',
-      id: 'Diterima dan mengendap di {{activeCount}} dari {{monthCount}} bulan terakhir',
+      en: 'In {{activeCount}} of the last {{monthCount}} months',
+      id: 'Di {{activeCount}} dari {{monthCount}} bulan terakhir',
     },
     advice: {
       en: 'Take payments into the Bekal account every month. Loans, and money that goes straight out again, do not count.',

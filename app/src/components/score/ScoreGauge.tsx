@@ -1,4 +1,5 @@
 import { BAND_MIN_SCORES, BANDS, MAX_SCORE, MIN_SCORE, type Band } from '@bekal/core/score/bands';
+import type { CreditScore } from '@bekal/core/score/routes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -30,16 +31,21 @@ function buildBandPath(band: Band): string {
 }
 
 /** A half circle with one arc for each band, to scale. It is drawn for a hero's dark background. */
-export function ScoreGauge({ score, band }: { score: number; band: Band }): ReactNode {
+export function ScoreGauge({ creditScore }: { creditScore: CreditScore | null }): ReactNode {
   const { t } = useTranslation('score');
   const palette = usePalette();
-  const marker = getPoint(score);
-  const bandLabel = t(`bands.${band}`);
+  const { score, band } = creditScore ?? {};
+  const marker = creditScore && getPoint(creditScore.score);
+  const bandLabel = band ? t(`bands.${band}`) : t('unchecked');
   return (
     <View
       accessible
       role="img"
-      aria-label={t('gauge', { score, band: bandLabel, minScore: MIN_SCORE, maxScore: MAX_SCORE })}
+      aria-label={
+        creditScore
+          ? t('gauge', { score, band: bandLabel, minScore: MIN_SCORE, maxScore: MAX_SCORE })
+          : bandLabel
+      }
       style={styles.gauge}
     >
       <View style={styles.dial}>
@@ -59,19 +65,25 @@ export function ScoreGauge({ score, band }: { score: number; band: Band }): Reac
               strokeLinecap="round"
             />
           ))}
-          <Circle
-            cx={marker.x}
-            cy={marker.y}
-            r={MARKER_RADIUS}
-            fill={palette.onHero}
-            stroke={palette.hero}
-            strokeWidth={4}
-          />
+          {marker && (
+            <Circle
+              cx={marker.x}
+              cy={marker.y}
+              r={MARKER_RADIUS}
+              fill={palette.onHero}
+              stroke={palette.hero}
+              strokeWidth={4}
+            />
+          )}
         </Svg>
         <Text variant="amount" color="onHero" allowFontScaling={false} style={styles.score}>
-          {score}
+          {score ?? '?'}
         </Text>
-        <Text variant="button" color={`band${band}`} maxFontSizeMultiplier={1.1}>
+        <Text
+          variant="button"
+          color={band ? `band${band}` : 'heroLabel'}
+          maxFontSizeMultiplier={1.1}
+        >
           {bandLabel}
         </Text>
       </View>

@@ -11,9 +11,9 @@ export const scoreText = defineText({
       E: 'Band E · Poor',
     },
     gauge: 'Score {{score}}, on a scale from {{minScore}} to {{maxScore}}. {{band}}',
-    fastTrack: 'Your cash loan applications go to the front of the queue',
-    pointsToFastTrack_one: '{{count}} more point takes your cash loans to the front of the queue',
-    pointsToFastTrack_other: '{{count}} more points take your cash loans to the front of the queue',
+    fastTrack: 'Your cash loans go to the front of the queue',
+    pointsToFastTrack_one: '{{count}} more point for fast-track cash loans',
+    pointsToFastTrack_other: '{{count}} more points for fast-track cash loans',
     factors: 'What shapes it',
     basis:
       'Checked on {{checkedAt, date}}. Every score starts at {{baseScore}}, and each factor adds or takes points.',
@@ -30,6 +30,9 @@ export const scoreText = defineText({
       'Your statements have changed. They count in your next application or refresh.',
     addStatements: 'Add or manage statements',
     addStatementsHint: 'Six recent months give the fairest score',
+    add: 'Add',
+    backToScore: 'Back to my score',
+    unchecked: 'Not checked yet',
     check: 'Check my score',
     refresh: 'Refresh',
     refreshFrom: 'Refresh from {{nextRefreshDate, date}}',
@@ -40,7 +43,7 @@ export const scoreText = defineText({
     refreshed: 'Your score is up to date',
     introTitle: 'See where your business stands',
     introMessage:
-      'Add your bank statements, then check. It is free, and checking never lowers your score.',
+      'Add your bank statements, then check. It is free, and a check never counts against you.',
     history: {
       title: 'Earlier scores',
       allTitle: 'Score history',
@@ -81,6 +84,9 @@ export const scoreText = defineText({
       'Rekening koran Anda berubah, dan dihitung pada pengajuan atau pembaruan berikutnya.',
     addStatements: 'Tambah atau kelola rekening koran',
     addStatementsHint: 'Enam bulan terakhir memberi skor paling adil',
+    add: 'Tambah',
+    backToScore: 'Kembali ke skor saya',
+    unchecked: 'Belum dicek',
     check: 'Cek skor saya',
     refresh: 'Perbarui',
     refreshFrom: 'Perbarui mulai {{nextRefreshDate, date}}',
@@ -90,7 +96,8 @@ export const scoreText = defineText({
     refreshNow: 'Perbarui sekarang',
     refreshed: 'Skor Anda sudah diperbarui',
     introTitle: 'Lihat posisi usaha Anda',
-    introMessage: 'Tambahkan rekening koran, lalu cek. Gratis, dan mengecek tidak menurunkan skor.',
+    introMessage:
+      'Tambahkan rekening koran, lalu cek. Gratis, dan pengecekan tidak mengurangi poin.',
     history: {
       title: 'Skor sebelumnya',
       allTitle: 'Riwayat skor',

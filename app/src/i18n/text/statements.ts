@@ -4,12 +4,11 @@ export const statementsText = defineText({
   en: {
     title: 'Bank statements',
     period: '{{firstDate, date}} – {{lastDate, date}}',
-    totals: 'In {{totalIn, rupiah}} · Out {{totalOut, rupiah}}',
     moneyIn: 'Money in',
     moneyOut: 'Money out',
     reading: 'Reading…',
     unread: 'Not read yet',
-    keptForReviewer: 'A reviewer can still open it with your application.',
+    keptForReviewer: 'Not read. You can still apply.',
     readAgain: 'Read it now',
     balanceBreak:
       'Row {{line}}, {{date, date}}, shows {{printedAmount, rupiah}}, but the balance moves by {{impliedAmount, rupiah}}.',
@@ -70,18 +69,17 @@ export const statementsText = defineText({
   id: {
     title: 'Rekening koran',
     period: '{{firstDate, date}} – {{lastDate, date}}',
-    totals: 'Masuk {{totalIn, rupiah}} · Keluar {{totalOut, rupiah}}',
     moneyIn: 'Uang masuk',
     moneyOut: 'Uang keluar',
     reading: 'Membaca…',
     unread: 'Belum dibaca',
-    keptForReviewer: 'Peninjau tetap dapat membukanya bersama pengajuan Anda.',
+    keptForReviewer: 'Tidak terbaca. Pengajuan tetap bisa.',
     readAgain: 'Baca sekarang',
     balanceBreak:
       'Baris {{line}}, {{date, date}}, tertulis {{printedAmount, rupiah}}, tetapi saldo berubah {{impliedAmount, rupiah}}.',
     password: {
       enter: 'Masukkan kata sandi',
-      title: 'Buka rekening koran ini',
+      title: 'Buka kunci PDF',
       label: 'Kata sandi PDF',
       hint: 'Bank sering memakai tanggal lahir Anda. Kami memakainya sekali dan tidak menyimpannya.',
       submit: 'Buka dan baca',

@@ -5,12 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { ListScreen } from '@/components/layout/ListScreen';
 import { StatementCard } from '@/components/statements/StatementCard';
 import { StatementUploader } from '@/components/statements/StatementUploader';
+import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useApiAction } from '@/hooks/use-api-action';
 import { usePagedQuery } from '@/hooks/use-api-query';
+import { returnToScreen } from '@/navigation/actions';
 
 export function BankStatementsScreen(): ReactNode {
-  const { t } = useTranslation('statements');
+  const { t } = useTranslation(['statements', 'score']);
   // A summary holds another bank's account number, which stays off the device.
   const query = usePagedQuery(
     statementRoutes.listStatements,
@@ -35,6 +37,11 @@ export function BankStatementsScreen(): ReactNode {
         title={t('title')}
         query={query}
         variant="cards"
+        footer={
+          query.items.length > 0 && (
+            <Button label={t('score:backToScore')} onPress={() => returnToScreen('CreditScore')} />
+          )
+        }
         listHeader={<StatementUploader onAdded={() => query.refetch()} />}
         renderItem={(statement) => (
           <StatementCard

@@ -9,7 +9,6 @@ import { ScoreGauge } from '@/components/score/ScoreGauge';
 import { ScoreHistoryRow } from '@/components/score/ScoreHistoryRow';
 import { Button } from '@/components/ui/Button';
 import { RowCard } from '@/components/ui/Card';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Hero } from '@/components/ui/Hero';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
@@ -22,11 +21,12 @@ import { openScreen } from '@/navigation/actions';
 /** The current score and the three before it. */
 const RECENT_SCORE_COUNT = 4;
 
-function ScoreHero({ score: { score, band } }: { score: CreditScore }): ReactNode {
+function ScoreHero({ creditScore }: { creditScore: CreditScore }): ReactNode {
   const { t } = useTranslation('score');
+  const { score, band } = creditScore;
   return (
     <Hero>
-      <ScoreGauge score={score} band={band} />
+      <ScoreGauge creditScore={creditScore} />
       <Text variant="caption" color="heroLabel" align="center">
         {isHealthyBand(band)
           ? t('fastTrack')
@@ -76,18 +76,18 @@ function ScoreContent({ current, hasNewStatements, nextRefreshDate }: ScoreStatu
   if (!current)
     return (
       <>
-        <EmptyState
-          icon="speedometer"
-          tone="good"
-          title={t('introTitle')}
-          message={t('introMessage')}
-        />
+        <Hero>
+          <ScoreGauge creditScore={null} />
+        </Hero>
+        <Section title={t('introTitle')}>
+          <Text color="secondaryText">{t('introMessage')}</Text>
+        </Section>
         <StatementsLink />
       </>
     );
   return (
     <>
-      <ScoreHero score={current} />
+      <ScoreHero creditScore={current} />
       {hasNewStatements && (
         <Notice tone="info" message={t(nextRefreshDate ? 'newStatementsLater' : 'newStatements')} />
       )}
@@ -97,6 +97,7 @@ function ScoreContent({ current, hasNewStatements, nextRefreshDate }: ScoreStatu
           icon="hourglass"
           title={t('littleHistoryTitle')}
           message={t('littleHistory')}
+          action={{ label: t('add'), onPress: () => openScreen('BankStatements') }}
         />
       )}
       <FactorSection score={current} />
