@@ -94,7 +94,7 @@ const CSV_LAYOUTS = {
     ';Mutasi toko;;;;\r',
     ';;;;;\r',
     ';TANGGAL;KETERANGAN;MUTASI;SALDO;\r',
-    ';46386;Setoran;2500000;3500000;\r',
+    ';46386;Setoran;2,500000E+06;3500000;\r',
     ';46387;Biaya;-50000;3450000;\r',
     ';;;;;\r',
     ';46389;Transfer;-1200000,5;2249999,4999999995;\r',
@@ -152,7 +152,7 @@ describe('CSV', () => {
     const { transactions } = await parseCsv([
       'Date,Description,Amount',
       '2026-12-30,Sale,900',
-      ',Fee,-100',
+      ',To 0812345,-100',
       '2026-12-31,Sale,700',
     ]);
     expect(transactions.map(({ date }) => date)).toEqual([

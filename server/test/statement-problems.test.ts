@@ -69,6 +69,12 @@ describe('a file that cannot be read for certain names the cause', () => {
       'amount_ambiguous',
       { line: 3, value: '1.234' },
     ],
+    [
+      'an emptied cell beside a zero',
+      ['Date,Debit,Credit', '2026-03-04,0.00,', '2026-03-05,900.00,0.00'],
+      'amount_missing',
+      { line: 2 },
+    ],
     ['no direction', [HEADER, '2026-03-04,A,900'], 'direction_unknown', { line: 2 }],
     [
       'an unknown marker',

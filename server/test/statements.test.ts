@@ -5,7 +5,9 @@ import { scoreRoutes } from '@bekal/core/score/routes';
 import { statementRoutes } from '@bekal/core/statements/routes';
 import { readSamplePhoto } from '@bekal/dev/samples/documents';
 import { createSampleStatement } from '@bekal/dev/samples/statement';
+import { createLoanAtStage } from '@bekal/dev/scenarios/loans';
 import { uploadStatement } from '@bekal/dev/scenarios/statements';
+import { sendTransfer } from '@bekal/dev/scenarios/transfers';
 import { createUser, getDefaultReviewer } from '@bekal/dev/scenarios/users';
 import { describe, expect, test } from 'vitest';
 import { getCashFlowSummary } from '../src/features/statements/cash-flow';
@@ -120,6 +122,20 @@ describe('a locked PDF', () => {
       null,
     ]);
   });
+});
+
+test("a Bekal loan that is sent to the owner's bank account is not revenue there", async () => {
+  const { owner } = await createOwnerWith();
+  const { id } = await createLoanAtStage(environment, 'disbursed', { owner });
+  await sendTransfer(owner, { amount: 9_000_000 });
+  await uploadStatement(
+    owner,
+    createCsv(['Date,Description,Amount', '2027-01-07,TRSF MASUK,+9000000']),
+  );
+  const { cashFlow } = await reviewer.callRoute(statementRoutes.getCashFlowReview, {
+    params: { id },
+  });
+  expect(cashFlow.excludedAmount).toBe(9_000_000);
 });
 
 test('rows and summaries are stored encrypted', async () => {

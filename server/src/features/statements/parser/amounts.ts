@@ -1,3 +1,4 @@
+import { ExactDecimal } from '@bekal/core/money/decimal';
 import { SEN_PER_RUPIAH, type Sen } from '../transactions';
 
 /** 1 is money in, and -1 is money out. */
@@ -26,12 +27,19 @@ export function parseMarker(text: string): Sign | null {
 
 /** True for a cell that states no amount, which spreadsheets also show as `-` or `Rp -`. */
 export function isBlankAmount(text: string): boolean {
-  return /^((rp\.?|idr)? ?[-–—]*|n\/a|null)$/i.test(text);
+  return /^(rp\.?|idr)? ?[-–—]*$/i.test(text);
+}
+
+/** `1.23E+11` stays as it is, and so is refused: a spreadsheet has cut digits off it. */
+function expandExponent(text: string, digit: string, fraction: string, exponent: string): string {
+  if (fraction.length < Number(exponent)) return text;
+  return new ExactDecimal(`${digit}.${fraction}e${exponent}`).toFixed(2);
 }
 
 function normalizeAmount(text: string): string {
   return text
     .toLowerCase()
+    .replace(/\b(\d)[.,](\d+)e\+?(\d+)/, expandExponent)
     .replace(/[−–—]/g, '-')
     .replaceAll('’', "'")
     .replace(/(rp\.?|idr) ?|[.,]-+(?=$| )/g, '')

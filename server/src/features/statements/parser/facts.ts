@@ -17,7 +17,7 @@ export interface StatedFacts {
 const FLOW =
   '(debit|debet|db|kredit|credit|cr|(dana|uang)?(masuk|keluar)|pemasukan|pengeluaran|in|out)s?';
 
-const matchFact = createLabelMatcher({
+export const matchFact = createLabelMatcher({
   holder: [
     '(atas)?nama(nasabah|perusahaan|pemilik)?(rekening)?',
     'pemilik(rekening)?',

@@ -35,6 +35,7 @@ const MAX_CELL_LENGTH = 500;
 /** Also undoes the two ways in which banks stop a spreadsheet from converting a cell: `'01/11` and `="0012"`. */
 export function cleanCell(text: string): string {
   return text
+    .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .slice(0, MAX_CELL_LENGTH)

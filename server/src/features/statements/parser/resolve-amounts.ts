@@ -26,9 +26,18 @@ function parseRow(row: DatedRow): ParsedRow {
     if (!amount) throw createCellError('statement_amount_unreadable', row.line, row[role]);
     parsed[role] = amount;
   }
-  if (!FLOW_ROLES.some((role) => parsed[role]))
-    throw new UnreadableStatementError('statement_amount_missing', { line: row.line });
   return parsed;
+}
+
+/** Where a file prints zero in its unused column, a zero beside a blank means a lost amount. */
+function assertAmountsPresent(parsedRows: ParsedRow[]): void {
+  const printsBothColumns = parsedRows.some(({ debit, credit }) => debit && credit);
+  const incomplete = parsedRows.find(({ amount, debit, credit }) => {
+    const [first, second] = [amount, debit, credit].filter(Boolean);
+    return !first || (printsBothColumns && !second && first.magnitude === 0);
+  });
+  if (incomplete)
+    throw new UnreadableStatementError('statement_amount_missing', { line: incomplete.row.line });
 }
 
 /** `50.000` is fifty thousand, unless the rest of the file uses that separator only before decimals. */
@@ -69,6 +78,7 @@ function createSignResolver(parsedRows: ParsedRow[]): (parsed: ParsedRow) => Sig
 
 export function resolveAmounts(rows: DatedRow[]): PrintedTransaction[] {
   const parsedRows = rows.map(parseRow);
+  assertAmountsPresent(parsedRows);
   assertUnambiguousGrouping(parsedRows);
   const resolveSign = createSignResolver(parsedRows);
   // Some banks print every debit with a minus. Elsewhere a negative debit is a reversal.

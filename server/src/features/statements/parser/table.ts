@@ -7,6 +7,7 @@ import {
   collectFacts,
   findFactName,
   isSummaryLine,
+  matchFact,
   readLetterhead,
   type StatedFacts,
 } from './facts';
@@ -77,7 +78,8 @@ function classifyRow(row: TableRow, cells: string[], previousCells: string[]): R
       !/\d/.test(previousCells.join('')) &&
       isSummaryLine(previousCells) &&
       !findColumns(previousCells);
-    return findFactName(cells) || isBelowSummaryHeadings ? 'other' : 'transaction';
+    const isLabelledFigure = isSummaryLine(cells) || cells.some(matchFact);
+    return isLabelledFigure || isBelowSummaryHeadings ? 'other' : 'transaction';
   }
   const isOnlyDescription =
     row.description !== '' && row.date + row.balance + flowTexts.join('') === '';

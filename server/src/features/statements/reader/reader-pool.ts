@@ -77,7 +77,7 @@ export function createReaderPool(
     const child = await acquireReader();
     child.ref();
     const timer = setTimeout(() => child.kill('SIGKILL'), limits.timeoutMs);
-    child.send(request);
+    child.send(request, (error) => error && child.kill('SIGKILL'));
     const message = await receiveMessage<ReadResult | Error>(child).finally(() =>
       clearTimeout(timer),
     );
