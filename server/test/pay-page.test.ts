@@ -1,3 +1,4 @@
+import { createJakartaInstant } from '@bekal/core/dates/calendar';
 import { paymentLinkRoutes } from '@bekal/core/payment-links/routes';
 import { expect, test, vi } from 'vitest';
 import { startTestEnvironment } from './support/environment';
@@ -100,3 +101,9 @@ test.each(['0'.repeat(32), 'x%00y'])(
     expect(await response.text()).toContain('We could not find this link');
   },
 );
+
+test('after the due date the page says that the link has expired', async () => {
+  const { link } = await createOwnerWithLink(environment, { dueDate: '2027-01-14' });
+  await environment.clock.advanceTo(createJakartaInstant('2027-01-15'));
+  expect(await fetchHtml(link.url)).toContain('This link has expired');
+});
