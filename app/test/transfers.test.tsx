@@ -32,6 +32,15 @@ async function sendMoney() {
   await enterPin();
 }
 
+test('a saved payee is three taps from Home to the PIN', async () => {
+  await startApp();
+  await tapButton('Send');
+  await tapButton(LANDLORD_ROW);
+  await fillField('Amount', '200000');
+  await tapButton(SEND_BUTTON);
+  expect(screen.getByText('Enter your PIN')).toBeOnTheScreen();
+});
+
 test('the receipt follows a transfer to done', async () => {
   const { api } = await startApp();
   await sendMoney();

@@ -8,6 +8,8 @@ import { useFormat } from '@/hooks/use-format';
 import type { TermsForm } from './ScheduleFields';
 
 const DEFAULT_PRESETS = [100_000, 500_000, 1_000_000];
+/** The compact format shows multiples of this without rounding. */
+const EXACT_COMPACT_UNIT = 100_000;
 
 /** Its presets are the amounts last sent to the payee, filled up with round amounts. */
 export function TransferAmountField({
@@ -20,11 +22,14 @@ export function TransferAmountField({
   payeeTransfers: Transfer[];
 }): ReactNode {
   const { t } = useTranslation(['transfers', 'common']);
-  const { formatNumber } = useFormat();
+  const { formatNumber, formatCompactNumber } = useFormat();
   const amounts = new Set([...payeeTransfers.map(({ amount }) => amount), ...DEFAULT_PRESETS]);
   const presets = [...amounts]
     .slice(0, DEFAULT_PRESETS.length)
-    .map((value) => ({ value, label: formatNumber(value) }));
+    .map((value) => ({
+      value,
+      label: value % EXACT_COMPACT_UNIT === 0 ? formatCompactNumber(value) : formatNumber(value),
+    }));
   return (
     <FormAmountField
       control={form.control}
