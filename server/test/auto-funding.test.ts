@@ -78,6 +78,14 @@ describe('allocation', () => {
     expect(await plan.getUnplacedAmount()).toBe(9_000_000);
   });
 
+  test('a stopped plan funds nothing', async () => {
+    const plan = await runPlan();
+    await plan.requestStop();
+    await listLoan(environment);
+    await drainJobs();
+    expect(await plan.listAllocations()).toEqual([]);
+  });
+
   test('the sweep funds a loan whose job never ran', async () => {
     const plan = await runPlan();
     await listLoan(environment);
@@ -202,6 +210,16 @@ describe('money coming back', () => {
     const plan = await runPlan();
     await Promise.all([plan.requestStop(), ...loans.map(withdrawLoan)]);
     expect(await plan.investor.getBalance()).toBe(50_000_000);
+  });
+
+  test('a plan can be stopped while a PIN reset blocks payments', async () => {
+    const plan = await runPlan();
+    await environment.context.db
+      .updateTable('users')
+      .set({ paymentsBlockedUntil: '2099-01-01T00:00:00.000Z' })
+      .where('id', '=', plan.investor.id)
+      .execute();
+    expect((await plan.requestStop()).status).toBe(200);
   });
 
   test('a plan stops once', async () => {

@@ -5,7 +5,7 @@ import type { Band } from '../score/bands';
 export type ExpectedLosses = Record<Band, DecimalString>;
 
 /** The paid and defaulted loans of one grade. Every loan has the same weight, whatever its size. */
-export interface GradeOutcomes {
+interface GradeOutcomes {
   grade: Band;
   /** The sum of the years for which each loan's principal was outstanding on average. */
   loanYears: DecimalString;

@@ -1,6 +1,7 @@
 import type { Listing } from '@bekal/core/funding/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { GRADE_TONES } from '@/components/loans/appearance';
 import { Disc } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
@@ -22,8 +23,8 @@ export function BusinessHeading({
     <Row>
       <Disc shape="square" tone={GRADE_TONES[grade]} text={grade} />
       <Column fills gap="none">
-        <Row gap="small">
-          <Column fills>
+        <Row wraps gap="tiny">
+          <Column style={styles.name}>
             <Text variant="strong">{businessName}</Text>
           </Column>
           {accessory}
@@ -53,3 +54,6 @@ export function LoanHeading({
     />
   );
 }
+
+// The accessory wraps below the name when it would leave less than `flexBasis`.
+const styles = StyleSheet.create({ name: { flexGrow: 1, flexBasis: 92 } });

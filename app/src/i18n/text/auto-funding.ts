@@ -51,7 +51,7 @@ export const autoFundingText = defineText({
       title: 'Allocations',
       headline: '{{amount, rupiah}} at {{investorYield, percent}} a year',
       onlyMatch:
-        'The only match left: {{yieldAfterLoss, percent}} after an expected loss of {{expectedLoss, percent}}.',
+        'The only new match: {{yieldAfterLoss, percent}} after an expected loss of {{expectedLoss, percent}}.',
       bestMatch:
         'The best of {{candidateCount}} matches: {{yieldAfterLoss, percent}} after an expected loss of {{expectedLoss, percent}}.',
       limits: {
@@ -172,7 +172,7 @@ export const autoFundingText = defineText({
       title: 'Penyaluran',
       headline: '{{amount, rupiah}} · {{investorYield, percent}} per tahun',
       onlyMatch:
-        'Satu-satunya yang masih cocok: {{yieldAfterLoss, percent}} setelah perkiraan kerugian {{expectedLoss, percent}}.',
+        'Satu-satunya yang cocok saat itu: {{yieldAfterLoss, percent}} setelah perkiraan kerugian {{expectedLoss, percent}}.',
       bestMatch:
         'Terbaik dari {{candidateCount}} yang cocok: {{yieldAfterLoss, percent}} setelah perkiraan kerugian {{expectedLoss, percent}}.',
       limits: {

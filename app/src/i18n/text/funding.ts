@@ -84,7 +84,7 @@ export const fundingText = defineText({
     cashFlow: {
       title: 'Cash flow',
       source: 'From the bank statements that the business sent us. They are not audited.',
-      none: 'We could not read this business’s bank statements automatically, so there is no summary.',
+      none: 'We have no readable bank statement from this business, so there is no summary.',
     },
     payouts: {
       parts: 'Principal {{principal, rupiah}}\nInterest {{interest, rupiah}} · tax {{tax, rupiah}}',
@@ -193,7 +193,7 @@ export const fundingText = defineText({
     cashFlow: {
       title: 'Arus kas',
       source: 'Dari rekening koran yang dikirim usaha ini. Data ini tidak diaudit.',
-      none: 'Rekening koran usaha ini tidak dapat dibaca otomatis, jadi tidak ada ringkasan.',
+      none: 'Belum ada rekening koran usaha ini yang terbaca, jadi tidak ada ringkasan.',
     },
     payouts: {
       parts: 'Pokok {{principal, rupiah}}\nBunga {{interest, rupiah}} · pajak {{tax, rupiah}}',
