@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createFixture, fillField, restartApp, startApp, tapButton } from './support/app';
 
-async function openVerification() {
+async function startVerification() {
   const fixture = await startApp(
     createFixture({ profile: { verifyStatus: 'none', name: null, business: null, hasPin: false } }),
   );
@@ -15,7 +15,7 @@ async function completePhotoStep() {
 }
 
 test('a denied camera falls back to picking a file', async () => {
-  const { device } = await openVerification();
+  const { device } = await startVerification();
   device.photos.takePhoto.mockResolvedValue('denied');
   await tapButton('Take photo');
   expect(device.photos.pickPhoto).toHaveBeenCalledTimes(1);
@@ -23,7 +23,7 @@ test('a denied camera falls back to picking a file', async () => {
 });
 
 test('the draft and the photo are restored after the app is killed in the camera', async () => {
-  const fixture = await openVerification();
+  const fixture = await startVerification();
   await completePhotoStep();
   fixture.device.photos.recoverPhoto.mockImplementationOnce(fixture.device.photos.takePhoto);
   await restartApp(fixture);
@@ -33,7 +33,7 @@ test('the draft and the photo are restored after the app is killed in the camera
 });
 
 test('the draft keeps the name but not the ID number', async () => {
-  const { device } = await openVerification();
+  const { device } = await startVerification();
   await completePhotoStep();
   await completePhotoStep();
   await fillField('ID number (NIK)', '9101010101900001');

@@ -6,7 +6,7 @@ import { upsertUser } from '@bekal/server/features/users/users';
 import { fillField, findText, tapButton, uploadFile } from '../../e2e/support/actions';
 import type { ScreenVisits } from '../visit';
 
-async function openVerification({ environment, openPath }) {
+async function startVerification({ environment, openPath }) {
   await openPath(
     await createUser(environment, { role: 'business', verifyStatus: 'none' }),
     'verification',
@@ -19,7 +19,7 @@ async function addPhoto({ page, translate }, fileName) {
 }
 
 async function openIdentityStep(visit) {
-  await openVerification(visit);
+  await startVerification(visit);
   for (const fileName of ['id-card.png', 'selfie.png']) {
     await addPhoto(visit, fileName);
     await tapButton(visit.page, visit.translate('common:continue'));
@@ -50,9 +50,9 @@ export const onboardingVisits: ScreenVisits = {
     );
     await openPath(await loadTestUser(environment, id), '');
   },
-  'onboarding-photo': openVerification,
+  'onboarding-photo': startVerification,
   async 'onboarding-photo-added'(visit) {
-    await openVerification(visit);
+    await startVerification(visit);
     await addPhoto(visit, 'id-card.png');
   },
   async 'onboarding-identity-errors'(visit) {
