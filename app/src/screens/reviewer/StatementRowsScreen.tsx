@@ -3,13 +3,16 @@ import { statementRoutes } from '@bekal/core/statements/routes';
 import type { StatementRow, StatementSummary } from '@bekal/core/statements/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ListScreen } from '@/components/layout/ListScreen';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
-import { ListRow } from '@/components/ui/ListRow';
+import { Column, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
 import { useFileShare } from '@/hooks/use-api-action';
 import { usePagedQuery } from '@/hooks/use-api-query';
 import { useFormat } from '@/hooks/use-format';
@@ -54,17 +57,22 @@ function TransactionRow({ row, isBroken }: { row: StatementRow; isBroken: boolea
   const { t } = useTranslation('statements');
   const { formatSignedNumber } = useFormat();
   const { date, line, description, amount, balance } = row;
-  const isMoneyOut = amount.startsWith('-');
-  const position = t('rows.position', { date, line });
   return (
-    <ListRow
-      icon={isBroken ? 'alert-circle' : undefined}
-      tone="bad"
-      title={description || t(isMoneyOut ? 'moneyOut' : 'moneyIn')}
-      subtitle={balance === null ? position : `${position}\n${t('rows.balance', { balance })}`}
-      value={formatSignedNumber(amount)}
-      valueColor={isMoneyOut ? 'text' : 'good'}
-    />
+    <Column gap="tiny" style={styles.row}>
+      <Row wraps gap="small" justify="space-between">
+        <Text variant="strong">{t('rows.position', { date, line })}</Text>
+        <Text variant="strong" color={amount.startsWith('-') ? 'text' : 'good'} isTabular>
+          {formatSignedNumber(amount)}
+        </Text>
+      </Row>
+      {description !== '' && <Text>{description}</Text>}
+      {balance !== null && (
+        <Text variant="caption" color="secondaryText">
+          {t('rows.balance', { balance })}
+        </Text>
+      )}
+      {isBroken && <Notice tone="bad" message={t('review.balanceBroken')} />}
+    </Column>
   );
 }
 
@@ -117,3 +125,5 @@ export function StatementRowsScreen({ params: { id } }: ScreenProps<'StatementRo
     />
   );
 }
+
+const styles = StyleSheet.create({ row: { paddingVertical: SPACING.medium } });
