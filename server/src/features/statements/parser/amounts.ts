@@ -33,13 +33,13 @@ export function isBlankAmount(text: string): boolean {
 /** `1.23E+11` stays as it is, and so is refused: a spreadsheet has cut digits off it. */
 function expandExponent(text: string, digit: string, fraction: string, exponent: string): string {
   if (fraction.length < Number(exponent)) return text;
-  return new ExactDecimal(`${digit}.${fraction}e${exponent}`).toFixed(2);
+  return new ExactDecimal(`${digit}.${fraction}0e${exponent}`).toFixed(2);
 }
 
 function normalizeAmount(text: string): string {
   return text
     .toLowerCase()
-    .replace(/\b(\d)[.,](\d+)e\+?(\d+)/, expandExponent)
+    .replace(/\b(\d)(?=[.,e])[.,]?(\d*)e([+-]?\d\d?)\b/, expandExponent)
     .replace(/[−–—]/g, '-')
     .replaceAll('’', "'")
     .replace(/(rp\.?|idr) ?|[.,]-+(?=$| )/g, '')
