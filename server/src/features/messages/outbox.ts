@@ -49,6 +49,7 @@ async function deliverMessage(
 
 export const messageDeliverySweep: Sweep<ServerContext> = {
   name: 'deliver_message',
+  gateway: 'messaging',
   concurrency: 8,
   findDueItems: ({ db, clock }, limit) =>
     db

@@ -44,6 +44,7 @@ async function runBankCheck(context: ServerContext): Promise<void> {
 /** Runs once a day, and again every hour until the bank answers and agrees with the ledger. */
 export const bankCheckSweep: Sweep<ServerContext> = {
   name: 'check_bank_balance',
+  gateway: 'bank',
   async findDueItems({ db, clock, gateways }) {
     if (!gateways.bank) return [];
     const today = getToday(clock);

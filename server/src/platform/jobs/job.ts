@@ -7,6 +7,8 @@ import type { DatabaseContext } from '../context';
  */
 export interface Job<Context> {
   name: string;
+  /** The outside party that the job calls. Each has its own runner, so an outage delays no other job. */
+  gateway?: 'bank' | 'messaging';
   processItem(context: Context, id: string): Promise<void>;
 }
 

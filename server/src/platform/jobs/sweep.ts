@@ -51,3 +51,26 @@ export async function runSweeps<Context extends DataContext>(
     });
   }
 }
+
+/**
+ * Creates the task that runs every minute. Sweeps with a `gateway` run last and in parallel, and
+ * each is skipped while its previous run lasts, so an outage cannot fill the runner with sweeps.
+ */
+export function createSweepTask<Context extends DataContext>(
+  context: Context,
+  sweeps: Sweep<Context>[],
+): () => Promise<void> {
+  const databaseSweeps = sweeps.filter((sweep) => !sweep.gateway);
+  const idleGatewaySweeps = new Set(sweeps.filter((sweep) => sweep.gateway));
+
+  async function runGatewaySweep(sweep: Sweep<Context>): Promise<void> {
+    idleGatewaySweeps.delete(sweep);
+    await runSweeps(context, [sweep]);
+    idleGatewaySweeps.add(sweep);
+  }
+
+  return async () => {
+    await runSweeps(context, databaseSweeps);
+    await Promise.all([...idleGatewaySweeps].map(runGatewaySweep));
+  };
+}

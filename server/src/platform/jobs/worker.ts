@@ -1,14 +1,18 @@
-import { run, runOnce, type Runner, type RunnerOptions, type TaskList } from 'graphile-worker';
+import { parseCrontab, runOnce, type RunnerOptions, type TaskList } from 'graphile-worker';
 import { z } from 'zod';
 import type { DataContext } from '../context';
 import { createPool } from '../database/connection';
 import type { Job } from './job';
-import { runSweeps, type Sweep } from './sweep';
+import { superviseRunner } from './runner';
+import { createSweepTask, runSweeps, type Sweep } from './sweep';
 import { createWorkerLogger } from './worker-logger';
 
-const SWEEP_TASK_NAME = 'run_sweeps';
+export const SWEEP_TASK_NAME = 'run_sweeps';
+const SWEEP_CRONTAB = `* * * * * ${SWEEP_TASK_NAME} ?max=1&priority=-1`;
+/** For each runner. */
 const JOB_CONCURRENCY = 8;
-const QUEUE_POOL_SIZE = 8;
+/** Each runner keeps one of these connections to listen for new jobs. */
+const QUEUE_POOL_SIZE = 10;
 const jobPayloadSchema = z.object({ id: z.string() });
 
 export interface Worker {
@@ -33,11 +37,16 @@ export function createWorker<Context extends DataContext>(
     return task.finally(() => runningTasks.delete(task));
   };
 
-  const taskList: TaskList = { [SWEEP_TASK_NAME]: () => trackTask(runSweeps(context, sweeps)) };
+  const runSweepTask = createSweepTask(context, sweeps);
+  const taskListsByRunner: Record<string, TaskList> = {
+    database: { [SWEEP_TASK_NAME]: () => trackTask(runSweepTask()) },
+  };
   for (const job of [...jobs, ...sweeps]) {
+    const taskList = (taskListsByRunner[job.gateway ?? 'database'] ??= {});
     taskList[job.name] = (payload): Promise<void> =>
       trackTask(job.processItem(context, jobPayloadSchema.parse(payload).id));
   }
+  const taskLists = Object.values(taskListsByRunner);
 
   // graphile-worker needs pg's default type parsers, so it has a pool of its own.
   const pgPool = createPool(
@@ -46,11 +55,18 @@ export function createWorker<Context extends DataContext>(
   );
   const options: RunnerOptions = {
     pgPool,
-    taskList,
+    taskList: Object.fromEntries(taskLists.flatMap((taskList) => Object.entries(taskList))),
     noHandleSignals: true,
     logger: createWorkerLogger(context.logger),
   };
-  let runner: Runner | undefined;
+  const stopController = new AbortController();
+  let loops: Promise<void>[] = [];
+
+  function startRunner(taskList: TaskList): Promise<void> {
+    const parsedCronItems = SWEEP_TASK_NAME in taskList ? parseCrontab(SWEEP_CRONTAB) : [];
+    const runnerOptions = { ...options, taskList, parsedCronItems, concurrency: JOB_CONCURRENCY };
+    return superviseRunner(runnerOptions, context.logger, stopController.signal);
+  }
 
   async function drainJobs(): Promise<void> {
     do {
@@ -61,16 +77,17 @@ export function createWorker<Context extends DataContext>(
 
   return {
     drainJobs,
-    async start() {
-      const crontab = `* * * * * ${SWEEP_TASK_NAME} ?max=1&priority=-1`;
-      runner = await run({ ...options, crontab, concurrency: JOB_CONCURRENCY });
+    start() {
+      loops = taskLists.map(startRunner);
+      return Promise.resolve();
     },
     async runDueWork() {
       await runSweeps(context, sweeps);
       await drainJobs();
     },
     async stop() {
-      await runner?.stop();
+      stopController.abort();
+      await Promise.all(loops);
       await pgPool.end();
     },
   };

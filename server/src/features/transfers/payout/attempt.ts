@@ -81,6 +81,7 @@ export async function attemptPayoutNow(context: ServerContext, id: string): Prom
 
 export const payoutSweep: Sweep<ServerContext> = {
   name: 'attempt_payout',
+  gateway: 'bank',
   concurrency: 12,
   findDueItems: ({ db, clock }, limit) =>
     db
