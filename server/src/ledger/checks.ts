@@ -38,6 +38,13 @@ export const BASE_LEDGER_CHECKS: LedgerCheck[] = [
         WHERE account_id <> ALL(${OPERATOR_ACCOUNT_IDS}::uuid[]) GROUP BY account_id
       ) totals ON totals.account_id = account.id`,
   },
+  {
+    name: "each entry's balance equals the sum of its account's entries up to it",
+    query: sql`
+      SELECT id, balance_after AS actual,
+        sum(amount) OVER (PARTITION BY account_id ORDER BY posted_at, id) AS expected
+      FROM ledger_entries WHERE account_id <> ALL(${OPERATOR_ACCOUNT_IDS}::uuid[])`,
+  },
 ];
 
 /** Each check is one statement and so sees one snapshot: it is safe to run under load. */

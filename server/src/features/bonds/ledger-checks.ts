@@ -19,4 +19,11 @@ export const bondLedgerChecks: LedgerCheck[] = [
           WHERE reference_id = bond_orders.id AND entry.account_id = bond_orders.user_id) AS actual
       FROM bond_orders`,
   },
+  {
+    name: "a bond order's coupon count equals its paid coupons",
+    query: sql`
+      SELECT id, paid_coupon_count AS actual,
+        (SELECT count(*) FROM bond_coupons WHERE order_id = bond_orders.id) AS expected
+      FROM bond_orders`,
+  },
 ];

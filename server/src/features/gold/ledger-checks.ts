@@ -25,4 +25,9 @@ export const goldLedgerChecks: LedgerCheck[] = [
         WHERE category IN ('gold_purchase', 'gold_sale') AND balance_after IS NOT NULL GROUP BY 1
       ) posted USING (id)`,
   },
+  {
+    name: "a gold trade's amount is within 1 rupiah of the value of its grams",
+    query: sql`
+      SELECT id, true AS expected, abs(idr - grams * price_per_gram) < 1 AS actual FROM gold_trades`,
+  },
 ];

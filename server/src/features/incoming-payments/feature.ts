@@ -9,6 +9,7 @@ import { generateId } from '../../platform/ids';
 import { findAccountDestination } from '../accounts/deposits';
 import type { DestinationFinder, PaymentDestination } from '../accounts/virtual-accounts';
 import { findLinkDestination, findOpenLinkDestination } from '../payment-links/bank-transfers';
+import { depositLedgerChecks } from './ledger-checks';
 
 /** One finder for each kind of record that has a virtual account number. */
 const DESTINATION_FINDERS: DestinationFinder[] = [findAccountDestination, findLinkDestination];
@@ -47,6 +48,7 @@ async function recordPayment(
 }
 
 export const incomingPaymentsFeature: Feature = {
+  ledgerChecks: depositLedgerChecks,
   createWebhooks: (context) =>
     context.gateways.bank?.createVirtualAccountWebhooks({
       findHolder: (customerNo) => findDestination(context, INQUIRY_FINDERS, customerNo),

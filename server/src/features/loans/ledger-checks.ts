@@ -39,4 +39,42 @@ export const loanLedgerChecks: LedgerCheck[] = [
         WHERE category = 'funding_payout' AND balance_after IS NOT NULL GROUP BY 1
       ) credited USING (id)`,
   },
+  {
+    name: "an investor's unrefunded fundings equal what the ledger debited",
+    query: sql`
+      SELECT id, coalesce(funded.amount, 0) AS expected, debited.amount AS actual
+      FROM (
+        SELECT investor_id AS id, sum(amount) AS amount FROM fundings WHERE refunded_at IS NULL GROUP BY 1
+      ) funded
+      FULL JOIN (
+        SELECT owner_id AS id, -sum(amount) AS amount
+        FROM ledger_entries JOIN ledger_accounts account ON account.id = account_id
+        WHERE category IN ('funding', 'funding_refund') AND owner_id IS NOT NULL GROUP BY 1
+      ) debited USING (id)`,
+  },
+  {
+    name: "an investor's payouts from a loan are within 1 rupiah of the stake's share",
+    query: sql`
+      SELECT concat(loan_id, ' ', investor_id) AS id, true AS expected,
+        abs(coalesce(paid.amount, 0) - stake.amount * repaid_amount / loans.amount) < 1 AS actual
+      FROM (SELECT loan_id, investor_id, sum(amount) AS amount FROM fundings GROUP BY 1, 2) stake
+      FULL JOIN (
+        SELECT loan_id, investor_id, sum(principal + interest) AS amount FROM payouts GROUP BY 1, 2
+      ) paid USING (loan_id, investor_id)
+      LEFT JOIN loans ON loans.id = loan_id`,
+  },
+  {
+    name: "a disbursed loan's borrower was credited the net amount and owes the total",
+    query: sql`
+      SELECT id,
+        ARRAY[round(amount * (1 - origination_rate / 100)) - admin_fee - insurance, total_amount] AS expected,
+        ARRAY[
+          (SELECT sum(entry.amount)
+            FROM journals JOIN ledger_entries entry ON entry.journal_id = journals.id
+            WHERE reference_id = loans.id AND journals.category = 'loan_proceeds'
+              AND entry.category = 'loan_proceeds' AND entry.account_id = borrower_id),
+          (SELECT sum(amount) FROM installments WHERE loan_id = loans.id)
+        ] AS actual
+      FROM loans WHERE disbursed_at IS NOT NULL`,
+  },
 ];

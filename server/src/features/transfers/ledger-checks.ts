@@ -30,4 +30,11 @@ export const transferLedgerChecks: LedgerCheck[] = [
         (SELECT coalesce(sum(amount), 0) FROM ledger_entries
           WHERE account_id = ${OPERATOR_ACCOUNTS.transfer_clearing}) AS actual`,
   },
+  {
+    name: 'each transfer journal belongs to a transfer',
+    query: sql`
+      SELECT journals.id, reference_id AS expected, transfers.id AS actual
+      FROM journals LEFT JOIN transfers ON transfers.id = reference_id
+      WHERE category IN ('transfer', 'transfer_settlement', 'transfer_refund')`,
+  },
 ];
