@@ -13,7 +13,12 @@ import { targetSchema } from '../api/targets';
 import { REPORT_CATEGORIES } from './categories';
 
 const monthParamsSchema = z.object({ month: monthSchema });
-const monthTotalsSchema = monthParamsSchema.extend({ cashIn: rupiahSchema, cashOut: rupiahSchema });
+// A trend can begin before the first month that `monthSchema` accepts.
+const monthTotalsSchema = z.object({
+  month: z.string(),
+  cashIn: rupiahSchema,
+  cashOut: rupiahSchema,
+});
 export type MonthTotals = z.output<typeof monthTotalsSchema>;
 
 const categoryTotalSchema = z.object({ category: z.enum(REPORT_CATEGORIES), amount: rupiahSchema });

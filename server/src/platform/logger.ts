@@ -2,7 +2,7 @@ import type { FastifyRequest } from 'fastify';
 import { pino, type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
 
 /**
- * Both serializers list what is logged. URLs carry search text and pay-link tokens, and the other
+ * The serializers list what is logged. URLs carry search text and pay-link tokens, and the other
  * properties of a database error carry row values, so neither is included.
  */
 export function createLogger(level: LevelWithSilent, destination?: DestinationStream): Logger {
@@ -16,6 +16,8 @@ export function createLogger(level: LevelWithSilent, destination?: DestinationSt
       code: error.code,
       stack: error.stack,
     }),
+    // @fastify/multipart traces these options, which include the Authorization header.
+    busboyOptions: (): undefined => undefined,
   };
   return pino({ level, serializers }, destination);
 }

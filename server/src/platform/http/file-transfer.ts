@@ -16,9 +16,14 @@ export interface FileDownload {
 
 const MAX_FILE_NAME_LENGTH = 120;
 
+/** The multipart parser reports a malformed or truncated body as an error without a `statusCode`. */
+function refuseMalformedBody(error: Error): never {
+  throw 'statusCode' in error ? error : new RefusalError('invalid_request');
+}
+
 export async function readUploadedFile(request: FastifyRequest): Promise<UploadedFile> {
-  const part = await request.file();
-  const content = await part?.toBuffer();
+  const part = await request.file().catch(refuseMalformedBody);
+  const content = await part?.toBuffer().catch(refuseMalformedBody);
   if (!part || !content?.length) throw new RefusalError('file_missing');
   const printableName = (part.filename || 'file').replace(/\p{C}/gu, '');
   return { fileName: [...printableName].slice(-MAX_FILE_NAME_LENGTH).join(''), content };
