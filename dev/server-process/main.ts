@@ -10,8 +10,12 @@ import { openAdjustableClock } from '../clock';
 import type { ProcessCommand } from './server-process';
 
 const settings = readSettings(process.env);
-const logger = createLogger('error');
-const clockPool = createPool({ connectionString: settings.databaseUrl, max: 1 }, logger);
+// A test that injects faults sets LOG_LEVEL to hide the errors that it causes.
+const logger = createLogger(process.env.LOG_LEVEL === 'fatal' ? 'fatal' : 'error');
+const clockPool = createPool(
+  { connectionString: settings.databaseUrl, max: 1, application_name: 'stand-ins' },
+  logger,
+);
 const loadStoredClock = (): Promise<Clock> => openAdjustableClock(clockPool, systemClock.getNow());
 let storedClock = await loadStoredClock();
 const clock: Clock = { getNow: () => storedClock.getNow() };
@@ -28,7 +32,11 @@ const server = await createServer({
 
 async function runCommand(command: ProcessCommand): Promise<void> {
   storedClock = await loadStoredClock();
-  if (command === 'run_due_work') await server.worker.runDueWork();
+  if (command === 'run_due_work') {
+    await server.worker.runDueWork().catch((error: unknown) => {
+      logger.error({ err: error }, 'run_due_work failed');
+    });
+  }
   process.send?.('completed');
 }
 

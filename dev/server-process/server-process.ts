@@ -14,18 +14,23 @@ export interface ServerProcess {
   reloadClock(): Promise<void>;
   /** Reloads the clock, then runs every sweep and job that is due. */
   runDueWork(): Promise<void>;
+  isRunning(): boolean;
   /** Sends SIGKILL and waits for the exit. */
   kill(): Promise<void>;
 }
 
-/** Starts an API, a worker or both on the database and stand-ins of `environment`. */
+/**
+ * Starts an API, a worker or both on the database and stand-ins of `environment`.
+ * `bundlePath` is a bundle of `main.ts`, which starts faster than the source.
+ */
 export async function startServerProcess(
   environment: Environment,
   role: Settings['processRole'],
+  bundlePath?: string,
 ): Promise<ServerProcess> {
   const port = await getPort({ host: '127.0.0.1' });
-  const child = fork(new URL('main.ts', import.meta.url), {
-    execArgv: ['--import', 'tsx'],
+  const child = fork(bundlePath ?? new URL('main.ts', import.meta.url), {
+    execArgv: bundlePath ? [] : ['--import', 'tsx'],
     env: {
       ...process.env,
       ...environment.variables,
@@ -52,6 +57,7 @@ export async function startServerProcess(
     apiUrl: `http://127.0.0.1:${port}`,
     reloadClock: () => sendCommand('reload_clock'),
     runDueWork: () => sendCommand('run_due_work'),
+    isRunning: () => child.connected,
     async kill() {
       child.kill('SIGKILL');
       await exit;
