@@ -18,7 +18,7 @@ import { ColorSchemeContext } from '@/hooks/use-palette';
 import { AppNavigator } from '@/navigation/AppNavigator';
 import type { Device } from '@/services/device/device';
 import { createServices, ServicesContext, type Services } from '@/services/services';
-import { useConnectionStore } from '@/store/connection';
+import { loadServerOffset, useConnectionStore } from '@/store/connection';
 import { loadPreferences, usePreferences } from '@/store/preferences';
 
 const FONT_SOURCES = {
@@ -47,7 +47,12 @@ function watchDeviceState(device: Device, healthUrl: string): () => void {
 
 /** Reads only from the device, so the first screen waits for no request. */
 async function loadStartupState({ session }: Services): Promise<void> {
-  await Promise.allSettled([loadPreferences(), session.restoreSession(), loadAsync(FONT_SOURCES)]);
+  await Promise.allSettled([
+    loadPreferences(),
+    loadServerOffset(),
+    session.restoreSession(),
+    loadAsync(FONT_SOURCES),
+  ]);
 }
 
 /** Creates the root component from what differs by platform. */

@@ -7,7 +7,7 @@ import {
   type AxiosResponse,
   type InternalAxiosRequestConfig,
 } from 'axios';
-import { getServerNow, useConnectionStore } from '@/store/connection';
+import { getServerNow, updateServerOffset } from '@/store/connection';
 import { usePreferences } from '@/store/preferences';
 import { getSession, type Session } from '@/store/session';
 
@@ -36,8 +36,7 @@ function requireOwnSession(config: InternalAxiosRequestConfig): Session {
 
 function recordServerTime({ headers }: AxiosResponse): void {
   const serverTime: unknown = headers[SERVER_TIME_HEADER];
-  if (typeof serverTime === 'string')
-    useConnectionStore.setState({ serverOffsetMs: Date.parse(serverTime) - Date.now() });
+  if (typeof serverTime === 'string') updateServerOffset(serverTime);
 }
 
 /** Adds the language and the token to every request, and refreshes an expired token once. */

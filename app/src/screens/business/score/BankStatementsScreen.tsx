@@ -13,11 +13,10 @@ import { returnToScreen } from '@/navigation/actions';
 
 export function BankStatementsScreen(): ReactNode {
   const { t } = useTranslation(['statements', 'score']);
-  // A summary holds another bank's account number, which stays off the device.
   const query = usePagedQuery(
     statementRoutes.listStatements,
     { query: {} },
-    { savesOffline: false },
+    { savesOffline: true },
   );
   const [selected, setSelected] = useState({ id: '', fileName: '' });
   const [isConfirming, setIsConfirming] = useState(false);
