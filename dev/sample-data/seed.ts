@@ -5,6 +5,7 @@ import {
   MINUTE_MS,
   type Instant,
 } from '@bekal/core/dates/calendar';
+import { OPTIONAL_TOPICS, type OptionalTopic } from '@bekal/core/notifications/topics';
 import { getToday, systemClock } from '@bekal/server/platform/clock';
 import type { Environment } from '../environment';
 import { createUser } from '../scenarios/users';
@@ -29,12 +30,30 @@ function limitToPresent(instant: Instant): Instant {
   return instant < now ? instant : now;
 }
 
+async function setMutedTopics(
+  { context }: Environment,
+  mutedTopics: OptionalTopic[],
+): Promise<void> {
+  await context.db.updateTable('users').set({ mutedTopics }).execute();
+}
+
+/** Nobody reads the mail of the simulated past, and sending it is the slowest part of a step. */
+async function runStepWithoutMail(
+  environment: Environment,
+  step: () => Promise<unknown>,
+): Promise<void> {
+  await step();
+  await setMutedTopics(environment, [...OPTIONAL_TOPICS]);
+  await environment.context.db.deleteFrom('outboundMessages').execute();
+  await environment.worker.drainJobs();
+}
+
 /** Plays six months of every sample script through the API, and leaves the clock at the real time. */
 export async function seedSampleData(
   environment: Environment,
   scriptNames = Object.keys(SAMPLE_SCRIPTS),
 ): Promise<Timeline['users']> {
-  const { clock, worker, context } = environment;
+  const { clock, context } = environment;
   const users = {
     reviewer: await createUser(environment, TEST_LOGINS.reviewer),
     secondReviewer: await createUser(environment, TEST_LOGINS.secondReviewer),
@@ -54,8 +73,7 @@ export async function seedSampleData(
   for (let daysAgo = HISTORY_DAY_COUNT; daysAgo >= 0; daysAgo -= 1) {
     await environment.advanceClock(limitToPresent(getMorning(daysAgo)));
     for (const { step } of steps.filter((candidate) => candidate.daysAgo === daysAgo)) {
-      await step();
-      await worker.drainJobs();
+      await runStepWithoutMail(environment, step);
       await clock.advanceTo(limitToPresent(addMilliseconds(clock.getNow(), STEP_INTERVAL_MS)));
     }
   }
@@ -65,6 +83,7 @@ export async function seedSampleData(
     .set({ isRead: true })
     .where('createdAt', '<', getMorning(UNREAD_DAY_COUNT))
     .execute();
+  await setMutedTopics(environment, []);
   environment.inbox.messages.length = 0;
   return users;
 }
