@@ -188,7 +188,7 @@ test("a reviewer refunds an unresolved transfer with the bank's reference", asyn
   );
   await tapButton(page, /^Mebel Lestari/);
   await tapButton(page, 'Refund…');
-  await fillField(page, "Bank's reference", 'BC-LETTER-17');
+  await fillField(page, 'Bank’s reference', 'BC-LETTER-17');
   await tapButton(page, 'Refund sender');
   await enterPin(page);
 

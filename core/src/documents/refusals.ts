@@ -26,7 +26,7 @@ export const documentRefusals = {
   invoice_type_unsupported: {
     status: 415,
     en: 'Choose the invoice as a PDF.',
-    id: 'Pilih faktur dalam bentuk PDF.',
+    id: 'Pilih invoice dalam bentuk PDF.',
   },
   document_not_found: {
     en: 'One of the files is missing. Please upload it again.',

@@ -55,21 +55,21 @@ export const loanRefusals = {
   },
   invoice_document_required: {
     en: 'Add the invoice as a PDF.',
-    id: 'Tambahkan faktur dalam bentuk PDF.',
+    id: 'Tambahkan invoice dalam bentuk PDF.',
   },
   invoice_advance_too_large: {
     figures: { maxRate: MAX_INVOICE_ADVANCE_RATE },
     en: 'The maximum for this invoice is {{maxAmount, rupiah}}, which is {{maxRate, percent}} of its value.',
-    id: 'Maksimal untuk faktur ini {{maxAmount, rupiah}}, yaitu {{maxRate, percent}} dari nilainya.',
+    id: 'Maksimal untuk invoice ini {{maxAmount, rupiah}}, yaitu {{maxRate, percent}} dari nilainya.',
   },
   invoice_already_due: {
     en: "The invoice's due date must still be ahead.",
-    id: 'Faktur harus belum jatuh tempo.',
+    id: 'Invoice harus belum jatuh tempo.',
   },
   invoice_already_financed: {
     status: 409,
     en: 'You have already applied to finance this invoice.',
-    id: 'Anda sudah mengajukan pembiayaan untuk faktur ini.',
+    id: 'Anda sudah mengajukan pembiayaan untuk invoice ini.',
   },
   application_already_submitted: {
     status: 409,

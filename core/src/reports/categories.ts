@@ -25,7 +25,7 @@ export type ReportCategory = (typeof REPORT_CATEGORIES)[number];
 /** The screen and the CSV export use the same names. */
 export const REPORT_CATEGORY_LABELS: Record<ReportCategory, LocalizedText> = {
   deposits: { en: 'Money added', id: 'Isi saldo' },
-  payment_links: { en: 'Payment links', id: 'Tautan bayar' },
+  payment_links: { en: 'Payment links', id: 'Tautan pembayaran' },
   loan_proceeds: { en: 'Loan proceeds', id: 'Pencairan pinjaman' },
   advances_received: { en: 'Advances received', id: 'Kasbon diterima' },
   funding_payouts: { en: 'Funding payouts', id: 'Hasil pendanaan' },

@@ -19,7 +19,8 @@ export function Greeting({
   name,
   unreadCount = 0,
 }: {
-  name: string;
+  /** Null until the user has submitted a verification. */
+  name: string | null;
   unreadCount?: number;
 }): ReactNode {
   const { t } = useTranslation('home');
@@ -31,7 +32,7 @@ export function Greeting({
           {t(`greetings.${getPartOfDay(getJakartaTime(getServerNow()))}`)}
         </Text>
         <Text variant="section" role="heading" numberOfLines={1}>
-          {name}
+          {name ?? t('welcome')}
         </Text>
       </Column>
       <InboxButton unreadCount={unreadCount} />

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { RADII, SIZES } from '@/constants/theme';
 import { createStyles } from '@/hooks/use-palette';
+import { Icon } from './Icon';
 import { Text } from './Text';
 
 function getInitials(name: string): string {
@@ -18,14 +19,18 @@ export function Avatar({
   name,
   size = SIZES.touchTarget,
 }: {
-  name: string;
+  name: string | null;
   size?: number;
 }): ReactNode {
   return (
     <View aria-hidden style={[useStyles().avatar, { width: size, height: size }]}>
-      <Text variant="strong" color="onHero" allowFontScaling={false}>
-        {getInitials(name)}
-      </Text>
+      {name === null ? (
+        <Icon name="person" color="onHero" />
+      ) : (
+        <Text variant="strong" color="onHero" allowFontScaling={false}>
+          {getInitials(name)}
+        </Text>
+      )}
     </View>
   );
 }

@@ -104,7 +104,7 @@ export const accountText = defineText({
       transfer: 'Transfer',
       transfer_refund: 'Pengembalian transfer',
       transfer_settlement: 'Transfer',
-      payment_link: 'Tautan bayar',
+      payment_link: 'Tautan pembayaran',
       loan_proceeds: 'Pencairan pinjaman',
       loan_repayment: 'Pembayaran cicilan',
       salary_advance: 'Kasbon',

@@ -75,9 +75,9 @@ export const auditText = defineText({
       transfer_refunded: 'Mengembalikan dana transfer',
       operator_movement_recorded: 'Mencatat mutasi di luar aplikasi',
       gold_price_published: 'Menerbitkan harga emas',
-      bond_offering_published: 'Menerbitkan penawaran obligasi',
-      bond_offering_allotted: 'Menjatahkan obligasi',
-      bond_offering_cancelled: 'Membatalkan penawaran obligasi',
+      bond_offering_published: 'Menerbitkan penawaran SBN',
+      bond_offering_allotted: 'Menjatahkan SBN',
+      bond_offering_cancelled: 'Membatalkan penawaran SBN',
     },
     details: {
       amount: '{{value, rupiah}}',

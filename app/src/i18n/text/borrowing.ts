@@ -111,7 +111,7 @@ export const borrowingText = defineText({
       offerDeadline: 'Jawab sebelum {{expiresAt, datetime}}',
       employees: 'Kasbon karyawan',
       score: 'Skor kredit',
-      scoreDetail: '{{score}} · Peringkat {{band}}',
+      scoreDetail: '{{score}} · Kelas {{band}}',
       checkScore: 'Cek sebelum mengajukan',
       pitch: {
         cash: 'Mulai {{minAmount, rupiah}}',
@@ -141,7 +141,7 @@ export const borrowingText = defineText({
       resetTerms: 'Atur ulang',
       invalid: 'Perbaiki isian yang ditandai untuk melihat hasilnya.',
       invoiceHint:
-        'Perlu faktur minimal {{invoiceValue, rupiah}}. Kami membiayai hingga {{maxRate, percent}}.',
+        'Perlu invoice minimal {{invoiceValue, rupiah}}. Kami membiayai hingga {{maxRate, percent}}.',
       salaryNote:
         'Karyawan mengajukan kasbon dan Anda menyetujuinya. Anda melunasinya sebulan kemudian dari potongan gaji.',
       apply: 'Ajukan pinjaman ini',
@@ -149,14 +149,14 @@ export const borrowingText = defineText({
     },
     application: {
       title: 'Ajukan pinjaman',
-      steps: { invoice: 'Faktur', loan: 'Pinjaman', documents: 'Dokumen', review: 'Periksa' },
+      steps: { invoice: 'Invoice', loan: 'Pinjaman', documents: 'Dokumen', review: 'Periksa' },
       products: {
         cash: 'Untuk segala kebutuhan usaha',
-        invoice: 'Hingga {{maxRate, percent}} dari faktur yang belum dibayar',
+        invoice: 'Hingga {{maxRate, percent}} dari invoice yang belum dibayar',
       },
       amountRange: 'Mulai {{minAmount, rupiah}} hingga {{maxAmount, rupiah}}',
       maxAdvanceRate: 'Anda dapat meminjam hingga {{maxRate, percent}} dari nilainya.',
-      maxAdvance: 'Anda dapat meminjam hingga {{amount, rupiah}} dengan faktur ini.',
+      maxAdvance: 'Anda dapat meminjam hingga {{amount, rupiah}} dengan invoice ini.',
       useAmount: 'Pakai {{amount, rupiah}}',
       suggestedTenor_other:
         'Klien membayar paling lambat {{invoiceDue, date}}, jadi kami sarankan {{count}} bulan.',

@@ -86,7 +86,7 @@ export const commonText = defineText({
     refresh: 'Perbarui',
     seeAll: 'Lihat semua',
     all: 'Semua',
-    filter: 'Saring',
+    filter: 'Filter',
     open: 'Buka',
     amount: 'Jumlah',
     presets: 'Pilihan jumlah',
@@ -128,7 +128,7 @@ export const commonText = defineText({
       profile: 'Profil',
       overview: 'Ringkasan',
       verifications: 'Verifikasi',
-      operations: 'Operasi',
+      operations: 'Kelola',
     },
     roles: {
       business: 'Pemilik usaha',

@@ -26,7 +26,7 @@ export const documentsText = defineText({
       id_photo: 'KTP',
       selfie: 'Swafoto',
       statement: 'Rekening koran',
-      invoice: 'Faktur',
+      invoice: 'Invoice',
       agreement: 'Perjanjian pinjaman',
     },
     uploading: 'Mengunggah, {{percentage}}%',
@@ -39,6 +39,6 @@ export const documentsText = defineText({
       add: 'Tambah rekening koran',
       hint: 'Enam bulan terakhir, PDF, CSV, atau XLSX, masing-masing maksimal 10 MB',
     },
-    invoice: { label: 'PDF faktur', add: 'Tambah faktur', hint: 'Satu PDF, maksimal 10 MB' },
+    invoice: { label: 'PDF invoice', add: 'Tambah invoice', hint: 'Satu PDF, maksimal 10 MB' },
   },
 });

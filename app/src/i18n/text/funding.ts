@@ -102,7 +102,7 @@ export const fundingText = defineText({
       expected: 'Expected back',
       schedule: 'When it comes back',
       scheduleNote:
-        'After tax, if the loan is paid out today and repaid on time. The dates move with the day it is paid out, and rounding can change an amount by a rupiah or two.',
+        'After tax, if the loan is disbursed today and repaid on time. The dates move with the day it is disbursed, and rounding can change an amount by a rupiah or two.',
       risk: 'I understand that a business may not repay and that I can lose this money.',
       confirm: 'Fund {{amount, rupiah}}',
       summary: 'Fund {{businessName}} with {{amount, rupiah}}',
@@ -110,7 +110,7 @@ export const fundingText = defineText({
     result: {
       title: 'Receipt',
       heading: 'You funded {{businessName}}',
-      next: 'We will tell you when the loan is paid out to the business. If it is cancelled before then, you get all of your money back.',
+      next: 'We will tell you when the loan is disbursed to the business. If it is cancelled before then, you get all of your money back.',
       open: 'See my funding',
     },
   },

@@ -2,6 +2,7 @@ import { defineText } from '../define-text';
 
 export const homeText = defineText({
   en: {
+    welcome: 'Welcome to Bekal',
     greetings: {
       morning: 'Good morning',
       midday: 'Good afternoon',
@@ -81,6 +82,7 @@ export const homeText = defineText({
     },
   },
   id: {
+    welcome: 'Mari mulai',
     greetings: {
       morning: 'Selamat pagi',
       midday: 'Selamat siang',
@@ -100,7 +102,7 @@ export const homeText = defineText({
     },
     shortcuts: {
       borrow: 'Pinjam',
-      invoices: 'Faktur',
+      invoices: 'Invoice',
       employees: 'Karyawan',
       cards: 'Kartu',
       links: 'Tagih',
@@ -130,7 +132,7 @@ export const homeText = defineText({
         action: 'Tinjau',
       },
       advance_requests: {
-        title_other: '{{count}} permintaan kasbon',
+        title_other: '{{count}} pengajuan kasbon',
         detail: 'Menunggu keputusan Anda',
         action: 'Tinjau',
       },

@@ -7,7 +7,7 @@ export const inboxText = defineText({
     unread: 'Unread',
     markAllRead: 'Mark all as read',
     empty: {
-      title: 'Nothing here yet',
+      title: 'No messages yet',
       message: 'News about your money, loans and investments will arrive here.',
     },
     reminders: {
@@ -23,7 +23,7 @@ export const inboxText = defineText({
     unread: 'Belum dibaca',
     markAllRead: 'Tandai semua sudah dibaca',
     empty: {
-      title: 'Belum ada apa-apa',
+      title: 'Belum ada pesan',
       message: 'Kabar tentang uang, pinjaman, dan investasi Anda akan tiba di sini.',
     },
     reminders: {

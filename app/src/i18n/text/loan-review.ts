@@ -125,7 +125,7 @@ export const loanReviewText = defineText({
       installmentToInflow: 'Rasio cicilan',
       unknown: 'Belum diketahui',
       none: 'Tidak ada',
-      remaining: 'Sisa tagihan',
+      remaining: 'Sisa pembayaran',
       paid: 'Cicilan lunas',
       paidCount: '{{paidCount}} dari {{tenor}}',
       daysLate: 'Hari terlambat',
@@ -143,7 +143,7 @@ export const loanReviewText = defineText({
     },
     business: { title: 'Usaha', owner: 'Pemilik' },
     invoice: {
-      title: 'Faktur',
+      title: 'Invoice',
       number: 'Nomor',
       client: 'Klien',
       value: 'Nilai',

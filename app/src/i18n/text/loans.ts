@@ -77,8 +77,8 @@ export const loansText = defineText({
     },
   },
   id: {
-    products: { cash: 'Pinjaman tunai', invoice: 'Pembiayaan faktur', salary: 'Kasbon karyawan' },
-    shortProducts: { cash: 'Tunai', invoice: 'Faktur', salary: 'Kasbon' },
+    products: { cash: 'Pinjaman tunai', invoice: 'Pembiayaan invoice', salary: 'Kasbon karyawan' },
+    shortProducts: { cash: 'Tunai', invoice: 'Invoice', salary: 'Kasbon' },
     statuses: {
       submitted: 'Diajukan',
       review: 'Ditinjau',
@@ -124,10 +124,10 @@ export const loansText = defineText({
       note: 'Dihitung sejak tanggal pencairan. Pelunasan lebih awal bebas biaya.',
     },
     invoice: {
-      invoiceNo: 'Nomor faktur',
+      invoiceNo: 'Nomor invoice',
       clientName: 'Klien',
-      invoiceValue: 'Nilai faktur',
-      invoiceDue: 'Jatuh tempo faktur',
+      invoiceValue: 'Nilai invoice',
+      invoiceDue: 'Jatuh tempo invoice',
     },
     terms: {
       annualRate: 'Bunga per tahun',

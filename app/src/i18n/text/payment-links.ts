@@ -121,7 +121,7 @@ export const paymentLinksText = defineText({
       methods: 'Cara bayar',
       dueDate: 'Jatuh tempo',
       recurrence: 'Pengulangan',
-      endDate: 'Tanggal akhir',
+      endDate: 'Tanggal berakhir',
     },
     recurrences: { none: 'Sekali', weekly: 'Mingguan', monthly: 'Bulanan' },
     rowStatuses: {
@@ -207,7 +207,7 @@ export const paymentLinksText = defineText({
     },
     financing: {
       title: 'Butuh dananya lebih cepat?',
-      message: 'Ajukan dana talangan hingga {{amount, rupiah}}.',
+      message: 'Ajukan pembiayaan hingga {{amount, rupiah}}.',
       start: 'Biayai invoice ini',
     },
   },

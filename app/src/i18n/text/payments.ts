@@ -54,7 +54,7 @@ export const paymentsText = defineText({
       live_other: '{{amount}} di {{count}} kartu',
     },
     links: {
-      label: 'Tautan bayar',
+      label: 'Tautan pembayaran',
       idle: 'Tagih pelanggan dengan invoice',
       live_other: '{{amount}} dari {{count}} invoice',
     },

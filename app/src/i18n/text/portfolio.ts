@@ -36,7 +36,7 @@ export const portfolioText = defineText({
       action: 'View',
     },
     split: {
-      title: 'Where it is',
+      title: 'Where your money is',
       loans: 'Loans',
       plan: 'Waiting in your plan',
       gold: 'Gold',
@@ -45,7 +45,7 @@ export const portfolioText = defineText({
     principal: {
       title: 'Principal in loans',
       current: 'On schedule',
-      undisbursed: 'Not yet paid out',
+      undisbursed: 'Not yet disbursed',
       late: 'Late',
       defaulted: 'Defaulted',
     },
@@ -68,19 +68,19 @@ export const portfolioText = defineText({
     },
     fundings: {
       title: 'My fundings',
-      groups: { active: 'Active', overdue: 'Late or defaulted', closed: 'Finished' },
+      groups: { active: 'Active', overdue: 'Late or defaulted', closed: 'Closed' },
       empty: {
         all: 'You have not funded a loan yet',
         active: 'No active fundings',
         overdue: 'Nothing is late or defaulted',
-        closed: 'No finished fundings yet',
+        closed: 'No closed fundings yet',
         message: 'Each loan that you fund has a page with its payouts and news.',
         action: 'See open loans',
       },
     },
     position: {
       title: 'Your funding',
-      outstanding: 'Principal still out',
+      outstanding: 'Unpaid principal',
       stake: 'You funded',
       received: 'Received',
       refunded: 'Refunded',
@@ -97,18 +97,18 @@ export const portfolioText = defineText({
         listed:
           'This loan needs {{neededAmount, rupiah}} more. If it is not filled by {{expiresAt, date}}, you are refunded in full.',
         funded:
-          'This loan is fully funded. If it is not paid out by {{expiresAt, date}}, you are refunded in full.',
+          'This loan is fully funded. If it is not disbursed by {{expiresAt, date}}, you are refunded in full.',
         late: 'This loan is late, so your payouts may be delayed. You receive your share as soon as the business pays.',
         defaulted:
-          'This loan has defaulted, and you may lose the principal that is still out. Anything recovered is paid to you.',
-        cancelled: 'This loan was cancelled before it was paid out. You were refunded in full.',
+          'This loan has defaulted, and you may lose the unpaid principal. Anything recovered is paid to you.',
+        cancelled: 'This loan was cancelled before it was disbursed. You were refunded in full.',
       },
     },
     news: {
       title: 'Loan news',
       list: 'Opened for funding',
       fill: 'Fully funded',
-      disburse: 'Paid out to the business',
+      disburse: 'Disbursed to the business',
       mark_late: 'Became late',
       cure: 'Back on schedule',
       mark_defaulted: 'Defaulted',
@@ -121,10 +121,10 @@ export const portfolioText = defineText({
     value: 'Nilai portofolio',
     history: 'Nilai selama enam bulan',
     valuation:
-      'Pinjaman dan obligasi dihitung dari sisa pokok, emas dari harga jual terakhir. Grafik juga naik turun saat Anda berinvestasi dan menerima pengembalian, jadi bukan ukuran keuntungan.',
+      'Pinjaman dan SBN dihitung dari sisa pokok, emas dari harga jual terakhir. Grafik juga naik turun saat Anda berinvestasi dan menerima pengembalian, jadi bukan ukuran keuntungan.',
     empty: {
       title: 'Belum ada investasi',
-      message: 'Danai usaha, atau beli emas atau obligasi, lalu pantau semuanya di sini.',
+      message: 'Danai usaha, beli emas, atau pesan SBN, lalu pantau semuanya di sini.',
       action: 'Mulai investasi',
     },
     hub: {
@@ -137,7 +137,7 @@ export const portfolioText = defineText({
         loans: 'Danai usaha',
         plan: 'Pendanaan otomatis',
         gold: 'Emas',
-        bonds: 'Obligasi',
+        bonds: 'SBN',
       },
       descriptions: {
         loans: 'Modali usaha kecil',
@@ -159,7 +159,7 @@ export const portfolioText = defineText({
       loans: 'Pinjaman',
       plan: 'Belum disalurkan',
       gold: 'Emas',
-      bonds: 'Obligasi',
+      bonds: 'SBN',
     },
     principal: {
       title: 'Sisa pokok',
@@ -170,8 +170,8 @@ export const portfolioText = defineText({
     },
     returns: {
       title: 'Hasil {{monthCount}} bulan terakhir',
-      interest: 'Bunga pinjaman',
-      coupons: 'Kupon obligasi',
+      interest: 'Bunga pendanaan',
+      coupons: 'Kupon SBN',
       goldGain: 'Untung jual emas',
       goldLoss: 'Rugi jual emas',
       tax: 'Potongan pajak',
@@ -205,7 +205,7 @@ export const portfolioText = defineText({
       refunded: 'Dikembalikan',
       progress: '{{paidInstallmentCount}} dari {{tenor}} dibayar',
       nextDue: 'Berikutnya {{nextDueDate, date}}',
-      daysLate_other: 'Terlambat {{count}} hari',
+      daysLate_other: 'Telat {{count}} hari',
       fundedOn: 'Didanai sejak {{fundedAt, date}}.',
       fundedByPlan:
         'Didanai sejak {{fundedAt, date}}. Pendanaan otomatis menyalurkan {{autoStake, rupiah}}.',

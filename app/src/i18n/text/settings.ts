@@ -171,7 +171,7 @@ export const settingsText = defineText({
         loans: { title: 'Pinjaman dan kasbon', detail: 'Penawaran, keputusan, dan pencairan' },
         transfers: { title: 'Transfer', detail: 'Transfer gagal dan saldo kurang' },
         cards: { title: 'Kartu', detail: 'Transaksi dan penolakan' },
-        payment_links: { title: 'Tautan bayar', detail: 'Saat pelanggan membayar' },
+        payment_links: { title: 'Tautan pembayaran', detail: 'Saat pelanggan membayar' },
         investments: { title: 'Investasi', detail: 'Keterlambatan, pengembalian, dan SBN' },
         account: { title: 'Akun dan keamanan', detail: 'Selalu aktif' },
       },
@@ -203,9 +203,9 @@ export const settingsText = defineText({
             'Tiga kali salah mengunci PIN selama 30 menit. Uang masuk dan transfer terjadwal tetap berjalan. Jika lupa, atur ulang lewat Profil.',
         },
         yearlyCost: {
-          question: 'Mengapa biaya per tahun berbeda dari bunga?',
+          question: 'Mengapa beban tahunan berbeda dari bunga?',
           answer:
-            'Bunga dikenakan sekali, sebesar seperdua belas bunga tahunan, berapa pun tenornya. Biaya per tahun juga menghitung semua biaya dan waktu pembayaran, jadi pakailah untuk membandingkan pinjaman.',
+            'Bunga dikenakan sekali, sebesar seperdua belas bunga tahunan, berapa pun tenornya. Beban tahunan juga menghitung semua biaya dan waktu pembayaran, jadi pakailah untuk membandingkan pinjaman.',
         },
         late: {
           question: 'Apa yang terjadi jika cicilan terlambat?',

@@ -112,9 +112,9 @@ export const statementsText = defineText({
       spareCash:
         '{{installment, rupiah}} dibanding sisa kas rata-rata {{spareCash, rupiah}} per bulan',
       excluded: 'Tidak dihitung sebagai omzet',
-      excludedDetail: '{{excludedAmount, rupiah}} berasal dari pinjaman atau hanya numpang lewat',
-      averageIn: 'Omzet bulanan',
-      averageOut: 'Pengeluaran bulanan',
+      excludedDetail: '{{excludedAmount, rupiah}} berasal dari pinjaman atau langsung keluar lagi',
+      averageIn: 'Omzet per bulan',
+      averageOut: 'Pengeluaran per bulan',
       open: 'Buka',
     },
     rows: {

@@ -48,7 +48,7 @@ export const transferListsText = defineText({
       shortBy: 'Kurang',
       notCovered: 'Saldo Anda belum cukup untuk semuanya.',
       upcoming: 'Akan datang',
-      create: 'Buat jadwal transfer',
+      create: 'Jadwalkan transfer',
       empty: {
         title: 'Belum ada jadwal',
         message:
@@ -59,14 +59,14 @@ export const transferListsText = defineText({
       title: 'Riwayat transfer',
       search: 'Cari transfer',
       refunded: 'Gagal, dana kembali',
-      noMatch: 'Cari nama, bank, catatan, jumlah, atau referensi, atau coba saringan lain.',
-      clearFilters: 'Hapus saringan',
+      noMatch: 'Cari nama, bank, catatan, jumlah, atau referensi, atau coba filter lain.',
+      clearFilters: 'Hapus filter',
       empty: {
         title: 'Belum ada transfer',
         message: 'Kirim uang ke bank mana pun di Indonesia, tanpa biaya.',
       },
       dates: {
-        title: 'Saring tanggal',
+        title: 'Filter tanggal',
         month: 'Bulan',
         from: 'Dari',
         to: 'Sampai',

@@ -18,7 +18,7 @@ export const transferOperationsText = defineText({
       noMatch: {
         title: 'No such transfer',
         message:
-          "Enter Bekal's reference, the bank's reference or the receiving account number in full.",
+          'Enter Bekal’s reference, the bank’s reference or the receiving account number in full.',
       },
     },
     bankStates: {
@@ -35,17 +35,17 @@ export const transferOperationsText = defineText({
         message: 'The bank has no record of it. Ask the bank to confirm that before refunding.',
       },
       funds_short: {
-        title: "The operator's funds are short",
-        message: "Top up the operator's bank account. Bekal then sends by itself.",
+        title: 'The operator’s funds are short',
+        message: 'Top up the operator’s bank account. Bekal then sends by itself.',
       },
       no_access: {
         title: 'Cannot reach the bank',
-        message: "Check the bank's service and Bekal's credentials. Bekal keeps trying.",
+        message: 'Check the bank’s service and Bekal’s credentials. Bekal keeps trying.',
       },
     },
     review: {
       title: 'Transfer',
-      bankReference: "Bank's reference",
+      bankReference: 'Bank’s reference',
       rail: 'Sent by',
       rails: { instant: 'BI-FAST', rtgs: 'RTGS' },
       sendCount: 'Requests sent',
@@ -55,7 +55,7 @@ export const transferOperationsText = defineText({
     decisions: {
       recorded: 'The decision is recorded',
       referenceHint:
-        "From the bank's statement or its written answer. It goes into the audit trail.",
+        'From the bank’s statement or its written answer. It goes into the audit trail.',
       settle: {
         open: 'Settle…',
         title: 'The bank paid it',
@@ -74,7 +74,7 @@ export const transferOperationsText = defineText({
         open: 'Record a return…',
         title: 'The bank returned it',
         summary: 'Refund {{amount, rupiah}} to {{senderName}}',
-        warning: "Do this only once the money is back in the operator's bank account.",
+        warning: 'Do this only once the money is back in the operator’s bank account.',
         confirm: 'Refund sender',
       },
     },
@@ -91,7 +91,7 @@ export const transferOperationsText = defineText({
       explanations: {
         agrees: 'The bank holds what the ledger says, allowing for transfers under way.',
         differs:
-          "Look in the bank's statement for a returned transfer, or for a payment that the operator has not recorded.",
+          'Look in the bank’s statement for a returned transfer, or for a payment that the operator has not recorded.',
         unanswered: 'Bekal asks again every hour.',
       },
       history: 'Daily checks',
@@ -99,11 +99,11 @@ export const transferOperationsText = defineText({
       requested: 'Checking with the bank',
       empty: {
         title: 'No check yet',
-        message: "Bekal compares the bank's balance with the ledger every day.",
+        message: 'Bekal compares the bank’s balance with the ledger every day.',
       },
     },
     accounts: {
-      title: "The operator's accounts",
+      title: 'The operator’s accounts',
       explanation:
         'A positive balance is for the operator to pay out or keep. A negative one is for it to collect.',
       names: {
@@ -224,7 +224,7 @@ export const transferOperationsText = defineText({
       names: {
         card_settlement: 'Penyelesaian kartu',
         gold: 'Emas',
-        bonds: 'Obligasi',
+        bonds: 'SBN',
         fees: 'Biaya layanan',
         insurance: 'Asuransi',
         tax: 'Pajak',

@@ -48,7 +48,7 @@ export const transfersText = defineText({
       },
       options: 'Options for {{accountName}}',
       save: 'Save this payee',
-      unsave: 'Stop saving',
+      unsave: 'Unsave this payee',
       remove: 'Remove from the list',
       confirmed: 'Confirmed',
       checking: 'Checking',
@@ -57,7 +57,7 @@ export const transfersText = defineText({
     banks: {
       title: 'Choose a bank',
       search: 'Bank name or code',
-      noMatch: "Try the name of the bank's app, or its three-digit code.",
+      noMatch: 'Try the name of the bank’s app, or its three-digit code.',
     },
     newPayee: {
       title: 'New account',
@@ -67,7 +67,7 @@ export const transfersText = defineText({
     },
     review: {
       title: 'Review transfer',
-      rtgs: "Above {{limit, rupiah}}, a transfer goes by RTGS. It is still free, and arrives on the bank's next working day.",
+      rtgs: 'Above {{limit, rupiah}}, a transfer goes by RTGS. It is still free, and arrives on the bank’s next working day.',
       takenLater:
         'The money stays in your balance until the transfer runs. You can edit or cancel it until then.',
       notCovered:
@@ -105,7 +105,7 @@ export const transfersText = defineText({
       waiting: {
         instant:
           'We are waiting for the bank to confirm. Do not send it again: it will either arrive or be refunded.',
-        rtgs: "This transfer goes by RTGS, on the bank's next working day. We will tell you when it arrives.",
+        rtgs: 'This transfer goes by RTGS, on the bank’s next working day. We will tell you when it arrives.',
       },
       copyReference: 'Copy the reference',
       share: 'Share',
@@ -170,7 +170,7 @@ export const transfersText = defineText({
       time: 'Pukul',
       hour: 'Jam',
       minute: 'Menit',
-      repeat: 'Ulangi',
+      repeat: 'Pengulangan',
       endDate: 'Tanggal berakhir',
       fee: 'Biaya',
       arrival: 'Perkiraan tiba',

@@ -79,7 +79,7 @@ export const verificationText = defineText({
     },
     business: {
       heading: 'Tentang usaha Anda',
-      message: 'Nama ini tampil pada faktur dan pinjaman Anda.',
+      message: 'Nama ini tampil pada invoice dan pinjaman Anda.',
       name: 'Nama usaha',
       type: 'Jenis usaha',
       taxNo: 'NPWP',

@@ -77,9 +77,9 @@ export function HomeScreen(): ReactNode {
   const profile = query.data;
   if (profile?.verifyStatus === 'verified') return <ActiveHome profile={profile} />;
 
-  const name = profile ? getDisplayName(profile) : 'Bekal';
+  const name = profile?.name ? getDisplayName(profile) : null;
   return (
-    <Screen title={name} header={<Greeting name={name} />} query={query}>
+    <Screen title={name ?? 'Bekal'} header={<Greeting name={name} />} query={query}>
       <Card>{profile && <ActivationPrompt profile={profile} />}</Card>
       <HomeShortcuts hasEmployer={false} />
       <RegulatorBanner />

@@ -20,7 +20,7 @@ export const AGREEMENT_LABELS = {
   cash: { en: 'Cash loan', id: 'Pinjaman tunai' },
   invoice: {
     en: 'Financing of invoice {{invoiceNo}} to {{clientName}}',
-    id: 'Pembiayaan faktur {{invoiceNo}} kepada {{clientName}}',
+    id: 'Pembiayaan invoice {{invoiceNo}} kepada {{clientName}}',
   },
   salary: {
     en: 'Salary advance, paid to {{beneficiaryName}}',
@@ -28,7 +28,7 @@ export const AGREEMENT_LABELS = {
   },
   amount: { en: 'Amount', id: 'Jumlah pinjaman' },
   tenor: { en: 'Tenor in months', id: 'Tenor dalam bulan' },
-  grade: { en: 'Grade', id: 'Peringkat' },
+  grade: { en: 'Grade', id: 'Kelas' },
   interest: {
     en: 'Interest, {{annualRate, percent}} ÷ 12',
     id: 'Bunga, {{annualRate, percent}} ÷ 12',
