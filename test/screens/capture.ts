@@ -1,19 +1,22 @@
 import { parseArgs } from 'node:util';
 import { CHROMIUM_LAUNCH_OPTIONS } from '@bekal/dev/chromium';
-import { startTemporaryEnvironment } from '@bekal/dev/environment';
-import { getHistoryStart, seedSampleData } from '@bekal/dev/sample-data/seed';
 import { chromium } from '@playwright/test';
-import { WEB_APP_DIRECTORY } from '../e2e/support/web-app';
+import { runWithSampleData } from './sample-environment';
 import { SCREEN_VISITS } from './screen-visits';
-import { parseVariant, runVisit } from './visit';
+import { openVisitor } from './visit';
 
 const MAX_SCREENSHOT_HEIGHT = 1800;
+const PHONE_VARIANTS = ['light-en-390', 'dark-id-320'];
+const CONSOLE_VARIANTS = ['light-en-1360', 'dark-id-1360'];
+/** The names of the visits to a reviewer's screens. */
+const CONSOLE_VISIT_PATTERN = /^review-|^score-review|-operations/;
 
 const { values: options } = parseArgs({
   options: {
     /** A regular expression over the names of the visits. */
     only: { type: 'string', default: '' },
-    variants: { type: 'string', default: 'light-en-390,dark-id-320,light-en-1360' },
+    /** Replaces the default variants, such as `dark-en-390,light-id-1360`. */
+    variants: { type: 'string' },
     /** Seeds only these sample scripts, such as `accounts,loans`. */
     samples: { type: 'string' },
     /** Grows the viewport to show what would need scrolling. */
@@ -39,35 +42,34 @@ async function growToFitContent(page) {
   });
 }
 
-const environment = await startTemporaryEnvironment({
-  startsAt: getHistoryStart(),
-  webAppDirectory: WEB_APP_DIRECTORY,
-});
+function listVisitNames(variant) {
+  const names = Object.keys(SCREEN_VISITS).filter((name) => new RegExp(options.only).test(name));
+  const isConsoleOnly = options.variants === undefined && CONSOLE_VARIANTS.includes(variant);
+  return isConsoleOnly ? names.filter((name) => CONSOLE_VISIT_PATTERN.test(name)) : names;
+}
+
+async function captureVariant(browser, variant, samples) {
+  const { page, runVisit } = await openVisitor(browser, variant, samples);
+  page.on('pageerror', (error) => console.error(`${variant}, ${page.url()}: ${error.stack}`));
+  const names = listVisitNames(variant);
+  for (const name of names) {
+    await runVisit(SCREEN_VISITS[name]).catch((error) => {
+      console.error(`${variant}/${name} failed: ${error.message}`);
+      process.exitCode = 1;
+    });
+    if (options.full) await growToFitContent(page);
+    await page.screenshot({ path: `screenshots/${variant}/${name}.png` });
+  }
+  await page.close();
+  console.log(`screenshots/${variant}: ${names.length} screens`);
+}
+
+const variants = options.variants?.split(',') ?? [...PHONE_VARIANTS, ...CONSOLE_VARIANTS];
 const browser = await chromium.launch(CHROMIUM_LAUNCH_OPTIONS);
 try {
-  const users = await seedSampleData(environment, options.samples?.split(','));
-  const visits = Object.entries(SCREEN_VISITS).filter(([name]) =>
-    new RegExp(options.only).test(name),
-  );
-  for (const variant of options.variants.split(',')) {
-    const contextOptions = parseVariant(variant);
-    const context = await browser.newContext(contextOptions);
-    for (const [name, visit] of visits) {
-      const page = await context.newPage();
-      page.on('pageerror', (error) => console.error(`${variant}/${name}: ${error.stack}`));
-      await runVisit(visit, { page, environment, users, language: contextOptions.locale }).catch(
-        (error) => {
-          console.error(`${variant}/${name} failed: ${error.message}`);
-          process.exitCode = 1;
-        },
-      );
-      if (options.full) await growToFitContent(page);
-      await page.screenshot({ path: `screenshots/${variant}/${name}.png` });
-      await page.close();
-    }
-    await context.close();
-    console.log(`screenshots/${variant}: ${visits.length} screens`);
-  }
+  await runWithSampleData(async (samples) => {
+    for (const variant of variants) await captureVariant(browser, variant, samples);
+  }, options.samples?.split(','));
 } finally {
-  await Promise.all([browser.close(), environment.close()]);
+  await browser.close();
 }

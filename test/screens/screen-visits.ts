@@ -4,6 +4,7 @@ import { cardsVisits } from './visits/cards';
 import { employmentVisits } from './visits/employment';
 import { fundingVisits } from './visits/funding';
 import { goldVisits } from './visits/gold';
+import { largeInvestmentVisits } from './visits/large-investments';
 import { loansVisits } from './visits/loans';
 import { onboardingVisits } from './visits/onboarding';
 import { paymentLinksVisits } from './visits/payment-links';
@@ -28,4 +29,5 @@ export const SCREEN_VISITS = {
   ...goldVisits,
   ...bondsVisits,
   ...reportsVisits,
+  ...largeInvestmentVisits,
 };

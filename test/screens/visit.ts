@@ -5,6 +5,9 @@ import type { TestUser } from '@bekal/dev/scenarios/users';
 import type { Page } from '@playwright/test';
 import { NAMESPACES } from '../../app/src/i18n/namespaces';
 import { loadApp } from '../e2e/support/web-app';
+import { watchActivity } from './page-activity';
+
+const ACTION_TIMEOUT_MS = 20_000;
 
 export interface VisitContext {
   page: Page;
@@ -14,13 +17,14 @@ export interface VisitContext {
   openPath(user: TestUser | null, path: string): Promise<void>;
   /** Translates a key such as `common:continue` into the language of this visit. */
   translate(key: string, figures?: object): string;
+  waitUntilIdle(): Promise<void>;
 }
 
 /** Brings the app to one state of one screen, keyed by the screenshot's name. */
 export type ScreenVisits = Record<string, (context: VisitContext) => Promise<unknown>>;
 
 /** Parses a variant such as `dark-id-320` into options for a browser context. */
-export function parseVariant(variant) {
+function parseVariant(variant) {
   const [colorScheme, language, width] = variant.split('-');
   return {
     colorScheme,
@@ -30,29 +34,35 @@ export function parseVariant(variant) {
   };
 }
 
-/** Runs `visit` and waits until nothing on the screen is loading. */
-export async function runVisit(visit, { page, environment, users, language }) {
-  const translate = (key, figures = {}) => {
-    const [namespace, path] = key.split(':');
-    const text = path
-      .split('.')
-      .reduce((branch, name) => branch[name], NAMESPACES[namespace][language]);
-    return formatMessage({ [language]: text }, figures, language);
-  };
-  await page.context().setOffline(false);
-  await visit({
+function translateKey(language, key, figures = {}) {
+  const [namespace, path] = key.split(':');
+  const text = path
+    .split('.')
+    .reduce((branch, name) => branch[name], NAMESPACES[namespace][language]);
+  return formatMessage({ [language]: text }, figures, language);
+}
+
+/** Opens one page for all the visits of `variant`, so that the bundle is compiled only once. */
+export async function openVisitor(browser, variant, { environment, users }) {
+  const options = parseVariant(variant);
+  const page = await browser.newPage(options);
+  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  const waitUntilIdle = watchActivity(page);
+  return {
     page,
-    environment,
-    users,
-    translate,
-    openPath: (user, path) => loadApp(page, environment, user, path),
-  });
-  await page.locator('main, [role=main]').filter({ visible: true }).first().waitFor();
-  await page.waitForLoadState('networkidle');
-  await page.waitForFunction(
-    () =>
-      ![...document.querySelectorAll('[aria-busy=true]')].some((element) =>
-        element.checkVisibility(),
-      ),
-  );
+    /** Runs `visit` and waits until nothing on the screen is loading. */
+    async runVisit(visit) {
+      await page.context().setOffline(false);
+      await page.setViewportSize(options.viewport);
+      await visit({
+        page,
+        environment,
+        users,
+        waitUntilIdle,
+        translate: (key, figures) => translateKey(options.locale, key, figures),
+        openPath: (user, path) => loadApp(page, environment, user, path),
+      });
+      await waitUntilIdle();
+    },
+  };
 }

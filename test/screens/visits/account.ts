@@ -1,5 +1,5 @@
 import { createUser } from '@bekal/dev/scenarios/users';
-import { findText, tapButton } from '../../e2e/support/actions';
+import { tapButton } from '../../e2e/support/actions';
 import type { ScreenVisits } from '../visit';
 
 export const accountVisits: ScreenVisits = {
@@ -19,10 +19,9 @@ export const accountVisits: ScreenVisits = {
       'home',
     );
   },
-  async 'home-offline'({ page, users, openPath, translate }) {
+  async 'home-offline'({ page, users, openPath, waitUntilIdle }) {
     await openPath(users.owner, 'home');
-    await findText(page, translate('account:balance')).waitFor();
-    await page.waitForLoadState('networkidle');
+    await waitUntilIdle();
     await page.context().setOffline(true);
   },
   'account-add-money': ({ users, openPath }) => openPath(users.owner, 'add-money'),

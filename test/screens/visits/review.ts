@@ -6,11 +6,11 @@ import { createUser } from '@bekal/dev/scenarios/users';
 import { enterPin, tapButton } from '../../e2e/support/actions';
 import type { ScreenVisits } from '../visit';
 
-async function selectApplicant({ users, openPath }, matches) {
+async function selectApplicant({ users, openPath }, matches, idPrefix = '?selected=') {
   const { items } = await users.reviewer.callRoute(verificationRoutes.listVerifications, {
     query: {},
   });
-  await openPath(users.reviewer, `review/verifications?selected=${items.find(matches).id}`);
+  await openPath(users.reviewer, `review/verifications${idPrefix}${items.find(matches).id}`);
 }
 
 async function openFirstLoan({ users, openPath }, queue, matches = () => true) {
@@ -60,6 +60,8 @@ export const reviewVisits: ScreenVisits = {
   'review-overview': ({ users, openPath }) => openPath(users.reviewer, 'review/overview'),
   'review-verifications': ({ users, openPath }) => openPath(users.reviewer, 'review/verifications'),
   'review-verification': (visit) => selectApplicant(visit, (item) => item.isIdNumberInUse),
+  'review-verification-alone': (visit) =>
+    selectApplicant(visit, (item) => item.role === 'business', '/'),
   async 'review-verification-enlarged'(visit) {
     const { page, translate } = visit;
     await selectApplicant(visit, (item) => item.role === 'business');

@@ -22,7 +22,6 @@ async function openBankPicker(visit) {
   await openPicker(visit, 'transfers:fields.bank');
 }
 
-/** Uses a new sender, since a draft outlives the visit that typed it. */
 async function fillAmount(visit, { mode, amount, balance = 48_250_000 }) {
   const sender = await createSender(visit, balance);
   const payee = await savePayee(sender);
@@ -123,10 +122,11 @@ export const transfersVisits: ScreenVisits = {
     await openSheet(visit, visit.translate('transfers:history.dates.title'));
   },
   'transfers-operations': ({ users, openPath }) => openPath(users.reviewer, 'review/transfers'),
-  'transfers-unresolved': openUnresolvedTransfer,
-  async 'transfers-refund'(visit) {
+  'transfers-operations-unresolved': openUnresolvedTransfer,
+  async 'transfers-operations-refund'(visit) {
     await openUnresolvedTransfer(visit);
     await openSheet(visit, visit.translate('transferOperations:decisions.refund.open'));
   },
-  'transfers-bank-checks': ({ users, openPath }) => openPath(users.reviewer, 'review/bank-checks'),
+  'transfers-operations-bank-checks': ({ users, openPath }) =>
+    openPath(users.reviewer, 'review/bank-checks'),
 };
