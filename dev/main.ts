@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { runProgram, UsageError } from '@bekal/server/platform/program';
+import getPort from 'get-port';
 import { assertDevelopmentDatabase, createDatabaseIfMissing, getDevDatabaseUrl } from './database';
 import { createDesk } from './desk/desk';
 import { startEnvironment, type Environment } from './environment';
@@ -9,8 +10,8 @@ import { getHistoryStart, seedSampleData } from './sample-data/seed';
 import { refreshGoldPrices } from './scenarios/gold';
 import { extractCode, type ReceivedMessage } from './stand-ins/inbox';
 
-/** The API listens on `DEV_API_PORT`, and the desk on the port after it. */
 const API_PORT = Number(process.env.DEV_API_PORT ?? 4000);
+const DESK_PORT = API_PORT + 1;
 const APP_PORT = Number(process.env.DEV_APP_PORT ?? 8081);
 const APP_URL = `http://localhost:${APP_PORT}`;
 const MAX_CLOCK_LAG_MS = 60_000;
@@ -35,10 +36,46 @@ async function seedOnce(environment: Environment): Promise<void> {
   }
 }
 
+async function assertPortFree(port: number, variableName: string): Promise<void> {
+  if ((await getPort({ port })) !== port) {
+    throw new UsageError(
+      `Port ${port} is in use. Stop the program that listens on it, or set ${variableName}.`,
+    );
+  }
+}
+
+/** Runs Expo's development server until this process receives SIGINT or SIGTERM. */
+async function runBundler(apiUrl: string): Promise<void> {
+  const expoCliPath = createRequire(import.meta.url).resolve('expo/bin/cli');
+  const bundler = spawn(
+    process.execPath,
+    [expoCliPath, 'start', '--port', String(APP_PORT), '--localhost'],
+    {
+      cwd: new URL('../web', import.meta.url),
+      env: {
+        ...process.env,
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        EXPO_PUBLIC_API_URL: apiUrl,
+      },
+      stdio: ['ignore', 'inherit', 'inherit'],
+    },
+  );
+  for (const signal of ['SIGINT', 'SIGTERM'] as const)
+    process.on(signal, () => bundler.kill(signal));
+  await once(bundler, 'exit');
+  if (!bundler.killed && bundler.exitCode !== 0)
+    throw new Error(`Expo exited with ${bundler.exitCode ?? bundler.signalCode}`);
+}
+
 await runProgram(async () => {
+  await assertPortFree(API_PORT, 'DEV_API_PORT');
+  await assertPortFree(DESK_PORT, 'DEV_API_PORT');
+  await assertPortFree(APP_PORT, 'DEV_APP_PORT');
   const databaseUrl = getDevDatabaseUrl();
   await createDatabaseIfMissing(databaseUrl);
   await assertDevelopmentDatabase(databaseUrl);
+
   const environment = await startEnvironment(databaseUrl, {
     apiPort: API_PORT,
     startsAt: getHistoryStart(),
@@ -56,29 +93,12 @@ await runProgram(async () => {
   );
   await environment.worker.start();
   const desk = createDesk(environment, APP_URL);
-  const deskUrl = await desk.listen({ host: '127.0.0.1', port: API_PORT + 1 });
+  const deskUrl = await desk.listen({ host: '127.0.0.1', port: DESK_PORT });
   console.log(
     `\n  App       ${APP_URL}\n  Dev desk  ${deskUrl}  (test logins and sign-in codes)\n  API       ${environment.apiUrl}\n`,
   );
 
-  const expoCliPath = createRequire(import.meta.url).resolve('expo/bin/cli');
-  const bundler = spawn(
-    process.execPath,
-    [expoCliPath, 'start', '--port', String(APP_PORT), '--localhost'],
-    {
-      cwd: new URL('../web', import.meta.url),
-      env: {
-        ...process.env,
-        EXPO_OFFLINE: '1',
-        EXPO_NO_TELEMETRY: '1',
-        EXPO_PUBLIC_API_URL: environment.apiUrl,
-      },
-      stdio: ['ignore', 'inherit', 'inherit'],
-    },
-  );
-  for (const signal of ['SIGINT', 'SIGTERM'] as const)
-    process.on(signal, () => bundler.kill(signal));
-  await once(bundler, 'exit');
+  await runBundler(environment.apiUrl);
   clearInterval(goldPriceTimer);
   await Promise.all([desk.close(), environment.close()]);
 });

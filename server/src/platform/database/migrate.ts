@@ -20,6 +20,18 @@ function createMigrations(): Record<string, Migration> {
   return Object.fromEntries(migrations);
 }
 
+function createMigrator(db: DataContext['db']): Migrator {
+  return new Migrator({
+    db,
+    provider: { getMigrations: () => Promise.resolve(createMigrations()) },
+  });
+}
+
+export async function hasPendingMigrations(db: DataContext['db']): Promise<boolean> {
+  const migrations = await createMigrator(db).getMigrations();
+  return migrations.some((migration) => !migration.executedAt);
+}
+
 /** Migrates the job queue and the application schema. An advisory lock serializes processes. */
 export async function migrateDatabase({ db, settings, logger }: DataContext): Promise<void> {
   await db.transaction().execute(async (lockTransaction) => {
@@ -28,11 +40,7 @@ export async function migrateDatabase({ db, settings, logger }: DataContext): Pr
       connectionString: settings.databaseUrl,
       logger: createWorkerLogger(logger),
     });
-    const migrator = new Migrator({
-      db,
-      provider: { getMigrations: () => Promise.resolve(createMigrations()) },
-    });
-    const { error } = await migrator.migrateToLatest();
+    const { error } = await createMigrator(db).migrateToLatest();
     if (error) throw new Error('database migration failed', { cause: error });
   });
 }
