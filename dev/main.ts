@@ -29,7 +29,9 @@ async function seedOnce(environment: Environment): Promise<void> {
     .limit(1)
     .executeTakeFirst();
   if (!existingUser) {
-    console.log('Creating six months of sample data. This happens once.');
+    console.log(
+      'Creating six months of sample data. This happens once, and can take a minute or two.',
+    );
     await seedSampleData(environment);
   } else if (Date.now() - Date.parse(environment.clock.getNow()) > MAX_CLOCK_LAG_MS) {
     throw new UsageError('Creating the sample data was interrupted. Run `npm run dev:reset`.');
