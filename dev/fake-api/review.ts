@@ -108,6 +108,7 @@ export function createReviewRoutes(state: FakeState): FakeRoute[] {
       applications: summarizeQueue(listLoans('applications')),
       disbursement: summarizeQueue(listLoans('disbursement')),
       overdue: summarizeQueue(listLoans('overdue')),
+      transfers: summarizeQueue([]),
     })),
     fakeRoute(reviewOverviewRoutes.getLoanBook, () => ({
       outstanding: { loanCount: 1, principal: loan.amount },

@@ -1,5 +1,6 @@
 import { auditRoutes } from '@bekal/core/audit/routes';
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '@bekal/core/dates/calendar';
+import { reviewOverviewRoutes } from '@bekal/core/review-overview/routes';
 import { transferRoutes } from '@bekal/core/transfers/routes';
 import { sendTransfer } from '@bekal/dev/scenarios/transfers';
 import { createUser } from '@bekal/dev/scenarios/users';
@@ -42,6 +43,14 @@ describe('the queue', () => {
     expect(await listQueuedIds()).not.toContain(transfer.id);
     await advanceBy(5 * MINUTE_MS);
     expect(await listQueuedIds()).toContain(transfer.id);
+  });
+
+  test("is counted in the reviewers' overview", async () => {
+    await attemptTransfer('stay_pending');
+    await advanceBy(HOUR_MS);
+    const { items } = await getQueue();
+    const { transfers } = await reviewer.callRoute(reviewOverviewRoutes.getQueueSummaries);
+    expect(transfers).toEqual({ itemCount: items.length, oldestQueuedAt: items[0].effectiveAt });
   });
 
   test("finds a done transfer by Bekal's reference or the bank's", async () => {

@@ -30,6 +30,7 @@ const queueSummariesSchema = z.object({
   applications: queueSummarySchema,
   disbursement: queueSummarySchema,
   overdue: queueSummarySchema,
+  transfers: queueSummarySchema,
 });
 export type QueueSummaries = z.output<typeof queueSummariesSchema>;
 /** A queue whose items wait for a reviewer. */

@@ -1,15 +1,23 @@
 import { createJakartaInstant, type CalendarDate, type Instant } from '@bekal/core/dates/calendar';
 import { LOAN_QUEUE_STATUSES, type LoanQueue } from '@bekal/core/loans/review-routes';
 import type { QueueSummaries, QueueSummary } from '@bekal/core/review-overview/routes';
+import { sql, type AliasedRawBuilder } from 'kysely';
 import type { DatabaseContext } from '../../platform/context';
+import { matchUnresolvedTransfer } from '../transfers/review/queue';
+
+function aggregateQueue(
+  queuedAtColumn: string,
+): [AliasedRawBuilder<number, 'itemCount'>, AliasedRawBuilder<Instant | null, 'oldestQueuedAt'>] {
+  return [
+    sql<number>`count(*)`.as('itemCount'),
+    sql<Instant | null>`min(${sql.ref(queuedAtColumn)})`.as('oldestQueuedAt'),
+  ];
+}
 
 function summarizeVerificationQueue({ db }: DatabaseContext): Promise<QueueSummary> {
   return db
     .selectFrom('verifications')
-    .select(({ fn }) => [
-      fn.countAll<number>().as('itemCount'),
-      fn.min<Instant | null>('submittedAt').as('oldestQueuedAt'),
-    ])
+    .select(aggregateQueue('submittedAt'))
     .where('status', '=', 'pending')
     .executeTakeFirstOrThrow();
 }
@@ -21,10 +29,7 @@ function summarizeLoanQueue(
 ): Promise<QueueSummary> {
   return db
     .selectFrom('loans')
-    .select(({ fn }) => [
-      fn.countAll<number>().as('itemCount'),
-      fn.min<Instant | null>(queuedAtColumn).as('oldestQueuedAt'),
-    ])
+    .select(aggregateQueue(queuedAtColumn))
     .where('status', 'in', LOAN_QUEUE_STATUSES[queue])
     .executeTakeFirstOrThrow();
 }
@@ -42,11 +47,20 @@ async function summarizeOverdueQueue(context: DatabaseContext): Promise<QueueSum
   return dueAt < summary.oldestQueuedAt ? { ...summary, oldestQueuedAt: dueAt } : summary;
 }
 
+function summarizeTransferQueue(context: DatabaseContext): Promise<QueueSummary> {
+  return context.db
+    .selectFrom('transfers')
+    .select(aggregateQueue('effectiveAt'))
+    .where(matchUnresolvedTransfer(context))
+    .executeTakeFirstOrThrow();
+}
+
 export async function getQueueSummaries(context: DatabaseContext): Promise<QueueSummaries> {
   return {
     verifications: await summarizeVerificationQueue(context),
     applications: await summarizeLoanQueue(context, 'applications', 'submittedAt'),
     disbursement: await summarizeLoanQueue(context, 'disbursement', 'statusChangedAt'),
     overdue: await summarizeOverdueQueue(context),
+    transfers: await summarizeTransferQueue(context),
   };
 }

@@ -30,7 +30,12 @@ export const WORK_ITEMS: SidebarItem[] = [
   createLoanQueueItem('disbursement', 'cash'),
   createLoanQueueItem('overdue', 'alert-circle'),
   { labelKey: 'otherLoans', icon: 'albums', screen: 'LoanQueue', loanQueues: PASSIVE_LOAN_QUEUES },
-  { labelKey: 'transfers', icon: 'swap-horizontal', screen: 'TransferOperations' },
+  {
+    labelKey: 'transfers',
+    icon: 'swap-horizontal',
+    screen: 'TransferOperations',
+    countedQueue: 'transfers',
+  },
   { labelKey: 'gold', icon: 'diamond', screen: 'GoldOperations' },
   { labelKey: 'bonds', icon: 'ribbon', screen: 'BondOperations' },
   { labelKey: 'audit', icon: 'list', screen: 'AuditTrail' },

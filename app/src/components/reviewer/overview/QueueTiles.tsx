@@ -18,10 +18,12 @@ const TILES: { queue: WorkQueue; icon: IconName; tone: Tone }[] = [
   { queue: 'applications', icon: 'document-text', tone: 'purple' },
   { queue: 'disbursement', icon: 'cash', tone: 'good' },
   { queue: 'overdue', icon: 'alert-circle', tone: 'waiting' },
+  { queue: 'transfers', icon: 'swap-horizontal', tone: 'info' },
 ];
 
 function openQueue(queue: WorkQueue): void {
   if (queue === 'verifications') openScreen('VerificationQueue');
+  else if (queue === 'transfers') openScreen('TransferOperations');
   else openScreen('LoanQueue', { queue });
 }
 
@@ -29,7 +31,7 @@ export function QueueTiles({ summaries }: { summaries: QueueSummaries }): ReactN
   const palette = usePalette();
   const { t } = useTranslation('review');
   const { formatNumber } = useFormat();
-  const flexBasis = useIsConsole() ? '20%' : '40%';
+  const flexBasis = useIsConsole() ? '16%' : '40%';
   return (
     <Row wraps align="stretch">
       {TILES.map(({ queue, icon, tone }) => {

@@ -21,7 +21,8 @@ function selectReviewedTransfers({
     .select('accounts.holderName as senderName');
 }
 
-function matchUnresolved({ clock }: DatabaseContext): RawBuilder<SqlBool> {
+/** True for a row of `transfers` that is in the reviewers' queue. */
+export function matchUnresolvedTransfer({ clock }: DatabaseContext): RawBuilder<SqlBool> {
   const startedBefore = addMilliseconds(clock.getNow(), -UNRESOLVED_AFTER_MS);
   return sql<SqlBool>`status = 'processing' AND effective_at <= ${startedBefore}`;
 }
@@ -37,7 +38,7 @@ export function listTransferQueue(
   context: DatabaseContext,
   query: SearchQuery,
 ): Promise<Page<ReviewedTransfer>> {
-  const condition = query.search ? matchIdentifier(query.search) : matchUnresolved(context);
+  const condition = query.search ? matchIdentifier(query.search) : matchUnresolvedTransfer(context);
   return fetchPage(selectReviewedTransfers(context).where(condition), query, {
     columns: ['transfers.effectiveAt', 'transfers.id'],
     direction: query.search ? 'desc' : 'asc',
@@ -51,16 +52,6 @@ export async function getReviewedTransfer(
   return requireFound(
     await selectReviewedTransfers(context).where('transfers.id', '=', id).executeTakeFirst(),
   );
-}
-
-export async function countUnresolvedTransfers(context: DatabaseContext): Promise<number> {
-  const { db } = context;
-  const { count } = await db
-    .selectFrom('transfers')
-    .select(db.fn.countAll<number>().as('count'))
-    .where(matchUnresolved(context))
-    .executeTakeFirstOrThrow();
-  return count;
 }
 
 /** Totals the transfers that wait on the operator, by cause. */
