@@ -1,6 +1,7 @@
 import { notificationRoutes } from '@bekal/core/notifications/routes';
 import { paymentLinkRoutes } from '@bekal/core/payment-links/routes';
 import { openCheckout, payLink } from '@bekal/dev/scenarios/payment-links';
+import { createUser } from '@bekal/dev/scenarios/users';
 import { expect, test } from 'vitest';
 import { getLink as getLinkRecord } from '../src/features/payment-links/queries';
 import { formatSnapAmount } from '../src/gateways/bank/amounts';
@@ -137,6 +138,21 @@ test('a transfer that reaches a cancelled link is credited and flagged', async (
     payments: [{ flag: 'after_cancellation' }],
   });
   expect(await owner.getBalance()).toBe(500_000);
+});
+
+test('reviewers are alerted once to each payment that the bank refunds', async () => {
+  const reviewer = await createUser(environment, { role: 'reviewer' });
+  for (const amount of [200_000, 300_000]) {
+    const { link } = await createOwnerWithLink(environment, { amount });
+    const reference = await openCheckout(environment, link.id, 'credit_card');
+    for (const outcome of ['paid', 'refunded', 'refunded'])
+      await bank.sendCheckoutNotice(reference, outcome);
+  }
+  const { items } = await reviewer.callRoute(notificationRoutes.listInbox);
+  expect(items.map(({ body }) => body)).toEqual([
+    expect.stringContaining('returned Rp\u00a0300,000 to the payer of INV-0001'),
+    expect.stringContaining('returned Rp\u00a0200,000 to the payer of INV-0001'),
+  ]);
 });
 
 test('an unsigned paid notice credits nothing', async () => {

@@ -7,12 +7,13 @@ import type { BankContext, NoticeResponse } from './bank-context';
 import { renderCheckoutPage } from './checkout-page';
 import { BANK_VARIABLES } from './credentials';
 
-export const CHECKOUT_OUTCOMES = ['paid', 'pending', 'expired', 'failed'] as const;
+export const CHECKOUT_OUTCOMES = ['paid', 'pending', 'expired', 'failed', 'refunded'] as const;
 type CheckoutOutcome = (typeof CHECKOUT_OUTCOMES)[number];
 
 const STATUS_CODES: Record<CheckoutOutcome, string> = {
   paid: '00',
   pending: '03',
+  refunded: '04',
   expired: '05',
   failed: '06',
 };
@@ -76,6 +77,8 @@ async function sendCheckoutNotice(
   const order = await getOrder(bank, reference);
   const { amount = order.amount, bankReference = `collection-${reference}` } = overrides;
   if (outcome === 'paid') await bank.operatorAccount.recordMovement(bankReference, amount);
+  if (outcome === 'refunded')
+    await bank.operatorAccount.recordMovement(`refund:${bankReference}`, -amount);
   return bank.sendNotice(order.payMethod === 'QRIS' ? 'qr/qr-mpm-notify' : 'debit/notify', {
     originalPartnerReferenceNo: reference,
     originalReferenceNo: bankReference,

@@ -5,26 +5,9 @@ import { findLedgerViolations, type LedgerCheck } from '../../ledger/checks';
 import { getToday } from '../../platform/clock';
 import type { DataContext } from '../../platform/context';
 import { runInTransaction } from '../../platform/database/transaction';
-import { notifyUsers, type NotificationTemplate } from '../notifications/notify';
-import { listReviewerIds } from '../users/users';
-
-declare module '../../platform/database/tables' {
-  interface Tables {
-    ledgerCheckRuns: { date: CalendarDate; violationCount: number };
-  }
-}
+import { alertReviewers } from '../treasury/alerts';
 
 const CHECK_LOCK_ID = 20_270_002;
-
-const FAILURE_NOTIFICATION: NotificationTemplate = {
-  topic: 'account',
-  sendsMail: true,
-  title: { en: 'The nightly ledger check failed', id: 'Pemeriksaan buku besar malam ini gagal' },
-  body: {
-    en: 'Differences found: {{violationCount}}. Ask the operator to run the ledger check for the details.',
-    id: 'Selisih yang ditemukan: {{violationCount}}. Minta penyelenggara menjalankan pemeriksaan buku besar untuk rinciannya.',
-  },
-};
 
 async function findUncheckedDates({ db, clock }: DataContext): Promise<{ id: CalendarDate }[]> {
   const today = getToday(clock);
@@ -58,12 +41,7 @@ function runNightlyCheck(
     if (violations.length === 0) return;
 
     context.logger.error({ violations }, 'ledger check failed');
-    const reviewerIds = await listReviewerIds(transaction);
-    await notifyUsers(
-      transaction,
-      FAILURE_NOTIFICATION,
-      reviewerIds.map((userId) => ({ userId, figures, target: { type: 'operations', id: null } })),
-    );
+    await alertReviewers(transaction, 'ledger_check_failed', figures);
   });
 }
 

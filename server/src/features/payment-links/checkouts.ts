@@ -18,12 +18,13 @@ import {
   type CheckoutNotice,
 } from '../../gateways/bank/collections';
 import { requireBank } from '../../gateways/gateways';
-import type { DataContext } from '../../platform/context';
+import type { DataContext, TransactionContext } from '../../platform/context';
 import { runInTransaction } from '../../platform/database/transaction';
 import { enforceRateLimit, type RateLimit } from '../../platform/rate-limit';
 import { RefusalError, throwIfRefused } from '../../platform/refusal-error';
-import { recordLinkPayment } from './payments';
-import type { LinkRecord } from './queries';
+import { alertReviewers } from '../treasury/alerts';
+import { recordLinkPayment, type ReceivedPayment } from './payments';
+import { getLink, type LinkRecord } from './queries';
 import type { CheckoutRow } from './tables';
 
 /** What a customer can choose on the pay page. */
@@ -113,6 +114,17 @@ export async function startCheckout(
   return payload;
 }
 
+/** The owner may have spent the credit, so a reviewer decides how the refund is recovered. */
+async function reportRefund(
+  context: TransactionContext,
+  linkId: string,
+  { bankReference, amount }: ReceivedPayment,
+): Promise<void> {
+  const { invoiceNo, businessName } = await getLink(context, linkId);
+  const figures = { invoiceNo, businessName, bankReference, amount };
+  await alertReviewers(context, 'link_payment_refunded', figures, bankReference);
+}
+
 /** Only a `paid` notice changes the link, so the order of notices does not matter. */
 export async function handleCheckoutNotice(
   context: DataContext,
@@ -124,19 +136,15 @@ export async function handleCheckoutNotice(
     .where('reference', '=', reference)
     .executeTakeFirst();
   if (!checkout) return false;
-  if (outcome === 'paid') {
-    const payment = {
-      method: getChannelMethod(checkout.channel),
-      bankReference,
-      amount: amount ?? checkout.amount,
-    };
-    await runInTransaction(context, (transaction) =>
-      recordLinkPayment(transaction, checkout.linkId, payment),
-    );
-  }
-  if (outcome === 'refunded') {
-    context.logger.warn({ linkId: checkout.linkId, bankReference }, 'bank refunded a link payment');
-  }
+  const payment = {
+    method: getChannelMethod(checkout.channel),
+    bankReference,
+    amount: amount ?? checkout.amount,
+  };
+  await runInTransaction(context, async (transaction) => {
+    if (outcome === 'paid') await recordLinkPayment(transaction, checkout.linkId, payment);
+    if (outcome === 'refunded') await reportRefund(transaction, checkout.linkId, payment);
+  });
   if (outcome !== 'pending')
     await updateCheckout(context, reference, { expiresAt: context.clock.getNow() });
   return true;

@@ -10,7 +10,7 @@ import { lockLink, settleLink } from './lifecycle';
 import { flaggedPaymentNotifications, linkNotifications, notifyLinkOwner } from './notifications';
 import type { LinkRecord } from './queries';
 
-interface ReceivedPayment {
+export interface ReceivedPayment {
   method: PaymentMethod;
   bankReference: string;
   amount: Rupiah;

@@ -26,17 +26,32 @@ const ALERTS = {
       id: 'Saldo bank berselisih {{difference, rupiah}} dari buku besar.',
     },
   },
+  link_payment_refunded: {
+    title: { en: 'The bank refunded a link payment', id: 'Bank mengembalikan pembayaran tautan' },
+    body: {
+      en: 'The bank returned {{amount, rupiah}} to the payer of {{invoiceNo}} from {{businessName}} (bank reference {{bankReference}}). Nothing was taken from the business, so the operator must settle this with it.',
+      id: 'Bank mengembalikan {{amount, rupiah}} kepada pembayar {{invoiceNo}} dari {{businessName}} (referensi bank {{bankReference}}). Saldo usaha itu tidak dipotong, jadi penyelenggara perlu menyelesaikannya dengan usaha tersebut.',
+    },
+  },
+  ledger_check_failed: {
+    title: { en: 'The nightly ledger check failed', id: 'Pemeriksaan buku besar malam ini gagal' },
+    body: {
+      en: 'Differences found: {{violationCount}}. Ask the operator to run the ledger check for the details.',
+      id: 'Selisih yang ditemukan: {{violationCount}}. Minta penyelenggara menjalankan pemeriksaan buku besar untuk rinciannya.',
+    },
+  },
 } satisfies Record<string, { title: LocalizedText; body: LocalizedText }>;
 
-/** Notifies and mails every reviewer, at most once a day for each `name`. */
+/** Notifies and mails every reviewer, at most once a day for each `name` and `subjectKey`. */
 export async function alertReviewers(
   context: TransactionContext,
   name: keyof typeof ALERTS,
   figures?: Figures,
+  subjectKey?: string,
 ): Promise<void> {
   const insertedAlert = await context.db
     .insertInto('operationsAlerts')
-    .values({ name, date: getToday(context.clock) })
+    .values({ name: subjectKey ? `${name}:${subjectKey}` : name, date: getToday(context.clock) })
     .onConflict((conflict) => conflict.doNothing())
     .returning('name')
     .executeTakeFirst();
