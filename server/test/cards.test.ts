@@ -50,6 +50,15 @@ test('concurrent requests with one requestId create one card', async () => {
   expect((await owner.callRoute(cardRoutes.listCards)).cardCount).toBe(1);
 });
 
+test('a requestId resent with another label is refused', async () => {
+  const owner = await createUser(environment, { role: 'business' });
+  const requestId = randomUUID();
+  await createCard(owner, { requestId, label: 'Ads' });
+  await expect(createCard(owner, { requestId, label: 'Fuel' })).rejects.toThrow(
+    'card_already_created',
+  );
+});
+
 test('a card above the count limit is refused', async () => {
   const owner = await createUser(environment, { role: 'business' });
   await Promise.all(Array.from({ length: MAX_CARD_COUNT }, () => createCard(owner)));

@@ -52,6 +52,14 @@ test('concurrent requests with one requestId create one link', async () => {
   expect(second.id).toBe(first.id);
 });
 
+test('a requestId resent with another amount is refused', async () => {
+  const requestId = randomUUID();
+  await createPaymentLink(environment, sharedOwner, { requestId, amount: 500_000 });
+  await expect(
+    createPaymentLink(environment, sharedOwner, { requestId, amount: 600_000 }),
+  ).rejects.toThrow('link_already_created');
+});
+
 test("concurrently created links get a business's consecutive invoice numbers", async () => {
   const owner = await createUser(environment, { role: 'business' });
   const links = await Promise.all([1, 2, 3].map(() => createPaymentLink(environment, owner)));

@@ -7,6 +7,11 @@ export const cardRefusals = {
     en: 'Virtual cards are not available yet.',
     id: 'Kartu virtual belum tersedia.',
   },
+  card_already_created: {
+    status: 409,
+    en: 'Your earlier request already created the card “{{label}}”. Find it in Cards, or submit again to add this one.',
+    id: 'Permintaan Anda sebelumnya sudah membuat kartu “{{label}}”. Lihat di Kartu, atau kirim lagi untuk menambah kartu ini.',
+  },
   card_count_exceeded: {
     figures: { maxCardCount: MAX_CARD_COUNT },
     en: 'You can have up to {{maxCardCount}} cards. Delete one that you no longer use.',

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { ACCESS } from '../api/access';
+import { requestIdSchema } from '../api/request-id';
 import type { Routes } from '../api/route';
 import {
   amountSchema,
   createPageSchema,
   createTextSchema,
   idParamsSchema,
-  idSchema,
   pageQuerySchema,
 } from '../api/schemas';
 import { MAX_CARD_LABEL_LENGTH } from './limits';
@@ -19,8 +19,7 @@ import {
 } from './schemas';
 
 const newCardSchema = z.object({
-  /** A client-generated UUID. Resending it after a timeout returns the first card. */
-  requestId: idSchema.optional(),
+  requestId: requestIdSchema,
   label: createTextSchema(MAX_CARD_LABEL_LENGTH),
   purpose: z.enum(CARD_PURPOSES),
 });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { requestIdSchema } from '../api/request-id';
 import {
   amountSchema,
   createTextSchema,
@@ -48,8 +49,7 @@ export type SimulationInput = z.output<typeof simulationInputSchema>;
 export const applicationInputSchema = loanRequestSchema
   .extend({
     product: z.enum(['cash', 'invoice']),
-    /** A client-generated UUID. Resending the same answers with it returns the first application. */
-    requestId: idSchema.optional(),
+    requestId: requestIdSchema,
     purpose: createTextSchema(200),
     docs: z.array(idSchema).min(1, refuseWith('statement_required')).max(MAX_LOAN_DOCUMENTS),
     invoiceNo: createTextSchema(60).optional(),

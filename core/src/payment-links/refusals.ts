@@ -23,6 +23,11 @@ export const paymentLinkRefusals = {
     en: 'The end date cannot be before the first due date.',
     id: 'Tanggal akhir tidak boleh sebelum jatuh tempo pertama.',
   },
+  link_already_created: {
+    status: 409,
+    en: 'Your earlier request already created {{invoiceNo}} for {{amount, rupiah}}. Find it in Payment links, or submit again to add this one.',
+    id: 'Permintaan Anda sebelumnya sudah membuat {{invoiceNo}} senilai {{amount, rupiah}}. Lihat di Tautan pembayaran, atau kirim lagi untuk menambah tautan ini.',
+  },
   link_not_open: {
     status: 409,
     en: 'This payment link is no longer open.',

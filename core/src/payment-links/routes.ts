@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { ACCESS } from '../api/access';
+import { requestIdSchema } from '../api/request-id';
 import type { Routes } from '../api/route';
 import {
   amountSchema,
@@ -8,7 +9,6 @@ import {
   dateSchema,
   emailSchema,
   idParamsSchema,
-  idSchema,
   pageQuerySchema,
   rupiahSchema,
 } from '../api/schemas';
@@ -23,8 +23,7 @@ import { LINK_STATUSES } from './status';
 
 const newLinkSchema = z
   .object({
-    /** A client-generated UUID. Resending it after a timeout returns the first link. */
-    requestId: idSchema.optional(),
+    requestId: requestIdSchema,
     amount: amountSchema.min(MIN_LINK_AMOUNT, refuseWith('link_amount_too_small')),
     description: createTextSchema(MAX_LINK_DESCRIPTION_LENGTH),
     customerName: createTextSchema(100),

@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import { isSameRequest } from '@bekal/core/api/request-id';
 import { CARD_VALIDITY_MONTHS, MAX_CARD_COUNT } from '@bekal/core/cards/limits';
 import type { NewCardInput } from '@bekal/core/cards/routes';
 import type { CardCredentials } from '@bekal/core/cards/schemas';
@@ -74,11 +75,15 @@ export async function issueCard(
   await lockBusiness(context, ownerId);
   const existingCard = await context.db
     .selectFrom('cards')
-    .select('id')
+    .select(['id', 'label', 'purpose'])
     .where('ownerId', '=', ownerId)
     .where('requestId', '=', requestId)
     .executeTakeFirst();
-  if (existingCard) return getOwnCard(context, ownerId, existingCard.id);
+  if (existingCard) {
+    if (!isSameRequest(existingCard, { label, purpose }, ['label', 'purpose']))
+      throw new RefusalError('card_already_created', { label: existingCard.label });
+    return getOwnCard(context, ownerId, existingCard.id);
+  }
 
   const { cardCount } = await getCardTotals(context, ownerId);
   if (cardCount >= MAX_CARD_COUNT) throw new RefusalError('card_count_exceeded');

@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { isSameRequest } from '@bekal/core/api/request-id';
 import type { CalendarDate } from '@bekal/core/dates/calendar';
 import { getOccurrenceDate } from '@bekal/core/dates/recurrence';
 import { PAYMENT_METHODS } from '@bekal/core/payment-links/methods';
@@ -22,6 +23,16 @@ type Occurrence = Pick<
 >;
 
 const TOKEN_BYTES = 16;
+const INPUT_FIELDS = [
+  'amount',
+  'description',
+  'customerName',
+  'customerEmail',
+  'methods',
+  'dueDate',
+  'recurrence',
+  'endDate',
+] as const;
 
 function findSuccessorDueDate({
   firstDueDate,
@@ -63,6 +74,11 @@ export async function createLink(
   { requestId = generateId(), ...input }: NewLinkInput,
 ): Promise<LinkRecord> {
   if (!context.settings.bank) throw new RefusalError('links_not_configured');
+  const details = {
+    ...input,
+    methods: PAYMENT_METHODS.filter((method) => input.methods.includes(method)),
+    endDate: input.recurrence === 'none' ? null : (input.endDate ?? null),
+  };
   await lockBusiness(context, ownerId);
   const existingLink = await context.db
     .selectFrom('paymentLinks')
@@ -70,18 +86,24 @@ export async function createLink(
     .where('ownerId', '=', ownerId)
     .where('requestId', '=', requestId)
     .executeTakeFirst();
-  if (existingLink) return getLink(context, existingLink.id);
+  if (existingLink) {
+    const link = await getLink(context, existingLink.id);
+    if (!isSameRequest(link, details, INPUT_FIELDS))
+      throw new RefusalError('link_already_created', {
+        invoiceNo: link.invoiceNo,
+        amount: link.amount,
+      });
+    return link;
+  }
 
   throwIfRefused(checkLinkDueDate(input.dueDate, getToday(context.clock)));
   return insertLink(context, {
-    ...input,
+    ...details,
     ownerId,
     requestId,
-    methods: PAYMENT_METHODS.filter((method) => input.methods.includes(method)),
     seriesId: generateId(),
     occurrenceIndex: 0,
     firstDueDate: input.dueDate,
-    endDate: input.recurrence === 'none' ? null : (input.endDate ?? null),
   });
 }
 

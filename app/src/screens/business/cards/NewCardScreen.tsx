@@ -8,6 +8,7 @@ import { v4 as generateUuid } from 'uuid';
 import { PURPOSE_APPEARANCE } from '@/components/cards/appearance';
 import { CardPreview } from '@/components/cards/CardFace';
 import { FormTextField } from '@/components/form/FormTextField';
+import { renewUsedRequestId } from '@/components/form/request-id';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { ChoiceCards } from '@/components/ui/ChoiceCards';
@@ -19,7 +20,7 @@ import { showConfirmation } from '@/services/toast';
 
 export function NewCardScreen(): ReactNode {
   const { t } = useTranslation('cards');
-  const { control, handleSubmit, clearDraft, showServerError } = useSchemaForm(
+  const { control, handleSubmit, setValue, clearDraft, showServerError } = useSchemaForm(
     cardRoutes.createCard.body,
     {
       defaultValues: { requestId: generateUuid(), label: '', purpose: 'operations' },
@@ -29,7 +30,10 @@ export function NewCardScreen(): ReactNode {
   const label = useWatch({ control, name: 'label' });
   const purposeField = useController({ control, name: 'purpose' }).field;
   const creation = useApiAction(cardRoutes.createCard, {
-    onError: showServerError,
+    onError(error) {
+      renewUsedRequestId(error, setValue);
+      showServerError(error);
+    },
     onSuccess({ id }) {
       clearDraft();
       showConfirmation(t('form.done'));

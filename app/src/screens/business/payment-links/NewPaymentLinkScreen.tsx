@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
+import { renewUsedRequestId } from '@/components/form/request-id';
 import { Screen } from '@/components/layout/Screen';
 import { getLinkDraftKey } from '@/components/payment-links/link-draft';
 import {
@@ -29,7 +30,7 @@ const UNFOCUSABLE_FIELDS = ['dueDate', 'endDate', 'methods'] as const;
 
 export function NewPaymentLinkScreen({ params }: ScreenProps<'NewPaymentLink'>): ReactNode {
   const { t } = useTranslation('paymentLinks');
-  const { control, handleSubmit, clearDraft, showServerError } = useSchemaForm(
+  const { control, handleSubmit, setValue, clearDraft, showServerError } = useSchemaForm(
     paymentLinkRoutes.createPaymentLink.body,
     {
       defaultValues: {
@@ -44,7 +45,10 @@ export function NewPaymentLinkScreen({ params }: ScreenProps<'NewPaymentLink'>):
   );
   const { errors } = useFormState({ control });
   const creation = useApiAction(paymentLinkRoutes.createPaymentLink, {
-    onError: showServerError,
+    onError(error) {
+      renewUsedRequestId(error, setValue);
+      showServerError(error);
+    },
     onSuccess({ id }) {
       clearDraft();
       showConfirmation(t('form.done'));

@@ -1,3 +1,4 @@
+import { isSameRequest } from '@bekal/core/api/request-id';
 import { INVOICE_FIELDS, type ApplicationInput } from '@bekal/core/loans/inputs';
 import { checkApplicationDocuments, checkInvoiceDue, isFastTrack } from '@bekal/core/loans/rules';
 import {
@@ -99,7 +100,7 @@ async function attachDocuments(
 /** A `requestId` that is resent with edited answers must not pass for the edited application. */
 function requireSameAnswers(loan: LoanRow, input: ApplicationInput): LoanRow {
   const fields = [...ANSWER_FIELDS, ...(loan.product === 'invoice' ? INVOICE_FIELDS : [])];
-  if (fields.some((field) => loan[field] !== input[field]))
+  if (!isSameRequest(loan, input, fields))
     throw new RefusalError('application_already_submitted', { amount: loan.amount });
   return loan;
 }

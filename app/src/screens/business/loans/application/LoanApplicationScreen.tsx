@@ -4,7 +4,7 @@ import { loanRoutes } from '@bekal/core/loans/routes';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { v4 as generateUuid } from 'uuid';
+import { renewUsedRequestId } from '@/components/form/request-id';
 import { Screen } from '@/components/layout/Screen';
 import { PRODUCT_APPEARANCE } from '@/components/loans/appearance';
 import { Button } from '@/components/ui/Button';
@@ -13,7 +13,6 @@ import { StepPills } from '@/components/ui/StepPills';
 import { useApiAction } from '@/hooks/use-api-action';
 import { useFormSteps, type FormStep } from '@/hooks/use-form-steps';
 import { replaceScreen } from '@/navigation/actions';
-import { findRefusal } from '@/services/api/problem';
 import { clearApplication } from '@/services/loan-application';
 import { showConfirmation } from '@/services/toast';
 import { DocumentsStep } from './DocumentsStep';
@@ -64,8 +63,7 @@ function SubmitButton({ form, onInvalid, onError }: SubmitButtonProps): ReactNod
   const { t } = useTranslation('borrowing');
   const submission = useApiAction(loanRoutes.applyForLoan, {
     onError(error) {
-      if (findRefusal(error)?.code === 'application_already_submitted')
-        form.setValue('requestId', generateUuid());
+      renewUsedRequestId(error, form.setValue);
       onError(error);
     },
     onSuccess({ id }) {
