@@ -11,6 +11,7 @@ interface ConfirmationOptions {
   quote: GoldQuote | undefined;
   /** The price per gram that the amount step showed. */
   estimatedPrice: Rupiah;
+  draftKey: string;
   onTraded: (trade: GoldTrade) => void;
 }
 
@@ -30,6 +31,7 @@ export function useTradeConfirmation({
   order,
   quote,
   estimatedPrice,
+  draftKey,
   onTraded,
 }: ConfirmationOptions): TradeConfirmation {
   const [acceptedPrice, setAcceptedPrice] = useState(estimatedPrice);
@@ -38,6 +40,7 @@ export function useTradeConfirmation({
   const hasPriceMoved = quotedPrice !== acceptedPrice;
   const tradeGold = useMoneyAction(goldRoutes.tradeGold, {
     target: { type: 'gold', id: null },
+    draftKey,
     onSuccess: onTraded,
     onRefusal({ code }) {
       const isExpired = code === 'gold_quote_expired';

@@ -20,6 +20,7 @@ import { useMoneyAction } from '@/hooks/use-money-action';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { replaceScreen } from '@/navigation/actions';
 
+const DRAFT_KEY = 'advance-request';
 const SUGGESTED_AMOUNTS = [500_000, 1_000_000];
 
 interface RequestFormProps {
@@ -42,23 +43,18 @@ function useAmountPresets(availableAmount: Rupiah): ChoiceOption<Rupiah>[] | und
 function RequestForm({ businessName, availableAmount, onRequested }: RequestFormProps): ReactNode {
   const { t } = useTranslation(['advances', 'common']);
   const presets = useAmountPresets(availableAmount);
-  const { control, handleSubmit, clearDraft } = useSchemaForm(
-    employmentRoutes.requestAdvance.body,
-    {
-      defaultValues: { note: '' },
-      draftKey: 'advance-request',
-      validatesWhileTyping: true,
-      checkRules: ({ amount }) => [
-        typeof amount === 'number' ? checkAdvanceAmount(amount, availableAmount) : null,
-      ],
-    },
-  );
+  const { control, handleSubmit } = useSchemaForm(employmentRoutes.requestAdvance.body, {
+    defaultValues: { note: '' },
+    draftKey: DRAFT_KEY,
+    validatesWhileTyping: true,
+    checkRules: ({ amount }) => [
+      typeof amount === 'number' ? checkAdvanceAmount(amount, availableAmount) : null,
+    ],
+  });
   const requestAdvance = useMoneyAction(employmentRoutes.requestAdvance, {
     target: { type: 'advance', id: null },
-    onSuccess(advance) {
-      clearDraft();
-      onRequested(advance);
-    },
+    draftKey: DRAFT_KEY,
+    onSuccess: onRequested,
   });
   const amount = useWatch({ control, name: 'amount' });
   const isAmountValid = typeof amount === 'number' && !checkAdvanceAmount(amount, availableAmount);

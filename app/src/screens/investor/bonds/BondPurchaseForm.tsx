@@ -91,9 +91,10 @@ export function BondPurchaseForm({ offering, onPlaced }: BondPurchaseFormProps):
   const { t } = useTranslation(['bonds', 'common']);
   const account = useAccount().data;
   const { series, closes } = offering;
+  const draftKey = `bond-order-${offering.id}`;
   const form = useSchemaForm(bondRoutes.placeBondOrder.body, {
     defaultValues: { offeringId: offering.id },
-    draftKey: `bond-order-${offering.id}`,
+    draftKey,
     checkRules: (values) => [
       typeof values.amount === 'number' ? checkBondOrderAmount(values.amount, offering) : null,
     ],
@@ -101,10 +102,8 @@ export function BondPurchaseForm({ offering, onPlaced }: BondPurchaseFormProps):
   const steps = useFormSteps(form, STEPS);
   const placeOrder = useMoneyAction(bondRoutes.placeBondOrder, {
     target: { type: 'bond_order', id: null },
-    onSuccess(order) {
-      form.clearDraft();
-      onPlaced(order);
-    },
+    draftKey,
+    onSuccess: onPlaced,
   });
   const typedAmount = useWatch({ control: form.control, name: 'amount' });
   const amount = typeof typedAmount === 'number' ? typedAmount : 0;

@@ -41,9 +41,10 @@ export function GoldTradeForm({ side, prices, holding }: GoldTradeFormProps): Re
   const { t } = useTranslation(['gold', 'common']);
   const { queryClient } = useServices();
   const [sellsAll, setSellsAll] = useState(false);
+  const draftKey = `gold-${side}`;
   const form = useSchemaForm(goldOrderSchema, {
     defaultValues: { side },
-    draftKey: `gold-${side}`,
+    draftKey,
     checkRules: ({ idr }) => [
       typeof idr === 'number' ? checkGoldOrder({ side, idr }, prices, holding) : null,
     ],
@@ -64,7 +65,6 @@ export function GoldTradeForm({ side, prices, holding }: GoldTradeFormProps): Re
 
   function showReceipt(trade: GoldTrade): void {
     const params = { id: trade.id };
-    form.clearDraft();
     storeResponse(queryClient, goldRoutes.getGoldTrade, { params }, trade);
     replaceScreen('GoldReceipt', params);
   }
@@ -78,6 +78,7 @@ export function GoldTradeForm({ side, prices, holding }: GoldTradeFormProps): Re
         order={sellsAll ? { side, sellAll: true } : typedOrder}
         holding={holding}
         estimatedPrice={getPricePerGram(side, prices)}
+        draftKey={draftKey}
         stepPills={stepPills}
         onBack={steps.goToPreviousStep}
         onTraded={showReceipt}

@@ -27,6 +27,7 @@ interface GoldTradeReviewProps {
   order: GoldOrder;
   holding: GoldHolding;
   estimatedPrice: Rupiah;
+  draftKey: string;
   stepPills: ReactNode;
   onBack: () => void;
   onTraded: (trade: GoldTrade) => void;
