@@ -30,7 +30,7 @@ export interface ApiResponse {
   body: unknown;
 }
 
-export class ApiRefusalError extends Error {
+class ApiRefusalError extends Error {
   constructor(
     route: Route,
     readonly refusal: RefusalBody,

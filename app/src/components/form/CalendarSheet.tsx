@@ -1,10 +1,10 @@
 import {
   addDays,
-  convertToJakartaTime,
   getJakartaMonth,
   type CalendarDate,
   type CalendarMonth,
 } from '@bekal/core/dates/calendar';
+import moment from 'moment';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { MonthStepper } from '@/components/ui/MonthStepper';
@@ -31,9 +31,9 @@ const WEEK_COUNT = 6;
 
 /** Returns six weeks of dates, from the Monday on or before the first of `month`. */
 function listGridDates(month: CalendarMonth): CalendarDate[] {
-  const leadingDayCount = convertToJakartaTime(month).isoWeekday() - 1;
+  const firstDate = moment.utc(month).startOf('isoWeek').format(moment.HTML5_FMT.DATE);
   return Array.from({ length: WEEK_COUNT * DAYS_PER_WEEK }, (_cell, index) =>
-    addDays(`${month}-01`, index - leadingDayCount),
+    addDays(firstDate, index),
   );
 }
 
@@ -94,7 +94,7 @@ function MonthGrid({
             maxFontSizeMultiplier={1.2}
             style={styles.weekday}
           >
-            {convertToJakartaTime(date).locale(language).format('ddd')}
+            {moment.utc(date).locale(language).format('ddd')}
           </Text>
         ))}
         {dates.map(renderDay)}
