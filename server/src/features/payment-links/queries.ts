@@ -1,5 +1,4 @@
 import type { Page } from '@bekal/core/api/schemas';
-import type { CalendarDate } from '@bekal/core/dates/calendar';
 import type { LinkListQuery } from '@bekal/core/payment-links/routes';
 import type { PaymentLink, PaymentLinkDetail } from '@bekal/core/payment-links/schemas';
 import type { SelectQueryBuilder } from 'kysely';
@@ -16,7 +15,6 @@ export type LinkRecord = PaymentLinkRow & PaymentLink;
 type LinkWithBusiness = PaymentLinkRow & { businessName: string };
 
 const MAX_LISTED_PAYMENTS = 50;
-const MAX_LISTED_DUE_LINKS = 500;
 
 function selectLinks({
   db,
@@ -74,22 +72,6 @@ export async function listLinks(
     { columns: ['invoiceSequence'], direction: 'desc' },
   );
   return mapPage(page, (link) => deriveLinkFields(context, link));
-}
-
-/** Lists the open links that are due from today through `lastDate`, soonest first. */
-export async function listOpenLinksDueBy(
-  context: DataContext,
-  ownerId: string,
-  lastDate: CalendarDate,
-): Promise<PaymentLink[]> {
-  const links = await selectLinks(context)
-    .where('paymentLinks.ownerId', '=', ownerId)
-    .where('status', '=', 'open')
-    .where((where) => where.between('dueDate', getToday(context.clock), lastDate))
-    .orderBy('dueDate')
-    .limit(MAX_LISTED_DUE_LINKS)
-    .execute();
-  return links.map((link) => deriveLinkFields(context, link));
 }
 
 export async function loadLinkDetail(

@@ -15,7 +15,7 @@ import { isUniqueViolation } from '../../../platform/database/errors';
 import { generateId } from '../../../platform/ids';
 import { RefusalError, throwIfRefused } from '../../../platform/refusal-error';
 import { getOwnedDocuments } from '../../documents/storage';
-import { scoreApplication } from '../../score/application-score';
+import { recordScore } from '../../score/scoring';
 import { getBusinessByOwner, lockBusiness } from '../../users/users';
 import type { LoanRow } from '../tables';
 
@@ -47,7 +47,7 @@ export async function createLoan(
 ): Promise<LoanRow> {
   const now = context.clock.getNow();
   const business = await getBusinessByOwner(context, newLoan.borrowerId);
-  const score = await scoreApplication(context, business);
+  const score = await recordScore(context, business, 'application');
   await openLedgerAccount(context, { id: newLoan.id, kind: 'loan', ownerId: null });
   return context.db
     .insertInto('loans')
