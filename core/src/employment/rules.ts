@@ -1,6 +1,11 @@
 import { SALARY_ADVANCE_TENOR } from '../loans/limits';
 import { checkApplicationAmount, roundDownToFundingUnit } from '../loans/rules';
-import { resolveTerms, simulateLoan, type LoanTerms } from '../loans/simulation';
+import {
+  calculateDisbursement,
+  resolveTerms,
+  simulateLoan,
+  type LoanTerms,
+} from '../loans/simulation';
 import { calculatePercentage, roundToRupiah, type Rupiah } from '../money/rupiah';
 import type { Refusal } from '../refusals/refusal';
 import { MAX_ADVANCE_RATE } from './limits';
@@ -25,13 +30,12 @@ export function quoteAdvance(
   amount: Rupiah,
   terms: LoanTerms = resolveTerms({ product: 'salary', amount }),
 ): AdvanceQuote {
-  const simulation = simulateLoan({ ...terms, amount, tenor: SALARY_ADVANCE_TENOR });
-  const netAmount = roundToRupiah(simulation.netReceived);
+  const parameters = { ...terms, amount, tenor: SALARY_ADVANCE_TENOR };
+  const simulation = simulateLoan(parameters);
   return {
     amount,
     terms,
-    netAmount,
-    originationFee: amount - netAmount - terms.adminFee - terms.insurance,
+    ...calculateDisbursement(parameters),
     totalAmount: roundToRupiah(simulation.total),
     yearlyCost: simulation.yearlyCost,
   };

@@ -1,4 +1,5 @@
-import { addMonths, type CalendarDate } from '../dates/calendar';
+import type { CalendarDate } from '../dates/calendar';
+import { getInstallmentDueDate } from '../loans/simulation';
 import type { DecimalString } from '../money/decimal';
 import { sumRupiah, type Rupiah } from '../money/rupiah';
 import { splitRepayment, type PayoutShare } from './payout-shares';
@@ -57,7 +58,7 @@ export function projectFunding(
     loan: { amount, totalAmount: sumRupiah(installmentAmounts), repaidAmount: 0 },
     installments: installmentAmounts.map((installmentAmount, index) => ({
       no: index + 1,
-      dueDate: addMonths(disbursementDate, index + 1),
+      dueDate: getInstallmentDueDate(disbursementDate, index + 1),
       amount: installmentAmount,
     })),
     stake,

@@ -12,7 +12,13 @@ import {
 import { businessSchema } from '../users/routes';
 import { termsSchema } from './inputs';
 import { loanDetailSchema, loanSummarySchema } from './schemas';
-import { CLOSED_LOAN_STATUSES, OVERDUE_LOAN_STATUSES, type LoanStatus } from './status';
+import {
+  CLOSED_LOAN_STATUSES,
+  CURRENT_LOAN_STATUSES,
+  OVERDUE_LOAN_STATUSES,
+  UNDECIDED_LOAN_STATUSES,
+  type LoanStatus,
+} from './status';
 
 export const LOAN_QUEUES = [
   'applications',
@@ -25,11 +31,11 @@ export const LOAN_QUEUES = [
 export type LoanQueue = (typeof LOAN_QUEUES)[number];
 
 export const LOAN_QUEUE_STATUSES: Record<LoanQueue, readonly LoanStatus[]> = {
-  applications: ['submitted', 'review'],
+  applications: UNDECIDED_LOAN_STATUSES,
   disbursement: ['funded'],
   overdue: OVERDUE_LOAN_STATUSES,
   funding: ['approved', 'listed'],
-  running: ['disbursed', 'repaying'],
+  running: CURRENT_LOAN_STATUSES,
   closed: CLOSED_LOAN_STATUSES,
 };
 

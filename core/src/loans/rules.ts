@@ -24,7 +24,7 @@ interface RequestedAmount {
   invoiceValue?: Rupiah;
 }
 
-export function getMaxInvoiceAdvance(invoiceValue: Rupiah): Rupiah {
+function getMaxInvoiceAdvance(invoiceValue: Rupiah): Rupiah {
   return calculatePercentage(invoiceValue, MAX_INVOICE_ADVANCE_RATE).floor().toNumber();
 }
 

@@ -1,4 +1,5 @@
-import { ExactDecimal, type DecimalString } from '../money/decimal';
+import { addMonths, type CalendarDate } from '../dates/calendar';
+import { ExactDecimal, type Decimal, type DecimalString } from '../money/decimal';
 import { calculatePercentage, roundToRupiah, type Rupiah } from '../money/rupiah';
 import { calculateYearlyRate } from './internal-rate';
 import { MIN_ANNUAL_RATE, MIN_ORIGINATION_RATE, type LoanProduct } from './limits';
@@ -50,6 +51,36 @@ export function resolveTerms(
   };
 }
 
+function calculateNetReceived({
+  amount,
+  originationRate,
+  adminFee,
+  insurance,
+}: LoanParameters): Decimal {
+  return new ExactDecimal(amount)
+    .minus(calculatePercentage(amount, originationRate))
+    .minus(adminFee)
+    .minus(insurance);
+}
+
+/** What a disbursement moves, in whole rupiah. With the admin fee and insurance they sum to `amount`. */
+export function calculateDisbursement(parameters: LoanParameters): {
+  netAmount: Rupiah;
+  originationFee: Rupiah;
+} {
+  const { amount, adminFee, insurance } = parameters;
+  const netAmount = roundToRupiah(calculateNetReceived(parameters));
+  return { netAmount, originationFee: amount - netAmount - adminFee - insurance };
+}
+
+/** `installmentNo` starts at 1. */
+export function getInstallmentDueDate(
+  disbursementDate: CalendarDate,
+  installmentNo: number,
+): CalendarDate {
+  return addMonths(disbursementDate, installmentNo);
+}
+
 /** The last installment absorbs the rounding remainder. */
 function buildInstallmentAmounts(total: Rupiah, installment: Rupiah, tenor: number): Rupiah[] {
   return Array.from({ length: tenor }, (_item, index) =>
@@ -67,10 +98,7 @@ export function simulateLoan(parameters: LoanParameters): LoanSimulation {
   const total = interest.plus(amount);
   const monthlyInstallment = total.dividedBy(tenor);
   const originationFee = calculatePercentage(amount, originationRate);
-  const netReceived = new ExactDecimal(amount)
-    .minus(originationFee)
-    .minus(adminFee)
-    .minus(insurance);
+  const netReceived = calculateNetReceived(parameters);
   const installmentAmounts = buildInstallmentAmounts(
     roundToRupiah(total),
     roundToRupiah(monthlyInstallment),

@@ -47,6 +47,11 @@ export const LOAN_TRANSITIONS: TransitionTable<LoanStatus, LoanAction> = {
   cancelled: {},
 };
 
+export const UNDECIDED_LOAN_STATUSES: readonly LoanStatus[] = ['submitted', 'review'];
+/** The loan's account holds its investors' money. */
+export const FUNDING_LOAN_STATUSES: readonly LoanStatus[] = ['listed', 'funded'];
+/** Disbursed, and neither overdue nor paid. */
+export const CURRENT_LOAN_STATUSES: readonly LoanStatus[] = ['disbursed', 'repaying'];
 /** Applied for, and neither disbursed nor ended. */
 export const PENDING_LOAN_STATUSES: readonly LoanStatus[] = [
   'submitted',

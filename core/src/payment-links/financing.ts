@@ -1,11 +1,10 @@
 import type { CalendarDate } from '../dates/calendar';
 import type { ApplicationInput } from '../loans/inputs';
-import { MAX_LOAN_AMOUNT } from '../loans/limits';
 import {
   checkApplicationAmount,
   checkInvoiceDue,
   checkTerms,
-  getMaxInvoiceAdvance,
+  getMaxAmount,
   roundDownToFundingUnit,
   suggestInvoiceTenor,
 } from '../loans/rules';
@@ -27,7 +26,7 @@ export function buildFinancingRequest(
     clientName: link.customerName,
     invoiceValue,
     invoiceDue: link.dueDate,
-    amount: roundDownToFundingUnit(Math.min(getMaxInvoiceAdvance(invoiceValue), MAX_LOAN_AMOUNT)),
+    amount: roundDownToFundingUnit(getMaxAmount({ product: 'invoice', invoiceValue })),
     tenor: suggestInvoiceTenor(link.dueDate, today),
   };
   const refusal =

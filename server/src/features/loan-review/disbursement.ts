@@ -1,8 +1,11 @@
-import { addDays, addMonths } from '@bekal/core/dates/calendar';
+import { addDays } from '@bekal/core/dates/calendar';
 import { REMINDER_LEAD_DAYS } from '@bekal/core/loans/limits';
 import { checkDisbursement } from '@bekal/core/loans/review-rules';
-import { simulateLoan } from '@bekal/core/loans/simulation';
-import { roundToRupiah, type Rupiah } from '@bekal/core/money/rupiah';
+import {
+  calculateDisbursement,
+  getInstallmentDueDate,
+  simulateLoan,
+} from '@bekal/core/loans/simulation';
 import { OPERATOR_ACCOUNTS } from '../../ledger/accounts';
 import { postJournal, type JournalEntry } from '../../ledger/post-journal';
 import { getToday } from '../../platform/clock';
@@ -12,12 +15,13 @@ import type { LoanRow } from '../loans/tables';
 import { requireNextStatus, transitionLoan } from '../loans/transition';
 import { listOtherOpenLoans } from './queries';
 
-function buildDisbursementEntries(loan: LoanRow, netAmount: Rupiah): JournalEntry[] {
+function buildDisbursementEntries(loan: LoanRow): JournalEntry[] {
+  const { netAmount, originationFee } = calculateDisbursement(loan);
   const entries: JournalEntry[] = [
     { accountId: loan.id, amount: -loan.amount },
     { accountId: loan.borrowerId, amount: netAmount },
     { accountId: OPERATOR_ACCOUNTS.insurance, amount: loan.insurance },
-    { accountId: OPERATOR_ACCOUNTS.fees, amount: loan.amount - netAmount - loan.insurance },
+    { accountId: OPERATOR_ACCOUNTS.fees, amount: originationFee + loan.adminFee },
   ];
   if (loan.beneficiaryId) {
     entries.push(
@@ -38,15 +42,14 @@ export async function disburseLoan(
   const otherOpenLoans = await listOtherOpenLoans(context, loan);
   throwIfRefused(checkDisbursement({ ...loan, otherOpenLoans }, reviewerId, today));
 
-  const { netReceived, schedule } = simulateLoan(loan);
   await postJournal(context, {
     category: 'loan_proceeds',
     referenceId: loan.id,
     counterparty: loan.beneficiaryName,
-    entries: buildDisbursementEntries(loan, roundToRupiah(netReceived)),
+    entries: buildDisbursementEntries(loan),
   });
-  const installments = schedule.map(({ no, amount }) => {
-    const dueDate = addMonths(today, no);
+  const installments = simulateLoan(loan).schedule.map(({ no, amount }) => {
+    const dueDate = getInstallmentDueDate(today, no);
     return {
       loanId: loan.id,
       no,
@@ -57,6 +60,9 @@ export async function disburseLoan(
   });
   await context.db.insertInto('installments').values(installments).execute();
 
-  const changes = { disbursedAt: context.clock.getNow(), nextDueDate: addMonths(today, 1) };
+  const changes = {
+    disbursedAt: context.clock.getNow(),
+    nextDueDate: getInstallmentDueDate(today, 1),
+  };
   return transitionLoan(context, loan, 'disburse', { changes, reviewerId });
 }

@@ -1,13 +1,12 @@
 import { addMilliseconds, DAY_MS } from '@bekal/core/dates/calendar';
 import type { Figures } from '@bekal/core/i18n/language';
-import { simulateLoan } from '@bekal/core/loans/simulation';
+import { calculateDisbursement } from '@bekal/core/loans/simulation';
 import {
   LOAN_STATUS_TIMEOUTS,
   LOAN_TRANSITIONS,
   type LoanAction,
   type LoanStatus,
 } from '@bekal/core/loans/status';
-import { roundToRupiah } from '@bekal/core/money/rupiah';
 import { findNextStatus } from '@bekal/core/status/transitions';
 import type { DatabaseContext, TransactionContext } from '../../platform/context';
 import { enqueueJobs } from '../../platform/jobs/job';
@@ -60,7 +59,7 @@ async function notifyBorrowerAndBeneficiary(
 ): Promise<void> {
   const figures: Figures = {
     amount: loan.amount,
-    netAmount: roundToRupiah(simulateLoan(loan).netReceived),
+    netAmount: calculateDisbursement(loan).netAmount,
     remainingAmount: loan.totalAmount - loan.repaidAmount,
     reason: loan.reason ?? '',
     expiresAt: loan.expiresAt ?? '',

@@ -2,7 +2,11 @@ import type { CalendarDate, Instant } from '@bekal/core/dates/calendar';
 import type { PayoutShare } from '@bekal/core/funding/payout-shares';
 import { projectPayouts } from '@bekal/core/funding/projection';
 import type { ExpectedPayout } from '@bekal/core/funding/schemas';
-import type { LoanStatus } from '@bekal/core/loans/status';
+import {
+  CURRENT_LOAN_STATUSES,
+  FUNDING_LOAN_STATUSES,
+  type LoanStatus,
+} from '@bekal/core/loans/status';
 import type { Rupiah } from '@bekal/core/money/rupiah';
 import type { LoanPrincipal } from '@bekal/core/portfolio/routes';
 import { sql, type RawBuilder } from 'kysely';
@@ -11,9 +15,7 @@ import { sumAmounts } from '../../platform/database/expressions';
 import type { InstallmentRow } from '../loans/tables';
 import { OPEN_POSITION_STATUSES, selectPositions } from './positions';
 
-const CURRENT_STATUSES: LoanStatus[] = ['disbursed', 'repaying'];
-
-function sumPrincipal(statuses: LoanStatus[]): RawBuilder<Rupiah> {
+function sumPrincipal(statuses: readonly LoanStatus[]): RawBuilder<Rupiah> {
   return sumAmounts('outstandingPrincipal', sql`status = ANY(${statuses})`);
 }
 
@@ -29,8 +31,8 @@ export function getLoanPrincipal(
   return context.db
     .selectFrom(positions.as('positions'))
     .select([
-      sumPrincipal(['listed', 'funded']).as('undisbursed'),
-      sumPrincipal(CURRENT_STATUSES).as('current'),
+      sumPrincipal(FUNDING_LOAN_STATUSES).as('undisbursed'),
+      sumPrincipal(CURRENT_LOAN_STATUSES).as('current'),
       sumPrincipal(['late']).as('late'),
       sumPrincipal(['defaulted']).as('defaulted'),
     ])
@@ -97,7 +99,7 @@ export async function listExpectedLoanPayouts(
     FROM installments WHERE loan_id = loans.id AND paid_at IS NULL AND due_date <= ${lastDate})`;
   const positions = await selectPositions(context, investorId)
     .select(unpaidInstallments.as('installments'))
-    .where('loans.status', 'in', CURRENT_STATUSES)
+    .where('loans.status', 'in', CURRENT_LOAN_STATUSES)
     .where('nextDueDate', '<=', lastDate)
     .execute();
   return positions.flatMap(({ installments, stake, ...loan }) =>

@@ -10,6 +10,8 @@ import {
 import { countDaysLate } from '@bekal/core/loans/arrears';
 import {
   CLOSED_LOAN_STATUSES,
+  CURRENT_LOAN_STATUSES,
+  FUNDING_LOAN_STATUSES,
   OVERDUE_LOAN_STATUSES,
   type LoanStatus,
 } from '@bekal/core/loans/status';
@@ -27,7 +29,7 @@ import { selectListings } from '../marketplace/listings';
 type PositionRow = Omit<Position, 'daysLate'> & Pick<LoanRow, 'totalAmount' | 'repaidAmount'>;
 
 const STATUSES_BY_GROUP: Record<PositionGroup, readonly LoanStatus[]> = {
-  active: ['listed', 'funded', 'disbursed', 'repaying'],
+  active: [...FUNDING_LOAN_STATUSES, ...CURRENT_LOAN_STATUSES],
   overdue: OVERDUE_LOAN_STATUSES,
   closed: CLOSED_LOAN_STATUSES,
 };

@@ -1,8 +1,6 @@
-import { addMonths } from '@bekal/core/dates/calendar';
 import { SECOND_REVIEWER_THRESHOLD } from '@bekal/core/loans/limits';
 import { loanReviewRoutes, type ReviewedLoan } from '@bekal/core/loans/review-routes';
-import { simulateLoan } from '@bekal/core/loans/simulation';
-import { roundToRupiah, type Rupiah } from '@bekal/core/money/rupiah';
+import { calculateDisbursement, getInstallmentDueDate } from '@bekal/core/loans/simulation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Inset } from '@/components/ui/Card';
@@ -22,11 +20,8 @@ interface DisbursementSheetProps {
   onDisbursed: (loan: ReviewedLoan) => void;
 }
 
-function getPayout(loan: ReviewedLoan): { netAmount: Rupiah; recipientName: string } {
-  return {
-    netAmount: roundToRupiah(simulateLoan(loan).netReceived),
-    recipientName: loan.beneficiaryName ?? loan.business.name,
-  };
+function getRecipientName(loan: ReviewedLoan): string {
+  return loan.beneficiaryName ?? loan.business.name;
 }
 
 export function DisbursementSheet({
@@ -38,8 +33,8 @@ export function DisbursementSheet({
   const { t } = useTranslation(['review', 'loans', 'common']);
   const { formatDate, formatRupiah } = useFormat();
   const disburseLoan = useMoneyAction(loanReviewRoutes.disburseLoan, { onSuccess: onDisbursed });
-  const { netAmount, recipientName } = getPayout(loan);
-  const originationFee = loan.amount - netAmount - loan.adminFee - loan.insurance;
+  const { netAmount, originationFee } = calculateDisbursement(loan);
+  const recipientName = getRecipientName(loan);
 
   function requestPin(): void {
     onClose();
@@ -75,7 +70,7 @@ export function DisbursementSheet({
       )}
       <DetailRow
         label={t('loan.disbursement.firstDue')}
-        value={formatDate(addMonths(getServerToday(), 1))}
+        value={formatDate(getInstallmentDueDate(getServerToday(), 1))}
       />
       {loan.amount >= SECOND_REVIEWER_THRESHOLD && (
         <Notice
@@ -91,13 +86,12 @@ export function DisbursementSheet({
 export function DisbursementResult({ loan }: { loan: ReviewedLoan }): ReactNode {
   const { t } = useTranslation('review');
   const { formatRupiah } = useFormat();
-  const { netAmount, recipientName } = getPayout(loan);
   return (
     <Card>
       <ResultHeader
         title={t('loan.disbursement.done')}
-        amount={formatRupiah(netAmount)}
-        caption={t('loan.disbursement.credited', { recipientName })}
+        amount={formatRupiah(calculateDisbursement(loan).netAmount)}
+        caption={t('loan.disbursement.credited', { recipientName: getRecipientName(loan) })}
       />
     </Card>
   );

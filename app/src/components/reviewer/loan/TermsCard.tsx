@@ -1,6 +1,7 @@
 import { MIN_TARGET_YIELD } from '@bekal/core/auto-funding/limits';
 import type { ReviewedLoan } from '@bekal/core/loans/review-routes';
 import type { LoanSimulation, LoanTerms } from '@bekal/core/loans/simulation';
+import { UNDECIDED_LOAN_STATUSES } from '@bekal/core/loans/status';
 import { ExactDecimal } from '@bekal/core/money/decimal';
 import { roundToRupiah } from '@bekal/core/money/rupiah';
 import type { ReactNode } from 'react';
@@ -93,7 +94,7 @@ export function TermsCard({
   terms: TermsForm;
 }): ReactNode {
   const { t } = useTranslation('review');
-  const isUndecided = loan.status === 'submitted' || loan.status === 'review';
+  const isUndecided = UNDECIDED_LOAN_STATUSES.includes(loan.status);
   const isYieldLow = simulation && new ExactDecimal(simulation.investorYield).lt(MIN_TARGET_YIELD);
   return (
     <Card>

@@ -1,6 +1,6 @@
 import { loanReviewRoutes, type ReviewedLoan } from '@bekal/core/loans/review-routes';
 import { checkApproval, checkDisbursement } from '@bekal/core/loans/review-rules';
-import type { LoanStatus } from '@bekal/core/loans/status';
+import { UNDECIDED_LOAN_STATUSES, type LoanStatus } from '@bekal/core/loans/status';
 import type { Refusal } from '@bekal/core/refusals/refusal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -48,7 +48,7 @@ function listDecisions(loan: ReviewedLoan): Decision[] {
 
 function useBlocker(loan: ReviewedLoan): Refusal | null {
   const reviewerId = useSessionStore((state) => state.session?.claims.sub);
-  if (loan.status === 'submitted' || loan.status === 'review') return checkApproval(loan);
+  if (UNDECIDED_LOAN_STATUSES.includes(loan.status)) return checkApproval(loan);
   return loan.status === 'funded' && reviewerId
     ? checkDisbursement(loan, reviewerId, getServerToday())
     : null;

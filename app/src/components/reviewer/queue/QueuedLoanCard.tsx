@@ -1,5 +1,5 @@
 import type { QueuedLoan } from '@bekal/core/loans/review-routes';
-import { PENDING_LOAN_STATUSES } from '@bekal/core/loans/status';
+import { PENDING_LOAN_STATUSES, UNDECIDED_LOAN_STATUSES } from '@bekal/core/loans/status';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LOAN_STATUS_TONES } from '@/components/loans/appearance';
@@ -10,8 +10,7 @@ import { QueueCard, type QueueCardProps } from './QueueCard';
 function useTimingText(loan: QueuedLoan): string {
   const { t } = useTranslation('review');
   const { formatDate, formatShortDate } = useFormat();
-  if (loan.status === 'submitted' || loan.status === 'review')
-    return formatWaitingTime(loan.submittedAt);
+  if (UNDECIDED_LOAN_STATUSES.includes(loan.status)) return formatWaitingTime(loan.submittedAt);
   if (loan.status === 'funded') return formatWaitingTime(loan.statusChangedAt);
   if (loan.expiresAt) return t('queue.expires', { date: formatShortDate(loan.expiresAt) });
   if (loan.daysLate > 0) return t('queue.daysLate', { count: loan.daysLate });

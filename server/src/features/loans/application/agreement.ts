@@ -3,9 +3,8 @@ import type { Figures, Language } from '@bekal/core/i18n/language';
 import { formatMessage } from '@bekal/core/i18n/messages';
 import { DEFAULT_AFTER_DAYS } from '@bekal/core/loans/limits';
 import { getLoanReference } from '@bekal/core/loans/reference';
-import { simulateLoan } from '@bekal/core/loans/simulation';
+import { calculateDisbursement, simulateLoan } from '@bekal/core/loans/simulation';
 import { formatPercent, formatRupiah } from '@bekal/core/money/format';
-import { roundToRupiah } from '@bekal/core/money/rupiah';
 import type { DataContext } from '../../../platform/context';
 import {
   drawHeading,
@@ -22,6 +21,7 @@ import { AGREEMENT_CLAUSES, AGREEMENT_LABELS as LABELS } from './agreement-text'
 
 function drawTerms(pdf: Pdf, loan: LoanRow, language: Language): void {
   const simulation = simulateLoan(loan);
+  const { netAmount, originationFee } = calculateDisbursement(loan);
   const figures: Figures = {
     annualRate: loan.annualRate,
     originationRate: loan.originationRate,
@@ -40,13 +40,10 @@ function drawTerms(pdf: Pdf, loan: LoanRow, language: Language): void {
       formatRupiah(loan.totalAmount - loan.amount, language),
     ],
     [LABELS.total[language], formatRupiah(loan.totalAmount, language)],
-    [
-      formatMessage(LABELS.origination, figures, language),
-      formatRupiah(roundToRupiah(simulation.originationFee), language),
-    ],
+    [formatMessage(LABELS.origination, figures, language), formatRupiah(originationFee, language)],
     [LABELS.adminFee[language], formatRupiah(loan.adminFee, language)],
     [LABELS.insurance[language], formatRupiah(loan.insurance, language)],
-    [LABELS.netReceived[language], formatRupiah(roundToRupiah(simulation.netReceived), language)],
+    [LABELS.netReceived[language], formatRupiah(netAmount, language)],
     [LABELS.yearlyCost[language], formatPercent(simulation.yearlyCost ?? '0', language)],
   ]);
   drawHeading(pdf, LABELS.schedule[language]);
