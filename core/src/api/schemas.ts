@@ -25,6 +25,7 @@ export const percentSchema = z
 
 export const dateSchema = z.iso.date({ abort: true }).regex(SUPPORTED_YEARS);
 export const monthSchema = z.string().regex(/^20\d\d-(0[1-9]|1[0-2])$/);
+export const monthParamsSchema = z.object({ month: monthSchema });
 /** A point in time, for responses. */
 export const instantSchema = z.iso.datetime();
 /** A point in time with any offset, for requests. It is normalized to an `Instant`. */
@@ -61,6 +62,8 @@ export const digitStringSchema = z
   .string()
   .max(64)
   .overwrite((text) => text.replace(/[\s.\-\u2010-\u2015]/g, ''));
+
+export const figuresSchema = z.record(z.string(), z.union([z.string(), z.number()]));
 
 export const reasonSchema = z.object({ reason: createTextSchema(500) });
 

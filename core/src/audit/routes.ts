@@ -1,7 +1,13 @@
 import { z } from 'zod';
 import { ACCESS } from '../api/access';
 import type { Routes } from '../api/route';
-import { createPageSchema, idSchema, instantSchema, searchQuerySchema } from '../api/schemas';
+import {
+  createPageSchema,
+  figuresSchema,
+  idSchema,
+  instantSchema,
+  searchQuerySchema,
+} from '../api/schemas';
 
 const AUDIT_ACTIONS = [
   'reviewer_added',
@@ -36,7 +42,7 @@ const auditEventSchema = z.object({
   subjectId: z.string().nullable(),
   /** A name for the subject, such as the business or the bond series. */
   subjectName: z.string(),
-  details: z.record(z.string(), z.union([z.string(), z.number()])),
+  details: figuresSchema,
   at: instantSchema,
 });
 export type AuditEvent = z.output<typeof auditEventSchema>;

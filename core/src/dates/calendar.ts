@@ -7,6 +7,12 @@ export type CalendarMonth = string;
 /** A point in time, in the form of `Date.toISOString`. Values compare chronologically as strings. */
 export type Instant = string;
 
+/** Includes `start` and excludes `end`. */
+export interface Interval {
+  start: Instant;
+  end: Instant;
+}
+
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -61,8 +67,7 @@ export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate)
   return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
 }
 
-/** Returns the half-open interval `[start, end)` that covers `month`. */
-export function getMonthInterval(month: CalendarMonth): { start: Instant; end: Instant } {
+export function getMonthInterval(month: CalendarMonth): Interval {
   return {
     start: createJakartaInstant(`${month}-01`),
     end: createJakartaInstant(`${shiftMonth(month, 1)}-01`),

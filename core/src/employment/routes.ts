@@ -8,7 +8,7 @@ import {
   emailSchema,
   emptySchema,
   idParamsSchema,
-  monthSchema,
+  monthParamsSchema,
   pageQuerySchema,
   reasonSchema,
   searchQuerySchema,
@@ -28,7 +28,6 @@ import {
 import { EMPLOYMENT_STATUSES } from './status';
 
 const salarySchema = amountSchema.min(MIN_MONTHLY_SALARY, refuseWith('salary_too_small'));
-const monthParamsSchema = z.object({ month: monthSchema });
 const advancePageSchema = createPageSchema(advanceSchema);
 
 const invitationInputSchema = z.object({ email: emailSchema, monthlySalary: salarySchema });

@@ -5,14 +5,13 @@ import type { Routes } from '../api/route';
 import {
   createPageSchema,
   dateSchema,
-  monthSchema,
+  monthParamsSchema,
   pageQuerySchema,
   rupiahSchema,
 } from '../api/schemas';
 import { targetSchema } from '../api/targets';
 import { REPORT_CATEGORIES } from './categories';
 
-const monthParamsSchema = z.object({ month: monthSchema });
 // A trend can begin before the first month that `monthSchema` accepts.
 const monthTotalsSchema = z.object({
   month: z.string(),

@@ -4,6 +4,7 @@ import type { Routes } from '../api/route';
 import {
   createPageSchema,
   dateSchema,
+  figuresSchema,
   idParamsSchema,
   idSchema,
   instantSchema,
@@ -14,7 +15,7 @@ import { FINDINGS, type Finding } from './findings';
 
 const scoreFactorSchema = z.object({
   finding: z.enum(Object.keys(FINDINGS) as Finding[]),
-  figures: z.record(z.string(), z.union([z.string(), z.number()])),
+  figures: figuresSchema,
   points: z.int(),
   maxPoints: z.int(),
 });

@@ -1,12 +1,19 @@
 import { z } from 'zod';
-import { dateSchema, decimalSchema, idSchema, monthSchema, rupiahSchema } from '../api/schemas';
+import {
+  dateSchema,
+  decimalSchema,
+  figuresSchema,
+  idSchema,
+  monthSchema,
+  rupiahSchema,
+} from '../api/schemas';
 import { statementProblems } from './refusals';
 
 export type StatementProblemCode = keyof typeof statementProblems;
 
 const statementProblemSchema = z.object({
   code: z.enum(Object.keys(statementProblems) as StatementProblemCode[]),
-  figures: z.record(z.string(), z.union([z.string(), z.number()])).optional(),
+  figures: figuresSchema.optional(),
 });
 export type StatementProblem = z.output<typeof statementProblemSchema>;
 

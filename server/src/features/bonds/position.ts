@@ -4,7 +4,7 @@ import {
   type ScheduledCoupon,
 } from '@bekal/core/bonds/coupons';
 import type { BondOverview, BondPosition } from '@bekal/core/bonds/schemas';
-import type { CalendarDate, Instant } from '@bekal/core/dates/calendar';
+import type { CalendarDate, Instant, Interval } from '@bekal/core/dates/calendar';
 import { sumRupiah, type Rupiah } from '@bekal/core/money/rupiah';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { DatabaseContext, DataContext } from '../../platform/context';
@@ -86,7 +86,7 @@ export async function listBondValuesAt(
 export function sumBondCoupons(
   { db }: DatabaseContext,
   userId: string,
-  { start, end }: { start: Instant; end: Instant },
+  { start, end }: Interval,
 ): Promise<{ gross: Rupiah; tax: Rupiah }> {
   return db
     .selectFrom('bondCoupons')

@@ -6,7 +6,8 @@ import type { CardCredentials } from '@bekal/core/cards/schemas';
 import { getJakartaMonth, shiftMonth } from '@bekal/core/dates/calendar';
 import { openLedgerAccount } from '../../ledger/accounts';
 import type { DataContext, TransactionContext } from '../../platform/context';
-import { computeBlindIndex, decryptData, encryptData } from '../../platform/crypto';
+import { computeBlindIndex } from '../../platform/crypto';
+import { decryptJson, encryptJson } from '../../platform/encrypted-json';
 import { appendCheckDigit, generateId } from '../../platform/ids';
 import { RefusalError } from '../../platform/refusal-error';
 import type { Settings } from '../../platform/settings';
@@ -26,10 +27,8 @@ export function requireCardSettings({ settings }: DataContext): NonNullable<Sett
   return settings.cards;
 }
 
-export function decryptCardSecrets({ settings }: DataContext, card: CardRow): CardSecrets {
-  return JSON.parse(
-    decryptData(settings.encryptionKey, card.encryptedSecrets).toString(),
-  ) as CardSecrets;
+export function decryptCardSecrets(context: DataContext, card: CardRow): CardSecrets {
+  return decryptJson(context, card.encryptedSecrets);
 }
 
 function generateDigits(digitCount: number): string {
@@ -46,7 +45,7 @@ function generateSecretColumns(context: DataContext): SecretColumns {
   return {
     last4: secrets.number.slice(-4),
     numberIndex: computeBlindIndex(encryptionKey, secrets.number),
-    encryptedSecrets: encryptData(encryptionKey, JSON.stringify(secrets)),
+    encryptedSecrets: encryptJson(context, secrets),
   };
 }
 

@@ -1,7 +1,7 @@
 import type { DatabaseContext, TransactionContext } from '../../platform/context';
 import { RefusalError, requireFound } from '../../platform/refusal-error';
 import type { UserRow } from '../users/tables';
-import { getUser } from '../users/users';
+import { isSamePerson } from '../users/users';
 import type { AdvanceRow, EmploymentRow } from './tables';
 
 export interface LockedAdvance {
@@ -49,8 +49,8 @@ export function requireInvitee(employment: EmploymentRow, user: UserRow): Employ
 export async function assertNotOwner(
   context: DatabaseContext,
   employment: EmploymentRow,
-  employee: UserRow,
+  employeeUserId: string,
 ): Promise<void> {
-  const owner = await getUser(context, employment.employerId);
-  if (owner.idNumberIndex === employee.idNumberIndex) throw new RefusalError('self_employment');
+  if (await isSamePerson(context, employment.employerId, employeeUserId))
+    throw new RefusalError('self_employment');
 }

@@ -40,7 +40,7 @@ export async function requestAdvance(
 ): Promise<string> {
   const employment = await lockActiveEmployment(context, employeeUserId);
   const employee = await getUser(context, employeeUserId);
-  await assertNotOwner(context, employment, employee);
+  await assertNotOwner(context, employment, employeeUserId);
   const { availableAmount } = await getAllowance(context, employment);
   throwIfRefused(checkAdvanceAmount(amount, availableAmount));
 

@@ -114,7 +114,7 @@ export async function acceptInvitation(
 ): Promise<void> {
   const user = await getUser(context, userId);
   const employment = requireInvitee(await lockEmployment(context, employmentId), user);
-  await assertNotOwner(context, employment, user);
+  await assertNotOwner(context, employment, userId);
   const changes = { employeeUserId: userId, joinedAt: context.clock.getNow() };
   await transitionEmployment(context, employment, 'accept', changes).catch((error: unknown) => {
     throw isUniqueViolation(error, 'employments_active_employee')

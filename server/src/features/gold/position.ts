@@ -1,4 +1,4 @@
-import type { Instant } from '@bekal/core/dates/calendar';
+import type { Instant, Interval } from '@bekal/core/dates/calendar';
 import type { GoldLiability, GoldOverview } from '@bekal/core/gold/schemas';
 import {
   calculateSaleValue,
@@ -55,7 +55,7 @@ export async function listGoldValuesAt(
 export async function sumRealizedGoldGain(
   { db }: DatabaseContext,
   userId: string,
-  { start, end }: { start: Instant; end: Instant },
+  { start, end }: Interval,
 ): Promise<Rupiah> {
   const { gain } = await db
     .selectFrom('goldTrades')

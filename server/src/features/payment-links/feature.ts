@@ -5,7 +5,7 @@ import { implementRoute, type Feature } from '../../feature';
 import type { DataContext, TransactionContext } from '../../platform/context';
 import { runInTransaction } from '../../platform/database/transaction';
 import { throwIfRefused } from '../../platform/refusal-error';
-import { storeDocument } from '../documents/storage';
+import { uploadDocument } from '../documents/file-access';
 import { handleCheckoutNotice } from './checkouts';
 import { createLink } from './creation';
 import { emailInvoice } from './customer-mail';
@@ -84,7 +84,7 @@ export const paymentLinksFeature: Feature = {
         const link = await getOwnLink(context, user.id, params.id);
         throwIfRefused(checkLinkOpen(link));
         const file = await renderInvoice(context, link, language);
-        return storeDocument(context, { ...file, ownerId: user.id, kind: 'invoice' });
+        return uploadDocument(context, user.id, 'invoice', file);
       },
     ),
   ],

@@ -1,4 +1,4 @@
-import type { CalendarDate, Instant } from '@bekal/core/dates/calendar';
+import type { CalendarDate, Instant, Interval } from '@bekal/core/dates/calendar';
 import type { PayoutShare } from '@bekal/core/funding/payout-shares';
 import { projectPayouts } from '@bekal/core/funding/projection';
 import type { ExpectedPayout } from '@bekal/core/funding/schemas';
@@ -73,7 +73,7 @@ export async function listLoanValuesAt(
 export function getLoanReturns(
   { db }: DatabaseContext,
   investorId: string,
-  { start, end }: { start: Instant; end: Instant },
+  { start, end }: Interval,
 ): Promise<PayoutShare> {
   return db
     .selectFrom('payouts')

@@ -9,12 +9,12 @@ import { EXPECTED_MONTH_COUNT } from '@bekal/core/statements/limits';
 import type { CashFlowSummary, StatementSummary } from '@bekal/core/statements/schemas';
 import type { NotNull } from 'kysely';
 import type { DatabaseContext, DataContext, TransactionContext } from '../../platform/context';
+import { decryptJson, encryptJson } from '../../platform/encrypted-json';
 import { generateId } from '../../platform/ids';
 import type { BusinessRow } from '../users/tables';
 import { analyzeStatements, getWindowStart, type CashFlowAnalysis } from './analysis/analyze';
 import { LOAN_SPENDING_DAYS, type ProceedsTransfer } from './analysis/exclusions';
 import type { StoredStatement } from './analysis/merge';
-import { decryptJson, encryptJson } from './encrypted-json';
 import type { BankTransaction } from './transactions';
 
 /** Null while the business has no readable statement. `revision` changes whenever its statements do. */

@@ -2,8 +2,8 @@ import type { Page, PageQuery } from '@bekal/core/api/schemas';
 import type { Statement } from '@bekal/core/statements/schemas';
 import type { DataContext } from '../../platform/context';
 import { fetchPage } from '../../platform/database/pagination';
+import { decryptJson } from '../../platform/encrypted-json';
 import { requireFound } from '../../platform/refusal-error';
-import { decryptJson } from './encrypted-json';
 
 export type StatementResult = Pick<Statement, 'summary' | 'problem'>;
 

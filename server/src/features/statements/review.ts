@@ -13,12 +13,12 @@ import type {
   StatementRow,
 } from '@bekal/core/statements/schemas';
 import type { DataContext } from '../../platform/context';
+import { decryptJson } from '../../platform/encrypted-json';
 import { RefusalError, requireFound } from '../../platform/refusal-error';
 import { recordAuditEvent } from '../audit/audit-trail';
 import { getUser } from '../users/users';
 import { isSameHolder } from './analysis/holder';
 import { findCashFlowAnalysis } from './cash-flow';
-import { decryptJson } from './encrypted-json';
 import { findStatements } from './queries';
 import { formatSen, type BankTransaction } from './transactions';
 

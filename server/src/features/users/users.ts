@@ -78,3 +78,14 @@ export async function assignRole(
     .executeTakeFirst();
   if (numUpdatedRows === 0n) throw new RefusalError('role_already_chosen');
 }
+
+/** Two users with the same national ID number are the same person. One of them must be verified. */
+export async function isSamePerson(
+  context: DatabaseContext,
+  userId: string,
+  otherUserId: string,
+): Promise<boolean> {
+  const user = await getUser(context, userId);
+  const otherUser = await getUser(context, otherUserId);
+  return user.idNumberIndex === otherUser.idNumberIndex;
+}

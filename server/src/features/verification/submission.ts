@@ -2,18 +2,17 @@ import { findNextStatus } from '@bekal/core/status/transitions';
 import type { VerificationInput } from '@bekal/core/verification/routes';
 import { VERIFY_TRANSITIONS } from '@bekal/core/verification/status';
 import type { DataContext, TransactionContext } from '../../platform/context';
-import { computeBlindIndex, decryptData, encryptData } from '../../platform/crypto';
+import { computeBlindIndex } from '../../platform/crypto';
+import { decryptJson, encryptJson } from '../../platform/encrypted-json';
 import { generateId } from '../../platform/ids';
 import { RefusalError } from '../../platform/refusal-error';
 import { getOwnedDocuments } from '../documents/storage';
 
 export function decryptSubmission(
-  { settings }: DataContext,
+  context: DataContext,
   encryptedSubmission: Buffer,
 ): VerificationInput {
-  return JSON.parse(
-    decryptData(settings.encryptionKey, encryptedSubmission).toString(),
-  ) as VerificationInput;
+  return decryptJson(context, encryptedSubmission);
 }
 
 async function assertPhotosUploaded(
@@ -64,10 +63,7 @@ export async function submitVerification(
       name,
       idNumberIndex,
       businessName: business?.name,
-      encryptedSubmission: encryptData(
-        settings.encryptionKey,
-        JSON.stringify({ ...input, business }),
-      ),
+      encryptedSubmission: encryptJson(context, { ...input, business }),
       submittedAt: clock.getNow(),
     })
     .execute();

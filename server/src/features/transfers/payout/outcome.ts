@@ -1,5 +1,9 @@
 import { addMilliseconds, MINUTE_MS, SECOND_MS } from '@bekal/core/dates/calendar';
-import type { BankState, BlockedBankState } from '@bekal/core/transfers/status';
+import {
+  BLOCKED_BANK_STATES,
+  type BankState,
+  type BlockedBankState,
+} from '@bekal/core/transfers/status';
 import type { PayoutOutcome } from '../../../gateways/bank/payout-outcomes';
 import type { TransactionContext } from '../../../platform/context';
 import { alertReviewers } from '../../treasury/alerts';
@@ -17,7 +21,7 @@ const INITIAL_BACKOFF_MS = 10 * SECOND_MS;
 const MAX_BACKOFF_MS = 15 * MINUTE_MS;
 
 function isBlocked(bankState: BankState): bankState is BlockedBankState {
-  return bankState === 'funds_short' || bankState === 'no_access';
+  return BLOCKED_BANK_STATES.some((blockedState) => blockedState === bankState);
 }
 
 async function postponeTransfer(

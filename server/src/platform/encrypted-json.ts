@@ -1,5 +1,5 @@
-import type { DataContext } from '../../platform/context';
-import { decryptData, encryptData } from '../../platform/crypto';
+import type { DataContext } from './context';
+import { decryptData, encryptData } from './crypto';
 
 export function encryptJson({ settings }: DataContext, value: object): Buffer {
   return encryptData(settings.encryptionKey, JSON.stringify(value));
