@@ -20,7 +20,7 @@ type OfferingQuery<Row> = SelectQueryBuilder<Tables, 'bondOfferings', Row>;
 type OrderTotals = Pick<ReviewedBondOffering, 'orderCount' | 'orderedAmount'>;
 
 /** Adds the fields that follow from the calendar. */
-export function describeOffering<Row extends BondOfferingRow>(
+export function deriveOfferingFields<Row extends BondOfferingRow>(
   { clock }: DatabaseContext,
   offering: Row,
 ): Row & BondOffering {
@@ -67,7 +67,7 @@ export async function listCurrentOfferings(
     .where('status', '=', 'published')
     .where('closes', '>=', getToday(context.clock));
   const page = await fetchPage(offerings, query, { columns: ['opens', 'id'], direction: 'asc' });
-  return mapPage(page, (offering) => describeOffering(context, offering));
+  return mapPage(page, (offering) => deriveOfferingFields(context, offering));
 }
 
 /** The maximum is per person: users with the same national ID number share it. */
@@ -86,7 +86,7 @@ export async function loadOfferingDetail(
     .where('bondOrders.status', '<>', 'cancelled')
     .executeTakeFirstOrThrow();
   return {
-    ...describeOffering(context, offering),
+    ...deriveOfferingFields(context, offering),
     availableAmount: offering.maxOrder - orderedAmount,
     taxRate: context.settings.couponTaxRate,
   };
@@ -116,7 +116,7 @@ export async function getReviewedOffering(
   id: string,
 ): Promise<ReviewedBondOffering> {
   const offering = await selectOfferingsWithTotals(context).where('id', '=', id).executeTakeFirst();
-  return describeOffering(context, requireFound(offering));
+  return deriveOfferingFields(context, requireFound(offering));
 }
 
 /** Published offerings are listed oldest first, so that those waiting for allotment lead. */
@@ -127,5 +127,5 @@ export async function listReviewedOfferings(
   const offerings = selectOfferingsWithTotals(context).where('status', '=', query.status);
   const direction = query.status === 'published' ? 'asc' : 'desc';
   const page = await fetchPage(offerings, query, { columns: ['opens', 'id'], direction });
-  return mapPage(page, (offering) => describeOffering(context, offering));
+  return mapPage(page, (offering) => deriveOfferingFields(context, offering));
 }

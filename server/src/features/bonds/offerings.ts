@@ -18,7 +18,7 @@ import { enqueueJobs } from '../../platform/jobs/job';
 import type { Sweep } from '../../platform/jobs/sweep';
 import { RefusalError, throwIfRefused } from '../../platform/refusal-error';
 import { recordAuditEvent } from '../audit/audit-trail';
-import { describeOffering, getReviewedOffering, lockOffering } from './offering-queries';
+import { deriveOfferingFields, getReviewedOffering, lockOffering } from './offering-queries';
 import { orderSettlementSweep } from './settlement';
 import type { BondOfferingRow } from './tables';
 
@@ -50,7 +50,7 @@ export async function publishOffering(
     subjectName: offering.series,
     details: { coupon: offering.coupon, tenorMonths: offering.tenorMonths },
   });
-  return describeOffering(context, offering);
+  return deriveOfferingFields(context, offering);
 }
 
 /** Moves a locked offering to its outcome and enqueues the settlement of its orders. */

@@ -4,10 +4,10 @@ import type { BondOrder, BondOrderDetail, BondOrderQuery } from '@bekal/core/bon
 import type { DatabaseContext, DataContext, TransactionContext } from '../../platform/context';
 import { fetchPage, mapPage } from '../../platform/database/pagination';
 import { requireFound } from '../../platform/refusal-error';
-import { describeOffering, getOffering, getOfferingsById } from './offering-queries';
+import { deriveOfferingFields, getOffering, getOfferingsById } from './offering-queries';
 import type { BondOfferingRow, BondOrderRow } from './tables';
 
-export function describeOrder(
+export function deriveOrderFields(
   context: DataContext,
   order: BondOrderRow,
   offering: BondOfferingRow,
@@ -15,7 +15,7 @@ export function describeOrder(
   const { couponTaxRate } = context.settings;
   return {
     ...order,
-    offering: describeOffering(context, offering),
+    offering: deriveOfferingFields(context, offering),
     monthlyCoupon: calculateMonthlyCoupon(order.amount, offering.coupon, couponTaxRate),
   };
 }
@@ -56,7 +56,7 @@ export async function listOrders(
   const offeringIds = page.items.map((order) => order.offeringId);
   const offeringsById = await getOfferingsById(context, offeringIds);
   return mapPage(page, (order) =>
-    describeOrder(context, order, requireFound(offeringsById.get(order.offeringId))),
+    deriveOrderFields(context, order, requireFound(offeringsById.get(order.offeringId))),
   );
 }
 
@@ -80,7 +80,7 @@ export async function getOrderDetail(
       ? listUnpaidCoupons({ ...offering, ...order }, context.settings.couponTaxRate)
       : [];
   return {
-    ...describeOrder(context, order, offering),
+    ...deriveOrderFields(context, order, offering),
     coupons: [...paidCoupons, ...unpaidCoupons.map((coupon) => ({ ...coupon, paidAt: null }))],
   };
 }

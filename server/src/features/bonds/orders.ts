@@ -5,8 +5,8 @@ import { postJournal } from '../../ledger/post-journal';
 import type { TransactionContext } from '../../platform/context';
 import { generateId } from '../../platform/ids';
 import { throwIfRefused } from '../../platform/refusal-error';
-import { describeOffering, loadOfferingDetail, lockOffering } from './offering-queries';
-import { describeOrder, getOwnOrder, lockOrder } from './order-queries';
+import { deriveOfferingFields, loadOfferingDetail, lockOffering } from './offering-queries';
+import { deriveOrderFields, getOwnOrder, lockOrder } from './order-queries';
 import { settleOrder } from './settlement';
 
 /** Sets `amount` aside in the order's own ledger account. */
@@ -35,7 +35,7 @@ export async function placeOrder(
     .values({ id, userId, offeringId, amount, status: 'placed', placedAt: context.clock.getNow() })
     .returningAll()
     .executeTakeFirstOrThrow();
-  return describeOrder(context, order, offering);
+  return deriveOrderFields(context, order, offering);
 }
 
 export async function withdrawOrder(
@@ -45,11 +45,11 @@ export async function withdrawOrder(
 ): Promise<BondOrder> {
   const { offeringId } = await getOwnOrder(context, userId, orderId);
   const offering = await lockOffering(context, offeringId);
-  throwIfRefused(checkWindowOpen(describeOffering(context, offering)));
+  throwIfRefused(checkWindowOpen(deriveOfferingFields(context, offering)));
   const order = await settleOrder(context, await lockOrder(context, orderId), {
     action: 'cancel',
     series: offering.series,
     cancelCause: 'withdrawn',
   });
-  return describeOrder(context, order, offering);
+  return deriveOrderFields(context, order, offering);
 }

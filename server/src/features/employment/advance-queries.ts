@@ -36,7 +36,7 @@ function selectAdvances({ db }: DatabaseContext): AdvanceQuery {
     ]);
 }
 
-function summarizeAdvance(row: JoinedAdvance): Advance {
+function deriveAdvanceFields(row: JoinedAdvance): Advance {
   return {
     ...row,
     ...quoteAdvance(row.amount, row.terms),
@@ -50,7 +50,7 @@ async function fetchAdvancePage(
   direction: PageOrder['direction'],
 ): Promise<Page<Advance>> {
   const rows = await fetchPage(query, page, { columns: ['advances.id'], direction });
-  return mapPage(rows, summarizeAdvance);
+  return mapPage(rows, deriveAdvanceFields);
 }
 
 export function listOwnAdvances(
@@ -110,7 +110,7 @@ export async function getAdvanceDetail(
   );
   return {
     ...row,
-    ...summarizeAdvance(row),
+    ...deriveAdvanceFields(row),
     // Only the end of the employment cancels a request that has no loan.
     cancelCause: row.status === 'cancelled' ? 'employment_ended' : row.cancelCause,
     employerView: row.employerId === userId ? await loadEmployerView(context, row) : null,

@@ -10,7 +10,7 @@ import { OPEN_PRINCIPAL_STATUSES } from '@bekal/core/loans/status';
 import type { DatabaseContext } from '../../platform/context';
 import { matchSearch } from '../../platform/database/expressions';
 import { fetchPage, mapPage, type PageOrder } from '../../platform/database/pagination';
-import { loadLoanDetail, summarizeLoan } from '../loans/queries';
+import { loadLoanDetail, deriveLoanFields } from '../loans/queries';
 import type { LoanRow } from '../loans/tables';
 import { getBusinessByOwner, getUser } from '../users/users';
 
@@ -38,7 +38,7 @@ export async function listLoanQueue(
     .where('status', 'in', LOAN_QUEUE_STATUSES[query.queue])
     .where(matchSearch(['businesses.name'], query.search));
   const page = await fetchPage(queueQuery, query, QUEUE_ORDERS[query.queue]);
-  return mapPage(page, (loan) => summarizeLoan(context, loan));
+  return mapPage(page, (loan) => deriveLoanFields(context, loan));
 }
 
 export function listOtherOpenLoans({ db }: DatabaseContext, loan: LoanRow): Promise<LoanRow[]> {
@@ -63,6 +63,6 @@ export async function loadReviewedLoan(
     approvedBy: loan.approvedBy,
     business: await getBusinessByOwner(context, loan.borrowerId),
     ownerName: (await getUser(context, loan.borrowerId)).name,
-    otherOpenLoans: otherOpenLoans.map((other) => summarizeLoan(context, other)),
+    otherOpenLoans: otherOpenLoans.map((other) => deriveLoanFields(context, other)),
   };
 }

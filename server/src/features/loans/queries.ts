@@ -73,7 +73,7 @@ export function listStakes(
     .execute();
 }
 
-export function summarizeLoan<Row extends LoanRow>(
+export function deriveLoanFields<Row extends LoanRow>(
   { clock }: DatabaseContext,
   loan: Row,
 ): Row & LoanSummary {
@@ -95,7 +95,7 @@ export async function loadLoanDetail(context: DatabaseContext, loan: LoanRow): P
     .orderBy('no')
     .execute();
   return {
-    ...summarizeLoan(context, loan),
+    ...deriveLoanFields(context, loan),
     documents: await getOwnedDocuments(
       context,
       loan.borrowerId,
@@ -132,5 +132,5 @@ export async function listBorrowerLoans(
     .where('borrowerId', '=', borrowerId)
     .where('status', 'in', statuses);
   const page = await fetchPage(loanQuery, query, { columns: ['id'], direction: 'desc' });
-  return mapPage(page, (loan) => summarizeLoan(context, loan));
+  return mapPage(page, (loan) => deriveLoanFields(context, loan));
 }

@@ -64,7 +64,7 @@ export function selectPositions(
     .select(sql<Rupiah>`unrefunded_stake - received.principal`.as('outstandingPrincipal'));
 }
 
-function addDaysLate({ clock }: DatabaseContext, row: PositionRow): Position {
+function derivePositionFields({ clock }: DatabaseContext, row: PositionRow): Position {
   return { ...row, daysLate: countDaysLate(row.nextDueDate, getToday(clock)) };
 }
 
@@ -77,7 +77,7 @@ export async function listPositions(
   if (query.group)
     positions = positions.where('loans.status', 'in', STATUSES_BY_GROUP[query.group]);
   const page = await fetchPage(positions, query, { columns: ['stakes.loanId'], direction: 'desc' });
-  return mapPage(page, (row) => addDaysLate(context, row));
+  return mapPage(page, (row) => derivePositionFields(context, row));
 }
 
 function listPayouts(
@@ -123,7 +123,7 @@ export async function getPosition(
     .execute();
   const taxRate = context.settings.loanTaxRate;
   return {
-    ...addDaysLate(context, row),
+    ...derivePositionFields(context, row),
     payouts: await listPayouts(context, investorId, loanId),
     expectedPayouts: projectPayouts({ loan: row, installments, stake: row.stake, taxRate }),
     news: await listNews(context, loanId),

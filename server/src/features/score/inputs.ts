@@ -66,7 +66,7 @@ export async function loadRepaymentRecord(
     .where('dueDate', '>=', oldestDate)
     .where('dueDate', '<=', today)
     .execute();
-  const troubledLoans = await db
+  const delinquentLoans = await db
     .selectFrom('loans')
     .select(['status', 'defaultedAt'])
     .where('borrowerId', '=', ownerId)
@@ -74,7 +74,7 @@ export async function loadRepaymentRecord(
     .orderBy('defaultedAt', 'desc')
     .execute();
 
-  const defaults = troubledLoans.flatMap(({ status, defaultedAt }) =>
+  const defaults = delinquentLoans.flatMap(({ status, defaultedAt }) =>
     defaultedAt ? { date: getJakartaDate(defaultedAt), isPaid: status === 'paid' } : [],
   );
   return {
@@ -84,7 +84,7 @@ export async function loadRepaymentRecord(
         dueDate,
         isPaidOnTime: paidAt !== null && getJakartaDate(paidAt) <= dueDate,
       })),
-    hasLateLoan: troubledLoans.some(({ status }) => status === 'late'),
+    hasLateLoan: delinquentLoans.some(({ status }) => status === 'late'),
     worstDefault:
       defaults.find(({ isPaid }) => !isPaid) ??
       defaults.find(({ date }) => date >= oldestDate) ??

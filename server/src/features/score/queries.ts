@@ -10,7 +10,7 @@ import { fetchPage, mapPage } from '../../platform/database/pagination';
 import { requireFound } from '../../platform/refusal-error';
 import type { CreditScoreRow } from './tables';
 
-function presentScore(row: CreditScoreRow, language: Language): CreditScore {
+function deriveScoreFields(row: CreditScoreRow, language: Language): CreditScore {
   const factors = row.breakdown.map((factor) => {
     const { title, detail } = describeFinding(factor, language);
     return `${title} (${formatSignedNumber(factor.points, language)}). ${detail}.`;
@@ -36,7 +36,7 @@ export async function getScoreStatus(
     .where('businessId', '=', businessId)
     .executeTakeFirst();
   return {
-    current: current ? presentScore(current, language) : null,
+    current: current ? deriveScoreFields(current, language) : null,
     nextRefreshDate: getNextRefreshDate(lastRefresh?.checkedAt, getToday(clock)),
     hasNewStatements:
       current !== undefined && current.cashFlowRevision !== (cashFlow?.revision ?? null),
@@ -54,7 +54,7 @@ export async function listScores(
     query,
     { columns: ['id'], direction: 'desc' },
   );
-  return mapPage(page, (row) => presentScore(row, language));
+  return mapPage(page, (row) => deriveScoreFields(row, language));
 }
 
 export async function getApplicationScore(
@@ -68,5 +68,5 @@ export async function getApplicationScore(
     .selectAll('creditScores')
     .where('loans.id', '=', loanId)
     .executeTakeFirst();
-  return presentScore(requireFound(row), language);
+  return deriveScoreFields(requireFound(row), language);
 }

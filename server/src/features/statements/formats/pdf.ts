@@ -59,11 +59,11 @@ function groupIntoRows(lines: TableLine[]): TableLine[][] {
       rows.push([line]);
       continue;
     }
-    const rivalIndex = row.findLastIndex(
+    const conflictIndex = row.findLastIndex(
       (other) => (other.hasAmount && line.hasAmount) || (other.hasDate && line.hasDate),
     );
     row.push(line);
-    if (rivalIndex >= 0) rows.push(row.splice(findWidestGap(row, rivalIndex)));
+    if (conflictIndex >= 0) rows.push(row.splice(findWidestGap(row, conflictIndex)));
   }
   return rows;
 }
@@ -73,8 +73,8 @@ function mergeLines(lines: TableLine[], headings: Heading[]): string[] {
   const descriptionHeading = headings.find(({ role }) => role === 'description');
   const cells = lines.flatMap((line) =>
     line.cells.map(({ text, heading }) => {
-      const isSpill = !line.hasAmount && !line.hasDate && heading && !fitsColumn(text, heading);
-      return { text, heading: isSpill ? descriptionHeading : heading };
+      const isOverflow = !line.hasAmount && !line.hasDate && heading && !fitsColumn(text, heading);
+      return { text, heading: isOverflow ? descriptionHeading : heading };
     }),
   );
   return headings.map((heading) =>
