@@ -5,8 +5,17 @@ import { shareAsync } from 'expo-sharing';
 import type { FileAccess } from '@/services/device/device';
 import { pickDocuments } from '@/services/device/pickers';
 
-function getExportDirectory(): Directory {
-  return new Directory(Paths.cache, 'exports');
+const EXPORT_DIRECTORY_NAME = 'exports';
+/** Where Expo's modules write their copies inside the cache directory. They never delete them. */
+const MODULE_DIRECTORY_NAMES = ['DocumentPicker', 'ImageManipulator', 'ImagePicker', 'Print'];
+
+/** The result is safe in a path, and React Native's FormData does not percent-encode it. */
+function sanitizeFileName(fileName: string): string {
+  return fileName.replace(/[^\w.-]+/g, '-');
+}
+
+function deleteIfExists(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
 }
 
 export const phoneFiles: FileAccess = {
@@ -15,15 +24,14 @@ export const phoneFiles: FileAccess = {
   createUploadBody({ uri, fileName, mimeType }) {
     const body = new FormData();
     // React Native's FormData streams a file from `{uri, name, type}`, which the DOM types do not describe.
-    body.append('file', { uri, name: fileName, type: mimeType } as unknown as Blob);
+    const part = { uri, name: sanitizeFileName(fileName), type: mimeType };
+    body.append('file', part as unknown as Blob);
     return Promise.resolve(body);
   },
 
   async shareFile({ fileName, mimeType, content }) {
-    const directory = getExportDirectory();
-    directory.create({ idempotent: true });
-    const file = new File(directory, fileName.replace(/[^\w.-]+/g, '-'));
-    file.create({ overwrite: true });
+    const file = new File(Paths.cache, EXPORT_DIRECTORY_NAME, sanitizeFileName(fileName));
+    file.create({ intermediates: true, overwrite: true });
     file.write(new Uint8Array(content));
     await shareAsync(file.uri, { mimeType, dialogTitle: fileName });
   },
@@ -33,8 +41,10 @@ export const phoneFiles: FileAccess = {
     await shareAsync(uri, { mimeType: PDF_TYPE });
   },
 
-  deleteExports() {
-    const directory = getExportDirectory();
-    if (directory.exists) directory.delete();
+  deleteCachedFile: (uri) => deleteIfExists(new File(uri)),
+
+  clearFileCache() {
+    for (const name of [EXPORT_DIRECTORY_NAME, ...MODULE_DIRECTORY_NAMES])
+      deleteIfExists(new Directory(Paths.cache, name));
   },
 };

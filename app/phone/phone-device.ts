@@ -1,10 +1,10 @@
 import { PIN_HASH_PARAMETERS } from '@bekal/core/pin/limits';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import NetInfo from '@react-native-community/netinfo';
 import * as SecureStore from 'expo-secure-store';
 import { pbkdf2 } from 'react-native-quick-crypto';
 import type { Device } from '@/services/device/device';
-import { photoPicker } from '@/services/device/pickers';
+import { createPhotoPicker } from '@/services/device/pickers';
+import { watchConnection } from './connection';
 import { phoneFiles } from './files';
 import { phoneReminders } from './reminders';
 
@@ -17,10 +17,11 @@ export const phoneDevice: Device = {
     removeItem: (key) => SecureStore.deleteItemAsync(key, SECURE_STORE_OPTIONS),
   },
   userStorage: AsyncStorage,
-  photos: photoPicker,
+  photos: createPhotoPicker(phoneFiles),
   files: phoneFiles,
   reminders: phoneReminders,
   PdfViewer: null,
+  watchConnection,
 
   hashPin: (pin, salt) =>
     new Promise((resolve, reject) => {
@@ -30,14 +31,4 @@ export const phoneDevice: Device = {
         else reject(error ?? new Error('pbkdf2 returned no key'));
       });
     }),
-
-  watchConnection(healthUrl, listener) {
-    NetInfo.configure({
-      reachabilityUrl: healthUrl,
-      reachabilityTest: () => Promise.resolve(true),
-    });
-    return NetInfo.addEventListener((state) =>
-      listener(state.isConnected !== false && state.isInternetReachable !== false),
-    );
-  },
 };

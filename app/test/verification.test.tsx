@@ -22,6 +22,12 @@ test('a denied camera falls back to picking a file', async () => {
   expect(await screen.findByText('Photo added')).toBeOnTheScreen();
 });
 
+test('an uploaded photo is deleted from the device', async () => {
+  const { device } = await openVerification();
+  await tapButton('Take photo');
+  expect(device.files.deleteCachedFile).toHaveBeenCalledWith('file:///photo.jpg');
+});
+
 test('the draft and the photo are restored after the app is killed in the camera', async () => {
   const fixture = await startVerification();
   await completePhotoStep();

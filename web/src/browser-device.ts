@@ -1,6 +1,6 @@
 import { PIN_HASH_PARAMETERS } from '@bekal/core/pin/limits';
 import type { Device, KeyValueStorage } from '@/services/device/device';
-import { photoPicker } from '@/services/device/pickers';
+import { createPhotoPicker } from '@/services/device/pickers';
 import { browserFiles } from './browser-files';
 import { PdfFrame } from './PdfFrame';
 
@@ -14,7 +14,7 @@ const tabStorage: KeyValueStorage = {
 export const browserDevice: Device = {
   secureStorage: tabStorage,
   userStorage: tabStorage,
-  photos: photoPicker,
+  photos: createPhotoPicker(browserFiles),
   files: browserFiles,
   PdfViewer: PdfFrame,
 

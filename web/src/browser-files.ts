@@ -31,6 +31,8 @@ export const browserFiles: FileAccess = {
     return Promise.resolve();
   },
 
+  deleteCachedFile: (uri) => URL.revokeObjectURL(uri),
+
   // Downloads belong to the browser, so the app keeps no copies.
-  deleteExports: () => undefined,
+  clearFileCache: () => undefined,
 };

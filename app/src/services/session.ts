@@ -48,7 +48,7 @@ export function createSessionService(
       device.secureStorage.removeItem(TOKEN_STORAGE_KEY),
       device.reminders.replaceReminders([]),
     ]);
-    device.files.deleteExports();
+    device.files.clearFileCache();
   }
 
   async function requestNewTokens(): Promise<void> {

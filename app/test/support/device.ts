@@ -29,7 +29,8 @@ export function createTestDevice() {
       createUploadBody: async () => new FormData(),
       shareFile: jest.fn(async () => undefined),
       printHtml: jest.fn(async () => undefined),
-      deleteExports: jest.fn(),
+      deleteCachedFile: jest.fn(),
+      clearFileCache: jest.fn(),
     },
     reminders: {
       getPermission: jest.fn(async () => 'granted'),

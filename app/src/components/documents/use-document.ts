@@ -24,12 +24,14 @@ export function useDocumentUpload(kind: UploadKind): UploadFunction {
         refusal: createRefusalBody({ code: 'file_too_large' }, language),
       });
     }
-    return api.uploadFile(
+    const document = await api.uploadFile(
       documentRoutes.uploadDocument,
       { query: { kind } },
       await device.files.createUploadBody(file),
       onProgress,
     );
+    device.files.deleteCachedFile(file.uri);
+    return document;
   };
 }
 

@@ -74,8 +74,6 @@ export function createApiClient(http: AxiosInstance): ApiClient {
     ) {
       const response = await sendRequest<RouteResponse<R>>(route, input, {
         data: body,
-        // Without this header, axios labels React Native's FormData as URL-encoded.
-        headers: { 'content-type': 'multipart/form-data' },
         timeout: FILE_TIMEOUT_MS,
         onUploadProgress: ({ progress = 0 }) => onProgress(progress),
       });

@@ -36,8 +36,10 @@ export interface FileAccess {
   shareFile(file: DownloadedFile): Promise<void>;
   /** Renders `html` as a PDF on the device. */
   printHtml(html: string): Promise<void>;
-  /** Deletes the copies that `shareFile` wrote. */
-  deleteExports(): void;
+  /** Deletes the app's copy of a picked file. The user's original is not affected. */
+  deleteCachedFile(uri: string): void;
+  /** Deletes every copy that was made for picking, sharing or printing. */
+  clearFileCache(): void;
 }
 
 export interface Reminder {

@@ -1,15 +1,13 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
-import type { PhotoPicker, PickedFile } from './device';
+import type { FileAccess, PhotoPicker, PickedFile } from './device';
 
 const MAX_PHOTO_EDGE_PX = 1600;
 const JPEG_QUALITY = 0.8;
 
 /** Re-encoding applies the EXIF rotation, converts HEIC and drops the location. */
-async function convertToJpeg(result: ImagePicker.ImagePickerResult): Promise<PickedFile | null> {
-  const asset = result.assets?.[0];
-  if (!asset) return null;
+async function convertToJpeg(asset: ImagePicker.ImagePickerAsset): Promise<PickedFile> {
   const manipulation = ImageManipulator.manipulate(asset.uri);
   if (Math.max(asset.width, asset.height) > MAX_PHOTO_EDGE_PX) {
     manipulation.resize(
@@ -21,20 +19,39 @@ async function convertToJpeg(result: ImagePicker.ImagePickerResult): Promise<Pic
   return { uri, fileName: 'photo.jpg', mimeType: 'image/jpeg' };
 }
 
-export const photoPicker: PhotoPicker = {
-  async takePhoto(camera) {
-    const { granted } = await ImagePicker.requestCameraPermissionsAsync();
-    if (!granted) return 'denied';
-    return convertToJpeg(
-      await ImagePicker.launchCameraAsync({ cameraType: ImagePicker.CameraType[camera] }),
-    );
-  },
-  pickPhoto: async () => convertToJpeg(await ImagePicker.launchImageLibraryAsync()),
-  async recoverPhoto() {
-    const result = await ImagePicker.getPendingResultAsync();
-    return result && 'assets' in result ? convertToJpeg(result) : null;
-  },
-};
+/** Before Android 10 the camera also asks for storage access, and rejects if that is refused. */
+function isPermissionError(error: unknown): boolean {
+  return (
+    error instanceof Error && 'code' in error && error.code === 'ERR_USER_REJECTED_PERMISSIONS'
+  );
+}
+
+export function createPhotoPicker(files: FileAccess): PhotoPicker {
+  async function readResult({ assets }: ImagePicker.ImagePickerResult): Promise<PickedFile | null> {
+    const asset = assets?.[0];
+    if (!asset) return null;
+    return convertToJpeg(asset).finally(() => files.deleteCachedFile(asset.uri));
+  }
+
+  return {
+    async takePhoto(camera) {
+      const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+      if (!granted) return 'denied';
+      try {
+        const cameraType = ImagePicker.CameraType[camera];
+        return await readResult(await ImagePicker.launchCameraAsync({ cameraType }));
+      } catch (error) {
+        if (isPermissionError(error)) return 'denied';
+        throw error;
+      }
+    },
+    pickPhoto: async () => readResult(await ImagePicker.launchImageLibraryAsync()),
+    async recoverPhoto() {
+      const result = await ImagePicker.getPendingResultAsync();
+      return result && 'assets' in result ? readResult(result) : null;
+    },
+  };
+}
 
 export async function pickDocuments(
   mimeTypes: readonly string[],
