@@ -1,8 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import type { FieldPath, FieldValues } from 'react-hook-form';
-import { BackHandler, Platform } from 'react-native';
 import type { SchemaForm } from '@/hooks/use-schema-form';
-import { useIsScreenFocused } from '@/hooks/use-screen-focus';
 import { goBack } from '@/navigation/actions';
 import { findRefusal } from '@/services/api/problem';
 import { showError } from '@/services/toast';
@@ -25,23 +24,21 @@ interface FormSteps<Name> {
   showServerError: (error: unknown) => void;
 }
 
-/** Moves through a form of several steps. Android's Back button goes to the previous step. */
+/** Moves through a form of several steps. Pass `goToPreviousStep` to the screen as `onBack`. */
 export function useFormSteps<Values extends FieldValues, Output, Name extends string>(
   form: SchemaForm<Values, Output>,
   steps: FormStep<Values, Name>[],
   initialStepIndex = 0,
 ): FormSteps<Name> {
   const [stepIndex, setStepIndex] = useState(initialStepIndex);
-  const isFocused = useIsScreenFocused();
+  const navigation = useNavigation();
 
+  // The back swipe of iOS would leave the whole form instead of one step.
   useEffect(() => {
-    if (Platform.OS !== 'android' || stepIndex === 0 || !isFocused) return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setStepIndex(stepIndex - 1);
-      return true;
-    });
-    return (): void => subscription.remove();
-  }, [stepIndex, isFocused]);
+    if (stepIndex === 0) return undefined;
+    navigation.setOptions({ gestureEnabled: false });
+    return (): void => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation, stepIndex]);
 
   const step = steps[stepIndex];
   if (!step) throw new RangeError(`stepIndex ${stepIndex} is outside the ${steps.length} steps`);

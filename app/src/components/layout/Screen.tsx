@@ -1,5 +1,6 @@
 import type { Key, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { FormScrollView } from '@/components/ui/FormScrollView';
 import { Reveal } from '@/components/ui/Reveal';
 import { SPACING } from '@/constants/theme';
 import type { ApiQuery } from '@/hooks/use-api-query';
@@ -22,10 +23,9 @@ export function Screen({ contentKey, children, ...frameProps }: ScrollingScreenP
   const refreshControl = useRefreshControl();
   return (
     <ScreenFrame {...frameProps}>
-      <ScrollView
+      <FormScrollView
         key={contentKey}
         tabIndex={0}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={contentStyle}
         refreshControl={query && refreshControl}
       >
@@ -34,7 +34,7 @@ export function Screen({ contentKey, children, ...frameProps }: ScrollingScreenP
         ) : (
           <Reveal style={styles.content}>{children}</Reveal>
         )}
-      </ScrollView>
+      </FormScrollView>
     </ScreenFrame>
   );
 }

@@ -50,10 +50,13 @@ export function ScreenFrame({
   const columnStyle = useColumnStyle();
   const isTab = use(IsTabContext);
   const standardHeader = isTab ? <TabHeader {...headerProps} /> : <StackHeader {...headerProps} />;
+  // The keyboard covers the home bar, so this padding may go under the keyboard.
+  const homeBarPadding = footer && !isTab ? Math.max(0, insets.bottom - SPACING.card) : 0;
   return (
     <KeyboardAvoidingView
       role="main"
       behavior="padding"
+      keyboardVerticalOffset={-homeBarPadding}
       style={[
         styles.screen,
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
@@ -65,12 +68,7 @@ export function ScreenFrame({
       </View>
       {children}
       {Boolean(footer) && (
-        <View
-          style={[
-            styles.footer,
-            { paddingBottom: Math.max(SPACING.card, isTab ? 0 : insets.bottom) },
-          ]}
-        >
+        <View style={[styles.footer, { paddingBottom: SPACING.card + homeBarPadding }]}>
           <View style={[columnStyle, styles.footerContent]}>{footer}</View>
         </View>
       )}

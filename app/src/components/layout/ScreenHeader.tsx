@@ -5,6 +5,7 @@ import { IconButton } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { SIZES, SPACING } from '@/constants/theme';
+import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { goBack } from '@/navigation/actions';
 
 export interface HeaderProps {
@@ -13,6 +14,7 @@ export interface HeaderProps {
   subtitle?: string;
   /** Usually one `IconButton`. */
   headerAction?: ReactNode;
+  /** Replaces leaving the screen, for the arrow and for Android's Back. */
   onBack?: () => void;
 }
 
@@ -34,11 +36,12 @@ export function TabHeader({ title, subtitle, headerAction }: HeaderProps): React
   );
 }
 
-export function StackHeader({ title, headerAction, onBack = goBack }: HeaderProps): ReactNode {
+export function StackHeader({ title, headerAction, onBack }: HeaderProps): ReactNode {
   const { t } = useTranslation();
+  useHardwareBack(onBack);
   return (
     <Row gap="tiny" style={styles.stackHeader}>
-      <IconButton label={t('back')} icon="arrow-back" onPress={onBack} />
+      <IconButton label={t('back')} icon="arrow-back" onPress={onBack ?? goBack} />
       <Text
         variant="section"
         role="heading"

@@ -5,6 +5,7 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { RADII, SIZES, SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { createStyles } from '@/hooks/use-palette';
 
 // Clears the header, so that a toast never covers the Back button.
@@ -17,6 +18,7 @@ function ToastCard({
   message: string | undefined;
   isError: boolean;
 }): ReactNode {
+  useAnnouncement(message);
   return (
     <View role="alert" aria-live="polite" style={useStyles().card}>
       <Icon

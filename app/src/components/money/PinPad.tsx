@@ -1,12 +1,13 @@
 import { PIN_LENGTH } from '@bekal/core/pin/limits';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, TextInput, View } from 'react-native';
+import { ActivityIndicator, Platform, TextInput, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADII, SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { createStyles, usePalette } from '@/hooks/use-palette';
 
 interface PinPadProps {
@@ -27,6 +28,7 @@ export function PinPad({
   const palette = usePalette();
   const { t } = useTranslation(['money', 'common']);
   const [pin, setPin] = useState('');
+  useAnnouncement(errorMessage);
 
   function changePin(text: string): void {
     if (isBusy) return;
@@ -53,28 +55,39 @@ export function PinPad({
 
   return (
     <Column gap="tiny">
-      <Row gap="card" justify="center" style={styles.dots}>
-        {Array.from({ length: PIN_LENGTH }, (_dot, index) => (
-          <View
-            key={index}
-            style={[styles.dot, (isBusy || index < pin.length) && styles.filledDot]}
+      <View>
+        <Row
+          accessible
+          role="img"
+          aria-label={t('pin.progress', { digitCount: pin.length, pinLength: PIN_LENGTH })}
+          gap="card"
+          justify="center"
+          style={styles.dots}
+        >
+          {Array.from({ length: PIN_LENGTH }, (_dot, index) => (
+            <View
+              key={index}
+              style={[styles.dot, (isBusy || index < pin.length) && styles.filledDot]}
+            />
+          ))}
+        </Row>
+        {/* Receives a computer keyboard's digits. On a phone it could raise the system keyboard. */}
+        {Platform.OS === 'web' && (
+          <TextInput
+            aria-label={t('pin.field')}
+            value={pin}
+            onChangeText={changePin}
+            autoFocus
+            secureTextEntry
+            caretHidden
+            contextMenuHidden
+            autoComplete="off"
+            inputMode="none"
+            maxLength={PIN_LENGTH}
+            style={styles.hiddenInput}
           />
-        ))}
-        {/* Receives a hardware keyboard's digits, and tells a screen reader how many are entered. */}
-        <TextInput
-          aria-label={t('pin.field')}
-          value={pin}
-          onChangeText={changePin}
-          autoFocus
-          secureTextEntry
-          caretHidden
-          contextMenuHidden
-          autoComplete="off"
-          inputMode="none"
-          maxLength={PIN_LENGTH}
-          style={styles.hiddenInput}
-        />
-      </Row>
+        )}
+      </View>
       <View style={styles.status}>
         {isBusy && (
           <ActivityIndicator aria-label={t('common:loading')} color={palette.secondaryText} />

@@ -30,6 +30,7 @@ export function LoadingBlocks({ heights }: { heights: readonly number[] }): Reac
 
   return (
     <Animated.View
+      accessible
       role="progressbar"
       aria-label={t('loading')}
       aria-busy

@@ -16,6 +16,7 @@ export function Meter({ label, fraction, color = 'accent', isOnHero }: MeterProp
   const percentage = Math.min(1, Math.max(0, fraction || 0)) * 100;
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

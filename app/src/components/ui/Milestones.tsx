@@ -19,23 +19,17 @@ export function Milestones({ milestones }: { milestones: Milestone[] }): ReactNo
       {milestones.map(({ label, reachedOn }, index) => (
         <View key={label} style={styles.milestone}>
           <View style={styles.track}>
-            <View
-              style={[
-                styles.spacer,
-                index > 0 && styles.line,
-                index > 0 && isReached(index) && styles.reached,
-              ]}
-            />
+            {index > 0 && (
+              <View style={[styles.line, styles.leadingLine, isReached(index) && styles.reached]} />
+            )}
+            {index < milestones.length - 1 && (
+              <View
+                style={[styles.line, styles.trailingLine, isReached(index + 1) && styles.reached]}
+              />
+            )}
             <View style={[styles.marker, isReached(index) && styles.reached]}>
               {isReached(index) && <Icon name="checkmark" size={15} color="card" />}
             </View>
-            <View
-              style={[
-                styles.spacer,
-                index < milestones.length - 1 && styles.line,
-                isReached(index + 1) && styles.reached,
-              ]}
-            />
           </View>
           <Text variant="caption" align="center" maxFontSizeMultiplier={1.1}>
             {label}
@@ -52,9 +46,11 @@ export function Milestones({ milestones }: { milestones: Milestone[] }): ReactNo
 const useStyles = createStyles((palette) => ({
   row: { flexDirection: 'row', marginHorizontal: -SPACING.medium },
   milestone: { flexGrow: 1, flexShrink: 1, minWidth: 44 },
-  track: { flexDirection: 'row', alignItems: 'center', marginBottom: SPACING.tiny },
-  spacer: { flex: 1, height: 2 },
-  line: { backgroundColor: palette.border },
+  track: { alignItems: 'center', justifyContent: 'center', marginBottom: SPACING.tiny },
+  // With lines that grow, Yoga would give every milestone the same width whatever its label.
+  line: { position: 'absolute', width: '50%', height: 2, backgroundColor: palette.border },
+  leadingLine: { left: 0 },
+  trailingLine: { right: 0 },
   marker: {
     width: 24,
     height: 24,

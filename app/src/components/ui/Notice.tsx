@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADII, SPACING, type Tone } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { usePalette } from '@/hooks/use-palette';
 import { TextLink } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -32,6 +33,7 @@ export function Notice({
   icon = DEFAULT_ICONS[tone],
   action,
 }: NoticeProps): ReactNode {
+  useAnnouncement(tone === 'bad' ? message : undefined);
   return (
     <View
       role={tone === 'bad' ? 'alert' : undefined}

@@ -1,14 +1,15 @@
 import { useEffect, useId, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { ReactNativeModal } from 'react-native-modal';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { useIsMotionReduced } from '@/hooks/use-motion';
 import { createStyles, usePalette } from '@/hooks/use-palette';
 import { useIsScreenFocused } from '@/hooks/use-screen-focus';
 import { IconButton } from './Button';
+import { FormScrollView } from './FormScrollView';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
@@ -65,6 +66,7 @@ export function Sheet({
   const id = useId();
   const styles = useStyles();
   const palette = usePalette();
+  const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const { t } = useTranslation();
   const isVisible = useIsSheetVisible(id, useIsScreenFocused() && isOpen);
@@ -84,11 +86,14 @@ export function Sheet({
       backdropTransitionOutTiming={durationMs}
       backdropColor={palette.backdrop}
       backdropOpacity={0.6}
+      deviceWidth={frame.width}
+      deviceHeight={frame.height}
       statusBarTranslucent
       style={styles.modal}
     >
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { marginTop: insets.top + SPACING.large }]}
       >
         <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
@@ -102,9 +107,7 @@ export function Sheet({
             <IconButton label={t('close')} icon="close" onPress={onClose} isFilled />
           </Row>
           {isScrollable ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
+            <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
           ) : (
             <View style={[styles.content, styles.shrink]}>{children}</View>
           )}

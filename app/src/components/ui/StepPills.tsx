@@ -17,6 +17,7 @@ export function StepPills({
   const { t } = useTranslation();
   return (
     <View
+      accessible
       role="group"
       aria-label={t('stepPosition', { step: currentIndex + 1, stepCount: labels.length })}
       style={styles.row}

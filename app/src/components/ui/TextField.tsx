@@ -1,7 +1,9 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { FONT_FAMILIES, RADII, SIZES, SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { createStyles, usePalette } from '@/hooks/use-palette';
+import { useVisibleFieldRef } from './FormScrollView';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -17,10 +19,12 @@ export function Field({
   label,
   hint,
   errorMessage,
+  ref,
   children,
-}: FieldLabels & { children: ReactNode }): ReactNode {
+}: FieldLabels & { ref?: Ref<View>; children: ReactNode }): ReactNode {
+  useAnnouncement(errorMessage);
   return (
-    <View style={useStyles().field}>
+    <View ref={ref} style={useStyles().field}>
       <Text variant="strong">{label}</Text>
       {children}
       {errorMessage ? (
@@ -62,6 +66,7 @@ export function TextField({
   const styles = useStyles();
   const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
+  const fieldRef = useVisibleFieldRef(isFocused);
   const affixVariant = isLarge ? 'title' : 'button';
 
   function handleBlur(): void {
@@ -70,7 +75,7 @@ export function TextField({
   }
 
   return (
-    <Field label={label} hint={hint} errorMessage={errorMessage}>
+    <Field ref={fieldRef} label={label} hint={hint} errorMessage={errorMessage}>
       <View
         style={[styles.box, isFocused && styles.focused, Boolean(errorMessage) && styles.invalid]}
       >

@@ -9,6 +9,7 @@ export const moneyText = defineText({
     pin: {
       title: 'Enter your PIN',
       field: 'PIN',
+      progress: '{{digitCount}} of {{pinLength}} digits entered',
       forgot: 'Forgot?',
       deleteDigit: 'Delete the last digit',
     },
@@ -46,6 +47,7 @@ export const moneyText = defineText({
     pin: {
       title: 'Masukkan PIN',
       field: 'PIN',
+      progress: '{{digitCount}} dari {{pinLength}} angka terisi',
       forgot: 'Lupa?',
       deleteDigit: 'Hapus angka terakhir',
     },
