@@ -6,6 +6,7 @@ import {
   useQuery,
   type InfiniteData,
   type QueryKey,
+  type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { z } from 'zod';
@@ -43,6 +44,9 @@ export interface PagedQuery<Item, FirstPage = Page<Item>> extends ApiQuery<First
 type PagedRoute = Route & { response: z.ZodType<Page<unknown>> };
 type PageItem<R extends PagedRoute> = RouteResponse<R>['items'][number];
 
+/** A refetch requests its pages one after another, so it covers only this many. */
+const REFETCHED_PAGE_COUNT = 5;
+
 function findSnapshot(queryKey: QueryKey): QuerySnapshot | undefined {
   return useUserData.getState().snapshots[hashKey(queryKey)];
 }
@@ -72,6 +76,26 @@ export function useApiQuery<R extends Route>(
   return { data, error, updatedAtMs: dataUpdatedAt, refetch };
 }
 
+/**
+ * Holds a list's pages from `cursor` on. They load only by `fetchNextPage` and are never refetched:
+ * a change of `cursor` or an invalidation discards them.
+ */
+function useTailQuery<TailPage extends Page<unknown>>(
+  listKey: QueryKey,
+  cursor: string | null,
+  fetchPage: (cursor: string | null) => Promise<TailPage>,
+): UseInfiniteQueryResult<InfiniteData<TailPage>> {
+  return useInfiniteQuery({
+    queryKey: [...listKey, cursor],
+    queryFn: ({ pageParam }) => fetchPage(pageParam),
+    initialPageParam: cursor,
+    getNextPageParam: (page) => page.nextCursor,
+    enabled: false,
+    gcTime: 0,
+    meta: { resetsOnInvalidation: true },
+  });
+}
+
 /** `useApiQuery` for a `{items, nextCursor}` route. Only the first page is saved offline. */
 export function usePagedQuery<R extends PagedRoute>(
   route: R,
@@ -81,6 +105,8 @@ export function usePagedQuery<R extends PagedRoute>(
   type Pages = InfiniteData<RouteResponse<R>, string | null>;
   const { api } = useServices();
   const queryKey = [...getQueryKey(route, input), 'pages'];
+  const fetchPage = (cursor: string | null): Promise<RouteResponse<R>> =>
+    api.callRoute(route, { ...input, query: { ...input.query, cursor } });
   const query = useInfiniteQuery<
     RouteResponse<R>,
     Error,
@@ -98,7 +124,7 @@ export function usePagedQuery<R extends PagedRoute>(
     refetchInterval: ({ state }) =>
       state.data?.pages[0] !== undefined && options.getPollInterval?.(state.data.pages[0]),
     async queryFn({ pageParam: cursor }) {
-      const page = await api.callRoute(route, { ...input, query: { ...input.query, cursor } });
+      const page = await fetchPage(cursor);
       if (options.savesOffline && !cursor)
         saveSnapshot(hashKey(queryKey), { pages: [page], pageParams: [null] });
       return page;
@@ -106,17 +132,25 @@ export function usePagedQuery<R extends PagedRoute>(
   });
 
   const pages = query.data?.pages;
-  const items = useMemo(() => pages?.flatMap((page): PageItem<R>[] => page.items) ?? [], [pages]);
+  const tailCursor = pages?.[REFETCHED_PAGE_COUNT - 1]?.nextCursor ?? null;
+  const tailQuery = useTailQuery(queryKey, tailCursor, fetchPage);
+  const tailPages = tailQuery.data?.pages;
+  const items = useMemo(
+    () => [...(pages ?? []), ...(tailPages ?? [])].flatMap((page): PageItem<R>[] => page.items),
+    [pages, tailPages],
+  );
+  const hasNextPage = Boolean((tailPages ?? pages)?.at(-1)?.nextCursor);
+  const isLoadingMore = query.isFetchingNextPage || tailQuery.isFetching;
   return {
     data: pages?.[0],
     items,
-    error: query.error,
+    error: query.error ?? tailQuery.error,
     updatedAtMs: query.dataUpdatedAt,
-    refetch: query.refetch,
-    isLoadingMore: query.isFetchingNextPage,
+    refetch: tailQuery.error ? tailQuery.fetchNextPage : query.refetch,
+    isLoadingMore,
     loadMore() {
-      if (query.hasNextPage && !query.isFetchingNextPage)
-        void query.fetchNextPage({ cancelRefetch: false });
+      if (hasNextPage && !isLoadingMore)
+        void (tailCursor ? tailQuery : query).fetchNextPage({ cancelRefetch: false });
     },
   };
 }

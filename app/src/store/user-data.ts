@@ -1,4 +1,5 @@
 import type { Target } from '@bekal/core/api/targets';
+import { MINUTE_MS } from '@bekal/core/dates/calendar';
 import { create } from 'zustand';
 import type { KeyValueStorage } from '@/services/device/device';
 import { readJson } from './storage';
@@ -27,6 +28,8 @@ interface UserData {
 
 const SECTIONS = ['snapshots', 'drafts', 'pendingRequest'] as const;
 const MAX_SNAPSHOT_COUNT = 60;
+/** A save rewrites every snapshot, which is too slow for each poll that brings the same data. */
+const UNCHANGED_SNAPSHOT_SAVE_INTERVAL_MS = MINUTE_MS;
 
 /** The signed-in user's offline cache. Each section is saved under a key of its own. */
 export const useUserData = create<UserData>(() => ({
@@ -68,8 +71,17 @@ export async function eraseUserData(): Promise<void> {
   await Promise.all(SECTIONS.map((section) => storage.removeItem(getStorageKey(userId, section))));
 }
 
+function isSnapshotCurrent(snapshot: QuerySnapshot | undefined, data: unknown): boolean {
+  return (
+    snapshot !== undefined &&
+    Date.now() - snapshot.updatedAtMs < UNCHANGED_SNAPSHOT_SAVE_INTERVAL_MS &&
+    JSON.stringify(snapshot.data) === JSON.stringify(data)
+  );
+}
+
 /** Keeps the most recently fetched queries. */
 export function saveSnapshot(queryHash: string, data: unknown): void {
+  if (isSnapshotCurrent(useUserData.getState().snapshots[queryHash], data)) return;
   const entries = Object.entries({
     ...useUserData.getState().snapshots,
     [queryHash]: { data, updatedAtMs: Date.now() },

@@ -4,13 +4,18 @@ import { saveSnapshot } from '@/store/user-data';
 import { findRefusal } from './problem';
 
 export function createQueryClient(): QueryClient {
-  return new QueryClient({
+  const queryClient = new QueryClient({
     defaultOptions: {
       queries: { retry: (failureCount, error) => failureCount < 1 && !findRefusal(error) },
       // An action must fail at once when offline, not wait and run later.
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
+  queryClient.getQueryCache().subscribe((event) => {
+    const isInvalidation = event.type === 'updated' && event.action.type === 'invalidate';
+    if (isInvalidation && event.query.meta?.resetsOnInvalidation) event.query.reset();
+  });
+  return queryClient;
 }
 
 export function getQueryKey(

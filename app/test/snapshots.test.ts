@@ -1,0 +1,33 @@
+import { MINUTE_MS } from '@bekal/core/dates/calendar';
+import { loadUserData, saveSnapshot } from '@/store/user-data';
+import { createTestDevice } from './support/device';
+
+/** Returns a spy on the writes that follow the first snapshot. */
+async function saveFirstSnapshot(data) {
+  const { userStorage } = createTestDevice();
+  await loadUserData(userStorage, 'user');
+  saveSnapshot('home', data);
+  return jest.spyOn(userStorage, 'setItem');
+}
+
+test('unchanged data is not written again', async () => {
+  const setItem = await saveFirstSnapshot({ balance: 1 });
+  saveSnapshot('home', { balance: 1 });
+  expect(setItem).not.toHaveBeenCalled();
+});
+
+test('changed data is written at once', async () => {
+  const setItem = await saveFirstSnapshot({ balance: 1 });
+  saveSnapshot('home', { balance: 2 });
+  expect(setItem).toHaveBeenCalledWith(expect.any(String), expect.stringContaining('"balance":2'));
+});
+
+test('unchanged data gets a new timestamp after a minute', async () => {
+  const setItem = await saveFirstSnapshot({ balance: 1 });
+  jest.advanceTimersByTime(MINUTE_MS);
+  saveSnapshot('home', { balance: 1 });
+  expect(setItem).toHaveBeenCalledWith(
+    expect.any(String),
+    expect.stringContaining(`${Date.now()}`),
+  );
+});
