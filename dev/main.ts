@@ -14,6 +14,8 @@ const API_PORT = Number(process.env.DEV_API_PORT ?? 4000);
 const DESK_PORT = API_PORT + 1;
 const APP_PORT = Number(process.env.DEV_APP_PORT ?? 8081);
 const APP_URL = `http://localhost:${APP_PORT}`;
+/** This computer's address on the local network, at which a phone reaches the API and the pay pages. */
+const API_HOST = process.env.DEV_API_HOST;
 const MAX_CLOCK_LAG_MS = 60_000;
 const GOLD_PRICE_CHECK_INTERVAL_MS = 60_000;
 
@@ -83,7 +85,8 @@ await runProgram(async () => {
     startsAt: getHistoryStart(),
     variables: {
       CORS_ORIGINS: `${APP_URL};http://127.0.0.1:${APP_PORT}`,
-      HOST: process.env.DEV_API_HOST ?? '',
+      // The stand-ins and the browser still call the API on loopback.
+      ...(API_HOST && { HOST: '0.0.0.0', PUBLIC_URL: `http://${API_HOST}:${API_PORT}` }),
     },
     onMessage: printCode,
   });
