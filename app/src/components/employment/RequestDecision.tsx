@@ -3,20 +3,16 @@ import { checkAdvanceAmount } from '@bekal/core/employment/rules';
 import type { Advance, AdvanceAllowance, AdvanceDetail } from '@bekal/core/employment/schemas';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormTextField } from '@/components/form/FormTextField';
+import { ReasonSheet } from '@/components/form/ReasonSheet';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { Row } from '@/components/ui/Layout';
 import { Meter } from '@/components/ui/Meter';
 import { Notice } from '@/components/ui/Notice';
-import type { SheetProps } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { useApiAction } from '@/hooks/use-api-action';
 import { useFormat } from '@/hooks/use-format';
 import { useMoneyAction } from '@/hooks/use-money-action';
-import { useSchemaForm } from '@/hooks/use-schema-form';
 
 interface RequestProps {
   advance: Advance;
@@ -42,42 +38,6 @@ export function RequestLimitCard({ advance, allowance }: RequestProps): ReactNod
       </Text>
       {refusal && <Notice tone="bad" message={formatRefusal(refusal)} />}
     </Card>
-  );
-}
-
-function DeclineSheet({
-  advance: { id, employeeName },
-  ...sheetProps
-}: Pick<RequestProps, 'advance'> & Pick<SheetProps, 'isOpen' | 'onClose'>): ReactNode {
-  const { t } = useTranslation('employment');
-  const { control, handleSubmit } = useSchemaForm(employmentRoutes.declineAdvance.body, {
-    defaultValues: { reason: '' },
-  });
-  const rejection = useApiAction(employmentRoutes.declineAdvance, {
-    onSuccess: sheetProps.onClose,
-    onError: null,
-  });
-  const submit = handleSubmit((body) => rejection.run({ params: { id }, body }));
-  return (
-    <ConfirmSheet
-      {...sheetProps}
-      title={t('decision.rejectTitle')}
-      error={rejection.error}
-      confirmButton={{
-        label: t('decision.rejectConfirm'),
-        variant: 'danger',
-        isLoading: rejection.isPending,
-        onPress: () => void submit(),
-      }}
-    >
-      <FormTextField
-        control={control}
-        name="reason"
-        label={t('decision.reason')}
-        hint={t('decision.reasonHint', { employeeName })}
-        multiline
-      />
-    </ConfirmSheet>
   );
 }
 
@@ -112,7 +72,15 @@ export function RequestDecisionButtons({
           onPress={() => approveAdvance({ params: { id } }, summary)}
         />
       </Row>
-      <DeclineSheet advance={advance} isOpen={isRejecting} onClose={() => setIsRejecting(false)} />
+      <ReasonSheet
+        route={employmentRoutes.declineAdvance}
+        subjectId={id}
+        title={t('decision.rejectTitle')}
+        hint={t('decision.reasonHint', { employeeName })}
+        confirmLabel={t('decision.rejectConfirm')}
+        isOpen={isRejecting}
+        onClose={() => setIsRejecting(false)}
+      />
     </>
   );
 }

@@ -93,7 +93,6 @@ export const employmentText = defineText({
       reject: 'Reject',
       rejectTitle: 'Reject this request?',
       rejectConfirm: 'Reject request',
-      reason: 'Reason',
       reasonHint: '{{employeeName}} will read this.',
     },
     payroll: {
@@ -207,7 +206,6 @@ export const employmentText = defineText({
       reject: 'Tolak',
       rejectTitle: 'Tolak pengajuan ini?',
       rejectConfirm: 'Tolak pengajuan',
-      reason: 'Alasan',
       reasonHint: '{{employeeName}} akan membacanya.',
     },
     payroll: {

@@ -1,11 +1,11 @@
 import { verificationRoutes, type VerificationDetail } from '@bekal/core/verification/routes';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ReasonSheet } from '@/components/form/ReasonSheet';
 import { Screen } from '@/components/layout/Screen';
 import { useIsConsole } from '@/components/reviewer/console/use-console';
 import { DecisionBar } from '@/components/reviewer/DecisionBar';
 import type { DetailPaneProps } from '@/components/reviewer/queue/QueuePanes';
-import { ReasonSheet } from '@/components/reviewer/ReasonSheet';
 import { ApplicantDetails } from '@/components/reviewer/verification/ApplicantDetails';
 import { PhotoComparison } from '@/components/reviewer/verification/PhotoComparison';
 import { useVerificationDetail } from '@/components/reviewer/verification/use-verification-detail';

@@ -1,7 +1,7 @@
 import { loanReviewRoutes, type ReviewedLoan } from '@bekal/core/loans/review-routes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ReasonSheet } from '../ReasonSheet';
+import { ReasonSheet } from '@/components/form/ReasonSheet';
 import { DisbursementSheet } from './DisbursementSheet';
 import type { LoanDecisions } from './use-loan-decisions';
 

@@ -3,7 +3,7 @@ import { bondRoutes } from '@bekal/core/bonds/routes';
 import type { ReviewedBondOffering } from '@bekal/core/bonds/schemas';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ReasonSheet } from '@/components/reviewer/ReasonSheet';
+import { ReasonSheet } from '@/components/form/ReasonSheet';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { DetailRow } from '@/components/ui/DetailRow';

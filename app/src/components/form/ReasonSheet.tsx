@@ -2,11 +2,11 @@ import type { Route, RouteInput, RouteResponse } from '@bekal/core/api/route';
 import { reasonSchema, type idParamsSchema } from '@bekal/core/api/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormTextField } from '@/components/form/FormTextField';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import type { SheetProps } from '@/components/ui/Sheet';
 import { useApiAction } from '@/hooks/use-api-action';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { FormTextField } from './FormTextField';
 
 type ReasonRoute = Route & { params: typeof idParamsSchema; body: typeof reasonSchema };
 
@@ -14,7 +14,9 @@ interface ReasonSheetProps<R extends ReasonRoute> extends Omit<SheetProps, 'chil
   route: R;
   subjectId: string;
   confirmLabel: string;
-  onSuccess: (response: RouteResponse<R>, reason: string) => void;
+  /** Says who will read the reason. It defaults to the customer. */
+  hint?: string;
+  onSuccess?: (response: RouteResponse<R>, reason: string) => void;
   onError?: () => void;
 }
 
@@ -23,6 +25,7 @@ export function ReasonSheet<R extends ReasonRoute>({
   route,
   subjectId,
   confirmLabel,
+  hint,
   onSuccess,
   onError,
   ...sheetProps
@@ -31,7 +34,7 @@ export function ReasonSheet<R extends ReasonRoute>({
   const form = useSchemaForm(reasonSchema, { defaultValues: { reason: '' } });
   const action = useApiAction(route, {
     onSuccess(response) {
-      onSuccess(response, form.getValues('reason'));
+      onSuccess?.(response, form.getValues('reason'));
       sheetProps.onClose();
       form.reset();
     },
@@ -55,7 +58,7 @@ export function ReasonSheet<R extends ReasonRoute>({
         control={form.control}
         name="reason"
         label={t('reason')}
-        hint={t('reasonHint')}
+        hint={hint ?? t('reasonHint')}
         multiline
       />
     </ConfirmSheet>
