@@ -1,9 +1,7 @@
 import type { BondOrder } from '@bekal/core/bonds/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row } from '@/components/ui/Layout';
-import { Meter } from '@/components/ui/Meter';
-import { Text } from '@/components/ui/Text';
+import { CaptionedMeter } from '@/components/ui/CaptionedMeter';
 
 /** Renders nothing unless `order` was allotted. */
 export function CouponProgress({
@@ -17,21 +15,12 @@ export function CouponProgress({
   if (order.status !== 'allotted') return null;
   const { paidCouponCount, nextCouponDate } = order;
   const { tenorMonths } = order.offering;
-  const progress = t('order.progress', { paidCouponCount, tenorMonths });
-  const color = isOnHero ? 'heroLabel' : 'secondaryText';
   return (
-    <>
-      <Meter label={progress} fraction={paidCouponCount / tenorMonths} isOnHero={isOnHero} />
-      <Row wraps gap="tiny" justify="space-between">
-        <Text variant="caption" color={color}>
-          {progress}
-        </Text>
-        {nextCouponDate !== null && (
-          <Text variant="caption" color={color}>
-            {t('order.nextCoupon', { nextCouponDate })}
-          </Text>
-        )}
-      </Row>
-    </>
+    <CaptionedMeter
+      label={t('order.progress', { paidCouponCount, tenorMonths })}
+      caption={nextCouponDate ? t('order.nextCoupon', { nextCouponDate }) : undefined}
+      fraction={paidCouponCount / tenorMonths}
+      isOnHero={isOnHero}
+    />
   );
 }

@@ -2,9 +2,7 @@ import type { LoanSummary } from '@bekal/core/loans/schemas';
 import { OUTSTANDING_LOAN_STATUSES } from '@bekal/core/loans/status';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, Row } from '@/components/ui/Layout';
-import { Meter } from '@/components/ui/Meter';
-import { Text } from '@/components/ui/Text';
+import { CaptionedMeter } from '@/components/ui/CaptionedMeter';
 
 interface LoanProgressProps {
   loan: LoanSummary;
@@ -18,7 +16,7 @@ export function LoanProgress({ loan, repaymentCaption, isOnHero }: LoanProgressP
   const { t } = useTranslation('loanPage');
   const { status, amount, fundedAmount, tenor } = loan;
   if (status !== 'listed' && !OUTSTANDING_LOAN_STATUSES.includes(status)) return null;
-  const { caption, ...meter } =
+  const progress =
     status === 'listed'
       ? {
           label: t('hero.funded', { amount: fundedAmount }),
@@ -30,16 +28,5 @@ export function LoanProgress({ loan, repaymentCaption, isOnHero }: LoanProgressP
           fraction: loan.repaidAmount / loan.totalAmount,
           caption: repaymentCaption,
         };
-  return (
-    <Column gap="small">
-      <Meter {...meter} isOnHero={isOnHero} />
-      <Row wraps gap="tiny" justify="space-between">
-        {[meter.label, caption].map((text) => (
-          <Text key={text} variant="caption" color={isOnHero ? 'heroLabel' : 'secondaryText'}>
-            {text}
-          </Text>
-        ))}
-      </Row>
-    </Column>
-  );
+  return <CaptionedMeter {...progress} isOnHero={isOnHero} />;
 }

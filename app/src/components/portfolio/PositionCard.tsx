@@ -3,11 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LoanHeading } from '@/components/funding/LoanHeading';
 import { LoanStatusPill } from '@/components/loans/LoanStatusPill';
+import { CaptionedMeter } from '@/components/ui/CaptionedMeter';
 import { CardButton, Inset } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Layout';
-import { Meter } from '@/components/ui/Meter';
 import { Stats } from '@/components/ui/Stats';
-import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/use-format';
 import { openScreen } from '@/navigation/actions';
 
@@ -22,22 +20,17 @@ export function PositionProgress({ position, isOnHero }: PositionProps): ReactNo
   const { paidInstallmentCount, tenor, nextDueDate, daysLate } = position;
   if (!nextDueDate) return null;
 
-  const color = isOnHero ? 'heroLabel' : 'secondaryText';
-  const label = t('position.progress', { paidInstallmentCount, tenor });
   return (
-    <Column gap="small">
-      <Meter label={label} fraction={paidInstallmentCount / tenor} isOnHero={isOnHero} />
-      <Row wraps gap="tiny" justify="space-between">
-        <Text variant="caption" color={color}>
-          {label}
-        </Text>
-        <Text variant="caption" color={color}>
-          {daysLate > 0
-            ? t('position.daysLate', { count: daysLate })
-            : t('position.nextDue', { nextDueDate })}
-        </Text>
-      </Row>
-    </Column>
+    <CaptionedMeter
+      label={t('position.progress', { paidInstallmentCount, tenor })}
+      caption={
+        daysLate > 0
+          ? t('position.daysLate', { count: daysLate })
+          : t('position.nextDue', { nextDueDate })
+      }
+      fraction={paidInstallmentCount / tenor}
+      isOnHero={isOnHero}
+    />
   );
 }
 
