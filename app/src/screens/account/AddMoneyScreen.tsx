@@ -1,5 +1,6 @@
 import { groupDigits } from '@bekal/core/accounts/format';
 import { accountRoutes } from '@bekal/core/accounts/routes';
+import { SECOND_MS } from '@bekal/core/dates/calendar';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DisclosureNotice } from '@/components/account/LegalSections';
@@ -17,7 +18,7 @@ import { useFormat } from '@/hooks/use-format';
 import { copyToClipboard } from '@/services/toast';
 import { getServerNow } from '@/store/connection';
 
-const POLL_INTERVAL_MS = 2000;
+const POLL_INTERVAL_MS = 2 * SECOND_MS;
 const STEP_NAMES = ['open', 'enter', 'send'] as const;
 
 /** Confirms a deposit that arrives while the screen is open. */

@@ -1,4 +1,5 @@
 import type { ActivityEntry } from '@bekal/core/accounts/routes';
+import { SECOND_MS } from '@bekal/core/dates/calendar';
 import { homeRoutes } from '@bekal/core/home/routes';
 import { getDisplayName } from '@bekal/core/users/display-name';
 import type { Profile } from '@bekal/core/users/routes';
@@ -19,7 +20,7 @@ import { useApiQuery } from '@/hooks/use-api-query';
 import { useProfile } from '@/hooks/use-profile';
 import { openScreen } from '@/navigation/actions';
 
-const POLL_INTERVAL_MS = 30_000;
+const POLL_INTERVAL_MS = 30 * SECOND_MS;
 
 function RecentActivity({ entries }: { entries: ActivityEntry[] }): ReactNode {
   const { t } = useTranslation(['account', 'common']);

@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@bekal/core/dates/calendar';
 import { PAYMENT_METHOD_NAMES, PAYMENT_METHODS } from '@bekal/core/payment-links/methods';
 import { paymentLinkRoutes } from '@bekal/core/payment-links/routes';
 import { getAmountDue } from '@bekal/core/payment-links/rules';
@@ -29,7 +30,7 @@ import { useFormat, useLanguage } from '@/hooks/use-format';
 import { pushScreen } from '@/navigation/actions';
 import type { ScreenProps } from '@/navigation/params';
 
-const OPEN_POLL_INTERVAL_MS = 3000;
+const OPEN_POLL_INTERVAL_MS = 3 * SECOND_MS;
 
 function LinkHero({ link }: { link: PaymentLink }): ReactNode {
   const { t } = useTranslation(['paymentLinks', 'common']);

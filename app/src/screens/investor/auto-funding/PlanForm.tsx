@@ -15,7 +15,7 @@ import { FUNDING_UNIT } from '@bekal/core/loans/limits';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DisclosureNotice } from '@/components/account/LegalSections';
-import { ConfirmFundingButton } from '@/components/funding/ConfirmFundingButton';
+import { PayButton } from '@/components/account/PayButton';
 import { FormRiskCheckbox } from '@/components/funding/FormRiskCheckbox';
 import { PlanFields } from '@/components/funding/plan/PlanFields';
 import { PlanPreviewSection } from '@/components/funding/plan/PlanPreviewSection';
@@ -95,11 +95,7 @@ export function PlanForm({ isFirstFunding, onStarted }: PlanFormProps): ReactNod
           label={t('funding:form.risk')}
         />
       )}
-      <ConfirmFundingButton
-        label={t('form.confirm')}
-        amount={settings.amount}
-        onPress={() => void submit()}
-      />
+      <PayButton label={t('form.confirm')} amount={settings.amount} onPress={() => void submit()} />
     </>
   );
   return (

@@ -6,6 +6,7 @@ import type { Rupiah } from '@bekal/core/money/rupiah';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { PayButton } from '@/components/account/PayButton';
 import { BondHeading } from '@/components/bonds/BondHeading';
 import { BondRateRows } from '@/components/bonds/BondRateRows';
 import { CouponFigures } from '@/components/bonds/CouponFigures';
@@ -89,7 +90,6 @@ function ReviewRows({
 
 export function BondPurchaseForm({ offering, onPlaced }: BondPurchaseFormProps): ReactNode {
   const { t } = useTranslation(['bonds', 'common']);
-  const account = useAccount().data;
   const { series, closes } = offering;
   const draftKey = `bond-order-${offering.id}`;
   const form = useSchemaForm(bondRoutes.placeBondOrder.body, {
@@ -119,10 +119,9 @@ export function BondPurchaseForm({ offering, onPlaced }: BondPurchaseFormProps):
       onBack={steps.goToPreviousStep}
       footer={
         steps.isLastStep ? (
-          <Button
+          <PayButton
             label={t('purchase.confirm', { amount })}
-            needsConnection
-            isDisabled={account && account.balance < amount}
+            amount={amount}
             onPress={() => void submit()}
           />
         ) : (

@@ -9,8 +9,8 @@ import { FUNDING_UNIT } from '@bekal/core/loans/limits';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { PayButton } from '@/components/account/PayButton';
 import { FormAmountField } from '@/components/form/FormAmountField';
-import { ConfirmFundingButton } from '@/components/funding/ConfirmFundingButton';
 import { FormRiskCheckbox } from '@/components/funding/FormRiskCheckbox';
 import { FundingProjection } from '@/components/funding/FundingProjection';
 import { BusinessHeading } from '@/components/funding/LoanHeading';
@@ -74,7 +74,7 @@ export function FundingForm({ listing, onFunded }: FundingFormProps): ReactNode 
         {isFirstFunding && (
           <FormRiskCheckbox control={control} name="acknowledgesRisk" label={t('form.risk')} />
         )}
-        <ConfirmFundingButton
+        <PayButton
           label={t('form.confirm', { amount })}
           amount={amount}
           onPress={() => void submit()}

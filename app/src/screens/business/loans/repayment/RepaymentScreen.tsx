@@ -2,10 +2,10 @@ import { loanRoutes } from '@bekal/core/loans/routes';
 import type { Installment, LoanDetail, LoanPayment } from '@bekal/core/loans/schemas';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PayButton } from '@/components/account/PayButton';
 import { Screen } from '@/components/layout/Screen';
 import { DuePill } from '@/components/loans/DuePill';
 import { BalanceAfter } from '@/components/money/BalanceAfter';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -56,10 +56,9 @@ function PaymentReview({
       title={t(isPayoff ? 'payOff' : 'repay')}
       query={query}
       footer={
-        <Button
+        <PayButton
           label={t('repayment.confirm', { amount })}
-          needsConnection
-          isDisabled={account && account.balance < amount}
+          amount={amount}
           onPress={() =>
             sendPayment(
               { params: { id }, body: { installmentNo: no } },

@@ -4,7 +4,7 @@ import { Button, type ButtonProps } from '@/components/ui/Button';
 import { useAccount } from '@/hooks/use-account';
 
 /** Disabled while offline or while the balance is below `amount`. */
-export function ConfirmFundingButton({
+export function PayButton({
   amount,
   ...buttonProps
 }: Pick<ButtonProps, 'label' | 'onPress'> & { amount: Rupiah }): ReactNode {
