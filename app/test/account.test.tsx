@@ -98,3 +98,10 @@ test('the CSV export opens the share sheet', async () => {
     expect.objectContaining({ fileName: expect.stringMatching(/^bekal-.*\.csv$/) }),
   );
 });
+
+test('marking the inbox as read is disabled offline', async () => {
+  const fixture = await startApp();
+  await showScreen('Inbox');
+  await setOnline(fixture, false);
+  expect(screen.getByRole('button', { name: 'Mark all as read' })).toBeDisabled();
+});

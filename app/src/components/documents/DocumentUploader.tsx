@@ -79,6 +79,7 @@ export function DocumentUploader({ kind, onUploaded }: DocumentUploaderProps): R
         <IconButton
           label={t('retry', { fileName })}
           icon="refresh"
+          needsConnection
           onPress={() => void startUpload(file)}
         />
         <IconButton

@@ -90,6 +90,7 @@ export function StatementCard({
           <IconButton
             label={t('documents:remove', { fileName })}
             icon="trash-outline"
+            needsConnection
             onPress={onRemove}
           />
         )}

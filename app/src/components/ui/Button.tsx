@@ -76,6 +76,8 @@ interface IconButtonProps {
   onPress: () => void;
   isFilled?: boolean;
   isDisabled?: boolean;
+  /** Disables the button while offline. */
+  needsConnection?: boolean;
 }
 
 export function IconButton({
@@ -83,17 +85,20 @@ export function IconButton({
   icon,
   onPress,
   isFilled,
-  isDisabled,
+  isDisabled = false,
+  needsConnection = false,
 }: IconButtonProps): ReactNode {
   const palette = usePalette();
+  const isOnline = useIsOnline();
+  const isUnavailable = isDisabled || (needsConnection && !isOnline);
   return (
     <Touchable
       label={label}
       onPress={onPress}
-      disabled={isDisabled}
+      disabled={isUnavailable}
       style={[styles.iconButton, isFilled && { backgroundColor: palette.inset }]}
     >
-      <Icon name={icon} size={22} color={isDisabled ? 'inputBorder' : 'text'} />
+      <Icon name={icon} size={22} color={isUnavailable ? 'inputBorder' : 'text'} />
     </Touchable>
   );
 }

@@ -59,6 +59,7 @@ export function InboxScreen(): ReactNode {
           <IconButton
             label={t('markAllRead')}
             icon="checkmark-done"
+            needsConnection
             onPress={() => markAllRead.run({})}
           />
         )

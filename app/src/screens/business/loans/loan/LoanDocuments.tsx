@@ -25,6 +25,7 @@ export function AgreementButton({ loan: { id, agreementId } }: { loan: LoanDetai
     <IconButton
       label={t('saveAgreement')}
       icon="document-text-outline"
+      needsConnection
       isDisabled={download.isPending}
       onPress={() => download.run({ params: { id: agreementId }, fileName })}
     />
