@@ -2,9 +2,7 @@ import { createHash } from 'node:crypto';
 import type { Instant } from '@bekal/core/dates/calendar';
 import { createServer, type Server } from '@bekal/server/create-server';
 import type { ServerContext } from '@bekal/server/feature';
-import { createSnapBank } from '@bekal/server/gateways/bank/bank';
-import { createSmtpSender } from '@bekal/server/gateways/mail';
-import { createHttpSmsSender } from '@bekal/server/gateways/sms';
+import { createGateways } from '@bekal/server/gateways/gateways';
 import { createPool, openDatabase } from '@bekal/server/platform/database/connection';
 import { createLogger } from '@bekal/server/platform/logger';
 import { readSettings } from '@bekal/server/platform/settings';
@@ -89,9 +87,7 @@ export async function startEnvironment(
     clock,
     webAppDirectory,
     db: openDatabase(databaseUrl, logger),
-    mail: createSmtpSender(settings.mail),
-    sms: settings.sms && createHttpSmsSender(settings.sms),
-    bank: settings.bank && createSnapBank(settings.bank, clock),
+    ...createGateways(settings, clock),
   });
   await server.http.listen({ host: settings.host, port: apiPort });
 

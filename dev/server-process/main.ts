@@ -1,7 +1,5 @@
 import { createServer } from '@bekal/server/create-server';
-import { createSnapBank } from '@bekal/server/gateways/bank/bank';
-import { createSmtpSender } from '@bekal/server/gateways/mail';
-import { createHttpSmsSender } from '@bekal/server/gateways/sms';
+import { createGateways } from '@bekal/server/gateways/gateways';
 import { systemClock, type Clock } from '@bekal/server/platform/clock';
 import { createPool, openDatabase } from '@bekal/server/platform/database/connection';
 import { createLogger } from '@bekal/server/platform/logger';
@@ -25,9 +23,7 @@ const server = await createServer({
   logger,
   clock,
   db: openDatabase(settings.databaseUrl, logger),
-  mail: createSmtpSender(settings.mail),
-  sms: settings.sms && createHttpSmsSender(settings.sms),
-  bank: settings.bank && createSnapBank(settings.bank, clock),
+  ...createGateways(settings, clock),
 });
 
 async function runCommand(command: ProcessCommand): Promise<void> {

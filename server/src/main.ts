@@ -1,9 +1,7 @@
 import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { createServer } from './create-server';
-import { createSnapBank } from './gateways/bank/bank';
-import { createSmtpSender } from './gateways/mail';
-import { createHttpSmsSender } from './gateways/sms';
+import { createGateways } from './gateways/gateways';
 import { systemClock } from './platform/clock';
 import { openDatabase } from './platform/database/connection';
 import { createLogger } from './platform/logger';
@@ -35,9 +33,7 @@ await runProgram(async () => {
     logger,
     db,
     clock: systemClock,
-    mail: createSmtpSender(settings.mail),
-    sms: settings.sms && createHttpSmsSender(settings.sms),
-    bank: settings.bank && createSnapBank(settings.bank, systemClock),
+    ...createGateways(settings, systemClock),
     webAppDirectory: servesHttp ? WEB_APP_DIRECTORY : undefined,
   });
 

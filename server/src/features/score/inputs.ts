@@ -15,7 +15,7 @@ import type { CashDay } from '../statements/analysis/analyze';
 import { SCORED_DAY_COUNT } from './cash-metrics';
 import type { RepaymentRecord } from './scorecard';
 
-/** Loans, investments and moves between the owner's own pockets are in neither list. */
+/** Loans, investments and moves between the owner's own accounts are in neither list. */
 const INCOME_CATEGORIES: EntryCategory[] = ['deposit', 'payment_link'];
 const SPENDING_CATEGORIES: EntryCategory[] = ['transfer', 'transfer_refund'];
 const REPAYMENT_HISTORY_MONTHS = 24;
