@@ -5,8 +5,9 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { allocationSweep } from '../src/features/auto-funding/allocation';
 import { runSweeps } from '../src/platform/jobs/sweep';
 import { PLAN_SETTINGS, requestPlan, resetMarketplace, startPlan } from './support/auto-funding';
+import { advanceDays } from './support/clock';
 import { getOutcomes, startTestEnvironment } from './support/environment';
-import { advanceDays, createInvestor, listLoan, requestFunding } from './support/investing';
+import { createInvestor, listLoan, requestFunding } from './support/investing';
 
 const environment = await startTestEnvironment();
 const { drainJobs } = environment.worker;

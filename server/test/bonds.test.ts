@@ -23,6 +23,7 @@ import {
   sumBondCoupons,
 } from '../src/features/bonds/position';
 import { getToday } from '../src/platform/clock';
+import { advanceToDate } from './support/clock';
 import { getOutcomes, startTestEnvironment } from './support/environment';
 
 const BALANCE = 50_000_000;
@@ -67,10 +68,6 @@ function sendOfferingCancellation() {
 
 function getOrder() {
   return investor.callRoute(bondRoutes.getBondOrder, { params: { id: order.id } });
-}
-
-function advanceToDate(date, time?) {
-  return environment.advanceClock(createJakartaInstant(date, time));
 }
 
 describe('orders', () => {
@@ -198,9 +195,9 @@ describe('offerings', () => {
   });
 
   test('orders are refunded once 14 days pass without allotment', async () => {
-    await advanceToDate(addDays(offering.closes, 14), '23:55');
+    await advanceToDate(environment, addDays(offering.closes, 14), '23:55');
     expect((await getOrder()).status).toBe('placed');
-    await advanceToDate(addDays(offering.closes, 15));
+    await advanceToDate(environment, addDays(offering.closes, 15));
     expect(await getOrder()).toMatchObject({
       status: 'cancelled',
       cancelCause: 'allotment_expired',
@@ -234,9 +231,9 @@ describe('after allotment', () => {
 
   test('the first coupon is paid a month later, net of tax', async () => {
     const dueDate = addMonths(offering.allotmentDate, 1);
-    await advanceToDate(addDays(dueDate, -1), '23:55');
+    await advanceToDate(environment, addDays(dueDate, -1), '23:55');
     expect(await investor.getBalance()).toBe(BALANCE - AMOUNT);
-    await advanceToDate(dueDate);
+    await advanceToDate(environment, dueDate);
     expect(await investor.getBalance()).toBe(BALANCE - AMOUNT + NET_COUPON);
   });
 
@@ -247,14 +244,14 @@ describe('after allotment', () => {
   });
 
   test('after downtime past maturity, every coupon and the principal are paid', async () => {
-    await advanceToDate(addMonths(offering.maturityDate, 2));
+    await advanceToDate(environment, addMonths(offering.maturityDate, 2));
     expect(await investor.getBalance()).toBe(BALANCE + 3 * NET_COUPON);
     expect(await getOrder()).toMatchObject({ paidCouponCount: 3, nextCouponDate: null });
   });
 
   test('the coupons of a month are summed with their tax apart', async () => {
-    await advanceToDate(addMonths(offering.allotmentDate, 1));
-    await advanceToDate(addMonths(offering.allotmentDate, 2));
+    await advanceToDate(environment, addMonths(offering.allotmentDate, 1));
+    await advanceToDate(environment, addMonths(offering.allotmentDate, 2));
     const interval = getMonthInterval(getJakartaMonth(clock.getNow()));
     expect(await sumBondCoupons(context, investor.id, interval)).toEqual({
       gross: 52_920,
@@ -263,7 +260,7 @@ describe('after allotment', () => {
   });
 
   test('the upcoming payments end with the principal', async () => {
-    await advanceToDate(addMonths(offering.allotmentDate, 1));
+    await advanceToDate(environment, addMonths(offering.allotmentDate, 1));
     expect(
       await listUpcomingBondPayments(context, investor.id, offering.maturityDate),
     ).toMatchObject([
@@ -273,7 +270,7 @@ describe('after allotment', () => {
   });
 
   test('the bond has value from its order until its maturity', async () => {
-    await advanceToDate(offering.maturityDate);
+    await advanceToDate(environment, offering.maturityDate);
     const instants = [
       createJakartaInstant(addDays(offering.opens, -1)),
       order.placedAt,

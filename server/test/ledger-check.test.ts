@@ -1,4 +1,3 @@
-import { addMilliseconds, DAY_MS } from '@bekal/core/dates/calendar';
 import { allotBondOffering, placeBondOrder, publishBondOffering } from '@bekal/dev/scenarios/bonds';
 import { chargeCard, createCard } from '@bekal/dev/scenarios/cards';
 import { createAdvanceAtStage } from '@bekal/dev/scenarios/employment';
@@ -13,6 +12,7 @@ import { LEDGER_CHECKS } from '../src/feature-list';
 import { findLedgerViolations } from '../src/ledger/checks';
 import { createLogger } from '../src/platform/logger';
 import { startPlan } from './support/auto-funding';
+import { advanceDays } from './support/clock';
 import { runCommand } from './support/commands';
 import { createEmployment } from './support/employment';
 import { startTestEnvironment } from './support/environment';
@@ -65,10 +65,6 @@ const reviewers = [
 ];
 const owner = await createUser(environment, { role: 'business', balance: 50_000_000 });
 
-function advanceDays(dayCount) {
-  return environment.advanceClock(addMilliseconds(clock.getNow(), dayCount * DAY_MS));
-}
-
 async function useEveryMoneyFeature() {
   await sendTransfer(owner);
   const card = await createCard(owner, { balance: 1_000_000 });
@@ -79,7 +75,7 @@ async function useEveryMoneyFeature() {
   const offering = await publishBondOffering(environment);
   await placeBondOrder(owner, offering, 2_000_000);
   await allotBondOffering(environment, offering);
-  await advanceDays(31);
+  await advanceDays(environment, 31);
 
   await repayNextInstallment(
     owner,
@@ -156,13 +152,13 @@ describe('the command', () => {
 
 describe('the nightly run', () => {
   test('alerts nobody on an undamaged database', async () => {
-    await advanceDays(1);
+    await advanceDays(environment, 1);
     expect(listAlertRecipients()).toEqual([]);
   });
 
   test('alerts every reviewer once a day, by mail and in the inbox', async () => {
     await damageStoredBalance();
-    await advanceDays(1);
+    await advanceDays(environment, 1);
     await environment.worker.runDueWork();
     expect(listAlertRecipients().sort()).toEqual(reviewers.map(({ email }) => email).sort());
     expect(await listInboxTitles(reviewers[1])).toContain(ALERT_TITLE);

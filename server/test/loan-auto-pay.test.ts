@@ -1,7 +1,8 @@
 import { addDays, createJakartaInstant } from '@bekal/core/dates/calendar';
 import { loanRoutes } from '@bekal/core/loans/routes';
 import { expect, test } from 'vitest';
-import { advanceToDate, createLoanFixture, listInboxTitles } from './support/borrowing';
+import { createLoanFixture, listInboxTitles } from './support/borrowing';
+import { advanceToDate } from './support/clock';
 import { startTestEnvironment } from './support/environment';
 
 const environment = await startTestEnvironment();
@@ -14,7 +15,7 @@ async function createAutoPaidLoan(tenor = 3) {
 
 test('auto-pay pays on the due date and not before', async () => {
   const { loan, fetchLoan } = await createAutoPaidLoan();
-  await advanceToDate(environment, loan.nextDueDate, -1);
+  await advanceToDate(environment, addDays(loan.nextDueDate, -1), '23:59');
   expect((await fetchLoan()).repayments).toEqual([]);
   await advanceToDate(environment, loan.nextDueDate);
   expect((await fetchLoan()).repayments).toMatchObject([
@@ -32,7 +33,7 @@ test('auto-pay that was switched off pays nothing', async () => {
 test('a short balance is reported once a day with the missing amount', async () => {
   const { owner, loan } = await createAutoPaidLoan(1);
   await advanceToDate(environment, loan.nextDueDate);
-  await advanceToDate(environment, loan.nextDueDate, 60);
+  await advanceToDate(environment, loan.nextDueDate, '01:00');
   const titles = await listInboxTitles(environment, owner, loan.id);
   expect(titles.filter((title) => title.startsWith('Auto-pay'))).toEqual([
     'Auto-pay needs Rp 310,000 more',

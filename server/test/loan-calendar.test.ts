@@ -1,6 +1,7 @@
-import { createJakartaInstant } from '@bekal/core/dates/calendar';
+import { addMilliseconds, createJakartaInstant, MINUTE_MS } from '@bekal/core/dates/calendar';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
-import { advanceToDate, createLoanFixture } from './support/borrowing';
+import { createLoanFixture } from './support/borrowing';
+import { advanceToDate } from './support/clock';
 import { startTestEnvironment } from './support/environment';
 
 describe.each([
@@ -21,7 +22,9 @@ describe.each([
     const statuses = [];
     for (const date of ['2027-03-11', '2027-06-08']) {
       for (const minutesFromMidnight of [-1, 0]) {
-        await advanceToDate(environment, date, minutesFromMidnight);
+        await environment.advanceClock(
+          addMilliseconds(createJakartaInstant(date), minutesFromMidnight * MINUTE_MS),
+        );
         const { status, installments } = await fetchLoan();
         statuses.push([status, installments[0].status]);
       }

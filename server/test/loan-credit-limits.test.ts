@@ -4,7 +4,8 @@ import { loanReviewRoutes } from '@bekal/core/loans/review-routes';
 import { createUser } from '@bekal/dev/scenarios/users';
 import { expect, test } from 'vitest';
 import { getToday } from '../src/platform/clock';
-import { advanceToDate, createLoanFixture } from './support/borrowing';
+import { createLoanFixture } from './support/borrowing';
+import { advanceToDate } from './support/clock';
 import { getOutcomes, startTestEnvironment } from './support/environment';
 
 const environment = await startTestEnvironment();

@@ -2,7 +2,8 @@ import { addDays } from '@bekal/core/dates/calendar';
 import { loanReviewRoutes } from '@bekal/core/loans/review-routes';
 import { createUser } from '@bekal/dev/scenarios/users';
 import { expect, test } from 'vitest';
-import { advanceToDate, createLoanFixture, REASON } from './support/borrowing';
+import { createLoanFixture, REASON } from './support/borrowing';
+import { advanceToDate } from './support/clock';
 import { startTestEnvironment } from './support/environment';
 
 const environment = await startTestEnvironment();

@@ -4,13 +4,8 @@ import { loanReviewRoutes } from '@bekal/core/loans/review-routes';
 import { loanRoutes } from '@bekal/core/loans/routes';
 import { createUser } from '@bekal/dev/scenarios/users';
 import { beforeAll, describe, expect, test } from 'vitest';
-import {
-  advanceToDate,
-  createLoanFixture,
-  listInboxTitles,
-  listMail,
-  REASON,
-} from './support/borrowing';
+import { createLoanFixture, listInboxTitles, listMail, REASON } from './support/borrowing';
+import { advanceToDate } from './support/clock';
 import { startTestEnvironment } from './support/environment';
 
 const environment = await startTestEnvironment();

@@ -1,7 +1,8 @@
 import { loanRoutes } from '@bekal/core/loans/routes';
 import { createUser } from '@bekal/dev/scenarios/users';
 import { expect, test } from 'vitest';
-import { advanceToDate, createLoanFixture } from './support/borrowing';
+import { createLoanFixture } from './support/borrowing';
+import { advanceToDate } from './support/clock';
 import { startTestEnvironment } from './support/environment';
 
 const environment = await startTestEnvironment();

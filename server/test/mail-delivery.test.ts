@@ -1,18 +1,15 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
-import { addMilliseconds, DAY_MS, MINUTE_MS } from '@bekal/core/dates/calendar';
+import { DAY_MS, MINUTE_MS } from '@bekal/core/dates/calendar';
 import { expect, test } from 'vitest';
 import { enqueueMessages } from '../src/features/messages/outbox';
 import { createSmtpSender } from '../src/gateways/mail';
 import { runInTransaction } from '../src/platform/database/transaction';
+import { advanceBy } from './support/clock';
 import { startTestEnvironment } from './support/environment';
 
 const environment = await startTestEnvironment();
-const { context, clock, inbox, worker } = environment;
-
-function advanceBy(durationMs) {
-  return environment.advanceClock(addMilliseconds(clock.getNow(), durationMs));
-}
+const { context, inbox, worker } = environment;
 
 /** Points the mail gateway at an SMTP server that refuses every connection, until `end` is called. */
 async function startOutage() {
@@ -49,19 +46,19 @@ function countDeliveries(recipient) {
 test('mail sent during an SMTP outage is delivered once after it', async () => {
   const outage = await startOutage();
   await sendMail('delayed@example.test');
-  await advanceBy(MINUTE_MS);
+  await advanceBy(environment, MINUTE_MS);
   outage.end();
   expect(countDeliveries('delayed@example.test')).toBe(0);
 
-  await advanceBy(2 * MINUTE_MS);
-  await advanceBy(DAY_MS);
+  await advanceBy(environment, 2 * MINUTE_MS);
+  await advanceBy(environment, DAY_MS);
   expect(countDeliveries('delayed@example.test')).toBe(1);
 });
 
 test('delivery is given up after twelve attempts', async () => {
   const outage = await startOutage();
   await sendMail('undeliverable@example.test');
-  for (let day = 0; day < 13; day += 1) await advanceBy(DAY_MS);
+  for (let day = 0; day < 13; day += 1) await advanceBy(environment, DAY_MS);
   outage.end();
   expect(outage.attemptCount).toBe(12);
 });

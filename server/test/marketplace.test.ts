@@ -3,8 +3,9 @@ import { fundingRoutes } from '@bekal/core/funding/routes';
 import { advanceLoan, createLoanAtStage, repayNextInstallment } from '@bekal/dev/scenarios/loans';
 import { createUser } from '@bekal/dev/scenarios/users';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { advanceDays } from './support/clock';
 import { getOutcomes, startTestEnvironment } from './support/environment';
-import { advanceDays, createInvestor, listLoan, requestFunding } from './support/investing';
+import { createInvestor, listLoan, requestFunding } from './support/investing';
 
 const environment = await startTestEnvironment();
 const investor = await createInvestor(environment);

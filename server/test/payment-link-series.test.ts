@@ -2,6 +2,7 @@ import { createJakartaInstant } from '@bekal/core/dates/calendar';
 import { paymentLinkRoutes } from '@bekal/core/payment-links/routes';
 import { openCheckout } from '@bekal/dev/scenarios/payment-links';
 import { expect, test } from 'vitest';
+import { advanceToDate } from './support/clock';
 import { startTestEnvironment } from './support/environment';
 import { createOwnerWithLink } from './support/payment-links';
 
@@ -10,10 +11,6 @@ const { cancelPaymentLink, markPaymentLinkPaid } = paymentLinkRoutes;
 
 function createSeries(dueDate, recurrence = 'monthly', endDate = '2027-12-31') {
   return createOwnerWithLink(environment, { dueDate, recurrence, endDate });
-}
-
-function advanceToDate(date, time?) {
-  return environment.advanceClock(createJakartaInstant(date, time));
 }
 
 test('a monthly series keeps its first day and stops at its end date', async () => {
@@ -52,19 +49,19 @@ test('a payment after cancellation revives neither the link nor its series', asy
   const reference = await openCheckout(environment, link.id, 'credit_card');
   await sendLinkRequest(cancelPaymentLink);
   await environment.bank.sendCheckoutNotice(reference, 'paid');
-  await advanceToDate('2027-01-16');
+  await advanceToDate(environment, '2027-01-16');
   expect(await listSeries()).toEqual(['2027-01-15 cancelled']);
 });
 
 test('downtime over the due date does not shift the series', async () => {
   const { listSeries } = await createSeries('2027-02-01');
-  await advanceToDate('2027-02-03');
+  await advanceToDate(environment, '2027-02-03');
   expect(await listSeries()).toEqual(['2027-02-01 expired', '2027-03-01 open']);
 });
 
 test('a link paid on its due date keeps the one successor that the date created', async () => {
   const { sendLinkRequest, listSeries } = await createSeries('2027-02-10');
-  await advanceToDate('2027-02-10', '23:50');
+  await advanceToDate(environment, '2027-02-10', '23:50');
   expect(await listSeries()).toEqual(['2027-02-10 open', '2027-03-10 open']);
   await sendLinkRequest(markPaymentLinkPaid);
   expect(await listSeries()).toEqual(['2027-02-10 paid', '2027-03-10 open']);
@@ -72,15 +69,15 @@ test('a link paid on its due date keeps the one successor that the date created'
 
 test('cancelling on the due date also cancels the successor', async () => {
   const { sendLinkRequest, listSeries } = await createSeries('2027-02-15');
-  await advanceToDate('2027-02-15');
+  await advanceToDate(environment, '2027-02-15');
   await sendLinkRequest(cancelPaymentLink);
-  await advanceToDate('2027-03-16');
+  await advanceToDate(environment, '2027-03-16');
   expect(await listSeries()).toEqual(['2027-02-15 cancelled', '2027-03-15 cancelled']);
 });
 
 test('two concurrent sweeps catch up on weeks of downtime and mail only the payable link', async () => {
   const { listSeries, listCustomerMail } = await createSeries('2027-04-01', 'weekly');
-  await Promise.all([1, 2].map(() => advanceToDate('2027-04-10')));
+  await Promise.all([1, 2].map(() => advanceToDate(environment, '2027-04-10')));
   expect(await listSeries()).toEqual([
     '2027-04-01 expired',
     '2027-04-08 expired',
@@ -99,7 +96,7 @@ test('a link expires at midnight, before any sweep has run', async () => {
 test('a payment that arrives after expiry is credited, flagged and settles the link', async () => {
   const { owner, link, getLink } = await createSeries('2027-04-25', 'none');
   const reference = await openCheckout(environment, link.id, 'qris');
-  await advanceToDate('2027-04-26');
+  await advanceToDate(environment, '2027-04-26');
   await environment.bank.sendCheckoutNotice(reference, 'paid');
   expect(await getLink()).toMatchObject({ status: 'paid', payments: [{ flag: 'late' }] });
   expect(await owner.getBalance()).toBe(500_000);

@@ -11,8 +11,9 @@ import { getDefaultReviewer } from '@bekal/dev/scenarios/users';
 import { describe, expect, test } from 'vitest';
 import { getToday } from '../src/platform/clock';
 import { startPlan } from './support/auto-funding';
+import { advanceDays } from './support/clock';
 import { startTestEnvironment } from './support/environment';
-import { advanceDays, createInvestor, listLoan, requestFunding } from './support/investing';
+import { createInvestor, listLoan, requestFunding } from './support/investing';
 
 const environment = await startTestEnvironment();
 const reviewer = await getDefaultReviewer(environment);

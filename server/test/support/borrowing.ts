@@ -1,4 +1,3 @@
-import { addMilliseconds, createJakartaInstant, MINUTE_MS } from '@bekal/core/dates/calendar';
 import { loanReviewRoutes } from '@bekal/core/loans/review-routes';
 import { loanRoutes } from '@bekal/core/loans/routes';
 import { notificationRoutes } from '@bekal/core/notifications/routes';
@@ -34,13 +33,6 @@ export async function createLoanFixture(
       owner.callRoute(loanRoutes.payOffLoan, { params, body: { installmentNo } }),
     markLate: () => reviewer.callRoute(loanReviewRoutes.markLoanLate, { params, body: REASON }),
   };
-}
-
-/** Moves the clock to 00:00 in Jakarta on `date`, plus `offsetMinutes`. */
-export function advanceToDate(environment, date, offsetMinutes = 0) {
-  return environment.advanceClock(
-    addMilliseconds(createJakartaInstant(date), offsetMinutes * MINUTE_MS),
-  );
 }
 
 export function normalizeSpaces(text) {

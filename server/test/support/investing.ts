@@ -1,7 +1,7 @@
-import { addMilliseconds, DAY_MS } from '@bekal/core/dates/calendar';
 import { fundingRoutes } from '@bekal/core/funding/routes';
 import { createLoanAtStage } from '@bekal/dev/scenarios/loans';
 import { createUser } from '@bekal/dev/scenarios/users';
+import { advanceDays } from './clock';
 
 export function createInvestor(environment, options = {}) {
   return createUser(environment, { role: 'investor', balance: 50_000_000, ...options });
@@ -37,10 +37,6 @@ export function requestFunding(investor, { params }, amount) {
     params,
     body: { amount, acknowledgesRisk: true },
   });
-}
-
-export function advanceDays(environment, dayCount) {
-  return environment.advanceClock(addMilliseconds(environment.clock.getNow(), dayCount * DAY_MS));
 }
 
 export function expireAllListings(environment) {

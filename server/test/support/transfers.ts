@@ -1,10 +1,11 @@
-import { addDays, addMilliseconds, createJakartaInstant } from '@bekal/core/dates/calendar';
+import { addDays, createJakartaInstant } from '@bekal/core/dates/calendar';
 import { notificationRoutes } from '@bekal/core/notifications/routes';
 import { transferRoutes } from '@bekal/core/transfers/routes';
 import { sendTransfer } from '@bekal/dev/scenarios/transfers';
 import { createUser } from '@bekal/dev/scenarios/users';
 import { afterEach } from 'vitest';
 import { getToday } from '../../src/platform/clock';
+import { advanceBy } from './clock';
 import { startTestEnvironment } from './environment';
 
 export function reloadTransfer(user, { id }) {
@@ -47,8 +48,7 @@ export async function startTransferTests(options?) {
     environment,
     createSender,
     createFaultyAccountNo,
-    advanceBy: (durationMs) =>
-      environment.advanceClock(addMilliseconds(clock.getNow(), durationMs)),
+    advanceBy: (durationMs) => advanceBy(environment, durationMs),
     getFutureInstant: (dayCount, time = '09:00') =>
       createJakartaInstant(addDays(getToday(clock), dayCount), time),
     /** Sends 200,000 of a new sender's 1,000,000 and runs the first attempt. */
