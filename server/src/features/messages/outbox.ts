@@ -4,7 +4,7 @@ import type { Gateways } from '../../gateways/gateways';
 import type { Mail } from '../../gateways/mail';
 import type { Sms } from '../../gateways/sms';
 import type { TransactionContext } from '../../platform/context';
-import { decryptData, encryptData } from '../../platform/crypto';
+import { decryptJson, encryptJson } from '../../platform/encrypted-json';
 import { generateId } from '../../platform/ids';
 import { enqueueJobs, type JobPriority } from '../../platform/jobs/job';
 import type { Sweep } from '../../platform/jobs/sweep';
@@ -20,10 +20,8 @@ async function sendMessage({ mail, sms }: Gateways, message: OutboundMessage): P
   return sms.sendSms(message);
 }
 
-async function deliverMessage(
-  { db, clock, settings, gateways, logger }: ServerContext,
-  id: string,
-): Promise<void> {
+async function deliverMessage(context: ServerContext, id: string): Promise<void> {
+  const { db, clock, gateways, logger } = context;
   const now = clock.getNow();
   const claimed = await db
     .updateTable('outboundMessages')
@@ -38,8 +36,7 @@ async function deliverMessage(
   if (!claimed) return;
 
   try {
-    const payload = decryptData(settings.encryptionKey, claimed.encryptedPayload).toString();
-    await sendMessage(gateways, JSON.parse(payload) as OutboundMessage);
+    await sendMessage(gateways, decryptJson<OutboundMessage>(context, claimed.encryptedPayload));
   } catch (error) {
     logger.warn({ err: error, id, attemptCount: claimed.attemptCount }, 'message delivery failed');
     if (claimed.attemptCount < MAX_DELIVERY_ATTEMPTS) return;
@@ -71,7 +68,7 @@ export async function enqueueMessages(
   if (messages.length === 0) return;
   const rows = messages.map((message) => ({
     id: generateId(),
-    encryptedPayload: encryptData(context.settings.encryptionKey, JSON.stringify(message)),
+    encryptedPayload: encryptJson(context, message),
     nextAttemptAt: context.clock.getNow(),
   }));
   await context.db.insertInto('outboundMessages').values(rows).execute();
