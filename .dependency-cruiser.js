@@ -1,4 +1,5 @@
 const WORKSPACE_TESTS = '^[^/]+/test/';
+const SHARED_COMPONENTS = '^app/src/components/(ui|layout|form|money|charts)/';
 
 /** Forbids the source of `workspace` to import from any of `forbiddenWorkspaces`. */
 function forbidImports(workspace, forbiddenWorkspaces) {
@@ -10,6 +11,16 @@ function forbidImports(workspace, forbiddenWorkspaces) {
   };
 }
 
+/** Forbids the `layers` of the app to import from any of `higherLayers`. */
+function forbidAppImports(layers, higherLayers) {
+  return {
+    name: 'app-layers',
+    severity: 'error',
+    from: { path: `^app/src/(${layers.join('|')})/` },
+    to: { path: `^app/src/(${higherLayers.join('|')})/` },
+  };
+}
+
 export default {
   forbidden: [
     forbidImports('core', ['server', 'app', 'web', 'dev', 'bench', 'test']),
@@ -18,6 +29,18 @@ export default {
     forbidImports('web', ['server', 'dev', 'bench', 'test', 'app/phone']),
     forbidImports('dev', ['bench', 'test']),
     forbidImports('bench', ['test']),
+    forbidAppImports(
+      ['constants', 'i18n', 'store', 'services'],
+      ['hooks', 'components', 'screens'],
+    ),
+    forbidAppImports(['hooks'], ['components', 'screens']),
+    forbidAppImports(['components'], ['screens']),
+    {
+      name: 'shared-components-know-no-feature',
+      severity: 'error',
+      from: { path: SHARED_COMPONENTS },
+      to: { path: '^app/src/components/', pathNot: SHARED_COMPONENTS },
+    },
     {
       name: 'device-is-handed-in',
       severity: 'error',
