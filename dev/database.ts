@@ -6,12 +6,14 @@ import { UsageError } from '@bekal/server/platform/program';
 import pg from 'pg';
 
 const DEFAULT_DATABASE_URL = 'postgres://localhost:5432/bekal_dev';
+const EXAMPLE_DATABASE_URL = 'postgres://user:password@host:5432/bekal_dev';
 const ENV_FILE_PATH = fileURLToPath(new URL('../.env', import.meta.url));
 
 /** `DATABASE_URL` from the environment or `.env`. As in psql, the user defaults to the OS user. */
 export function getDevDatabaseUrl(): string {
   if (existsSync(ENV_FILE_PATH)) process.loadEnvFile(ENV_FILE_PATH);
-  const url = new URL(process.env.DATABASE_URL || DEFAULT_DATABASE_URL);
+  const url = URL.parse(process.env.DATABASE_URL || DEFAULT_DATABASE_URL);
+  if (!url) throw new UsageError(`DATABASE_URL must have the form ${EXAMPLE_DATABASE_URL}.`);
   url.username ||= process.env.PGUSER ?? userInfo().username;
   return url.href;
 }
@@ -34,7 +36,7 @@ async function runStatement<Row extends pg.QueryResultRow>(
   await client.connect().catch((error: NodeJS.ErrnoException) => {
     throw new UsageError(
       `Cannot connect to PostgreSQL at ${new URL(databaseUrl).host}: ${error.message || error.code}\n` +
-        'Start it, or put DATABASE_URL=postgres://user:password@host:5432/bekal_dev in .env.',
+        `Start it, or put DATABASE_URL=${EXAMPLE_DATABASE_URL} in .env.`,
     );
   });
   return client.query<Row>(statement).finally(() => client.end());

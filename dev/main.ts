@@ -62,9 +62,11 @@ async function runBundler(apiUrl: string): Promise<void> {
         EXPO_NO_TELEMETRY: '1',
         EXPO_PUBLIC_API_URL: apiUrl,
       },
-      stdio: ['ignore', 'inherit', 'inherit'],
+      stdio: ['ignore', 'pipe', 'inherit'],
     },
   );
+  // Given a TTY, Expo prints a QR code for Expo Go, which cannot run this web-only project.
+  bundler.stdout.pipe(process.stdout);
   for (const signal of ['SIGINT', 'SIGTERM'] as const)
     process.on(signal, () => bundler.kill(signal));
   await once(bundler, 'exit');
