@@ -23,7 +23,7 @@ test('a denied camera falls back to picking a file', async () => {
 });
 
 test('an uploaded photo is deleted from the device', async () => {
-  const { device } = await openVerification();
+  const { device } = await startVerification();
   await tapButton('Take photo');
   expect(device.files.deleteCachedFile).toHaveBeenCalledWith('file:///photo.jpg');
 });

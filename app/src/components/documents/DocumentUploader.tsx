@@ -35,10 +35,13 @@ export function DocumentUploader({ kind, onUploaded }: DocumentUploaderProps): R
   const uploadDocument = useDocumentUpload(kind);
   const [uploads, setUploads] = useState<PendingUpload[]>([]);
 
-  const removeUpload = (file: PickedFile): void =>
-    setUploads((current) => current.filter((upload) => upload.file !== file));
   const replaceUpload = (next: PendingUpload): void =>
     setUploads((current) => current.map((upload) => (upload.file === next.file ? next : upload)));
+
+  function removeUpload(file: PickedFile): void {
+    setUploads((current) => current.filter((upload) => upload.file !== file));
+    files.deleteCachedFile(file.uri);
+  }
 
   async function startUpload(file: PickedFile): Promise<void> {
     replaceUpload({ file, progress: 0 });

@@ -24,7 +24,7 @@ export function FormPhotoField<Values extends FieldValues, Output>({
   label,
   kind,
 }: FieldBinding<Values, Output> & { kind: 'id_photo' | 'selfie' }): ReactNode {
-  const { photos } = useServices().device;
+  const { photos, files } = useServices().device;
   const { t } = useTranslation(['verification', 'common']);
   const { field, fieldState } = useController({ control, name });
   const documentId: string | undefined = field.value;
@@ -33,7 +33,10 @@ export function FormPhotoField<Values extends FieldValues, Output>({
   const uploadDocument = useDocumentUpload(kind);
   const { mutate: uploadPhoto, ...upload } = useMutation({
     mutationFn: (photo: PickedFile) => uploadDocument(photo, setProgress),
-    onSuccess: (document) => field.onChange(document.id),
+    onSuccess: (document, photo) => {
+      field.onChange(document.id);
+      files.deleteCachedFile(photo.uri);
+    },
   });
 
   useEffect(() => {

@@ -24,14 +24,12 @@ export function useDocumentUpload(kind: UploadKind): UploadFunction {
         refusal: createRefusalBody({ code: 'file_too_large' }, language),
       });
     }
-    const document = await api.uploadFile(
+    return api.uploadFile(
       documentRoutes.uploadDocument,
       { query: { kind } },
       await device.files.createUploadBody(file),
       onProgress,
     );
-    device.files.deleteCachedFile(file.uri);
-    return document;
   };
 }
 
