@@ -102,7 +102,7 @@ export function ColumnChart({
   }
 
   return (
-    <Row gap="small" align="flex-start" style={styles.chart}>
+    <Row wraps={false} gap="small" align="flex-start" style={styles.chart}>
       <View aria-hidden style={styles.axis}>
         {ticks.map((tick) => (
           <Text key={tick} variant="caption" color="secondaryText" maxFontSizeMultiplier={1.2}>
@@ -110,7 +110,7 @@ export function ColumnChart({
           </Text>
         ))}
       </View>
-      <Row fills gap="none">
+      <Row fills wraps={false} gap="none">
         <View style={styles.gridLines}>
           {ticks.map((tick) => (
             <View key={tick} style={styles.gridLine} />

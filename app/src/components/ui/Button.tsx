@@ -6,6 +6,7 @@ import { useIsOnline } from '@/store/connection';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useTextFit } from './use-text-fit';
 
 const VARIANT_COLORS = {
   primary: { background: 'primary', border: 'primary', content: 'onPrimary' },
@@ -44,6 +45,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const palette = usePalette();
   const isOnline = useIsOnline();
+  const fillStyle = useTextFit().isLargeText ? styles.fullWidth : styles.fill;
   const isUnavailable = isDisabled || (needsConnection && !isOnline);
   const colors = VARIANT_COLORS[isUnavailable ? 'disabled' : variant];
   const surface = {
@@ -56,7 +58,7 @@ export function Button({
       onPress={onPress}
       disabled={isUnavailable || isLoading}
       aria-busy={isLoading}
-      style={[styles.button, isCompact && styles.compact, fills && styles.fill, surface]}
+      style={[styles.button, isCompact && styles.compact, fills && fillStyle, surface]}
     >
       {isLoading ? (
         <ActivityIndicator aria-hidden color={palette[colors.content]} />
@@ -131,6 +133,7 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.small },
   fill: { flexGrow: 1, flexShrink: 1, minWidth: '36%' },
+  fullWidth: { width: '100%' },
   iconButton: {
     width: SIZES.touchTarget,
     height: SIZES.touchTarget,

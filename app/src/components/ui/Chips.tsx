@@ -81,6 +81,6 @@ const useStyles = createStyles((palette) => ({
     borderRadius: RADII.full,
     backgroundColor: palette.inset,
   },
-  fill: { flexGrow: 1, paddingHorizontal: SPACING.medium },
+  fill: { flexGrow: 1, paddingHorizontal: SPACING.small },
   selected: { backgroundColor: palette.primary },
 }));

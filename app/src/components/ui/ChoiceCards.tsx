@@ -7,6 +7,7 @@ import { Disc, Icon, type IconName } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useTextFit } from './use-text-fit';
 
 export interface ChoiceCardOption<Value> extends ChoiceOption<Value> {
   description: string;
@@ -29,6 +30,7 @@ export function ChoiceCards<Value>({
   onChange,
 }: ChoiceCardsProps<Value>): ReactNode {
   const styles = useStyles();
+  const { isLargeText } = useTextFit();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => {
@@ -40,7 +42,7 @@ export function ChoiceCards<Value>({
             label={`${option.label}, ${option.description}`}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.card, isSelected && styles.selected]}
+            style={[styles.card, isLargeText && styles.wideCard, isSelected && styles.selected]}
           >
             <Disc icon={option.icon} tone={option.tone} size={48} />
             <Column gap="tiny">
@@ -75,6 +77,7 @@ const useStyles = createStyles((palette) => ({
     borderColor: palette.border,
     backgroundColor: palette.card,
   },
+  wideCard: { flexBasis: '100%' },
   selected: { borderWidth: 2, padding: SPACING.card - 1, borderColor: palette.primary },
   tick: { position: 'absolute', top: SPACING.medium, right: SPACING.medium },
 }));

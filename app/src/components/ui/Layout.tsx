@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { SPACING, type ColorName, type SpacingName } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
+import { useTextFit } from './use-text-fit';
 
 interface FlexProps extends ViewProps {
   gap?: SpacingName | 'none';
@@ -19,21 +20,35 @@ export function Column({
   style,
   ...props
 }: FlexProps): ReactNode {
+  const { isLargeText } = useTextFit();
   const layout = {
     gap: gap === 'none' ? 0 : SPACING[gap],
     alignItems: align,
     justifyContent: justify,
   };
-  return <View {...props} style={[layout, fills && styles.fill, style]} />;
+  return (
+    <View
+      {...props}
+      style={[layout, fills && (isLargeText ? styles.wideFill : styles.fill), style]}
+    />
+  );
 }
 
+/** By default it wraps only when the text is large. */
 export function Row({
   align = 'center',
   wraps,
   style,
   ...props
 }: FlexProps & { wraps?: boolean }): ReactNode {
-  return <Column {...props} align={align} style={[styles.row, wraps && styles.wrap, style]} />;
+  const { isLargeText } = useTextFit();
+  return (
+    <Column
+      {...props}
+      align={align}
+      style={[styles.row, (wraps ?? isLargeText) && styles.wrap, style]}
+    />
+  );
 }
 
 export function Divider({ color = 'border' }: { color?: ColorName }): ReactNode {
@@ -42,6 +57,8 @@ export function Divider({ color = 'border' }: { color?: ColorName }): ReactNode 
 
 const styles = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },
+  // Leaves room for an icon on each side, and pushes anything wider onto the next line.
+  wideFill: { flex: 1, minWidth: '60%' },
   row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
   divider: { height: 1 },

@@ -2,8 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING, type ColorName, type Tone } from '@/constants/theme';
 import { Disc, Icon, type IconName } from './Icon';
+import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useTextFit } from './use-text-fit';
 
 export interface ListRowProps {
   title: string;
@@ -20,30 +22,21 @@ export interface ListRowProps {
   onPress?: () => void;
 }
 
-export function ListRow({
-  title,
-  subtitle,
-  icon,
-  tone = 'neutral',
-  leading,
-  value,
-  valueColor,
-  trailing,
-  onPress,
-}: ListRowProps): ReactNode {
-  const content = (
-    <>
-      {leading ?? (icon && <Disc icon={icon} tone={tone} />)}
-      <View style={styles.body}>
-        <View style={styles.labels}>
-          <Text variant="strong" numberOfLines={2}>
+function RowText({ title, subtitle, value, valueColor }: ListRowProps): ReactNode {
+  const { isNarrow, isLargeText } = useTextFit();
+  const subtitleText = Boolean(subtitle) && (
+    <Text variant="caption" color="secondaryText">
+      {subtitle}
+    </Text>
+  );
+  return (
+    <Column fills gap="none">
+      <View style={!isLargeText && styles.line}>
+        <View style={!isLargeText && styles.labels}>
+          <Text variant="strong" numberOfLines={isLargeText ? undefined : 3}>
             {title}
           </Text>
-          {Boolean(subtitle) && (
-            <Text variant="caption" color="secondaryText">
-              {subtitle}
-            </Text>
-          )}
+          {!isNarrow && subtitleText}
         </View>
         {value !== undefined && (
           <Text variant="strong" color={valueColor} isTabular>
@@ -51,19 +44,28 @@ export function ListRow({
           </Text>
         )}
       </View>
+      {isNarrow && subtitleText}
+    </Column>
+  );
+}
+
+/** On a narrow screen the subtitle runs under the value. With large text the icon is left out. */
+export function ListRow(props: ListRowProps): ReactNode {
+  const { title, subtitle, icon, tone = 'neutral', leading, value, trailing, onPress } = props;
+  const { isLargeText } = useTextFit();
+  const content = (
+    <Row style={styles.row}>
+      {leading ?? (icon && !isLargeText && <Disc icon={icon} tone={tone} />)}
+      <RowText {...props} />
       {trailing ??
         (onPress && value === undefined && (
           <Icon name="chevron-forward" size={18} color="secondaryText" />
         ))}
-    </>
+    </Row>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return content;
   return (
-    <Touchable
-      label={[title, subtitle, value].filter(Boolean).join(', ')}
-      onPress={onPress}
-      style={styles.row}
-    >
+    <Touchable label={[title, subtitle, value].filter(Boolean).join(', ')} onPress={onPress}>
       {content}
     </Touchable>
   );
@@ -71,14 +73,10 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.medium,
     minHeight: 60,
     paddingVertical: 10,
   },
-  body: {
-    flex: 1,
+  line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -22,7 +22,7 @@ export function MonthStepper({
   const { t } = useTranslation();
   const { formatMonth } = useFormat();
   return (
-    <Row justify="space-between">
+    <Row wraps={false} justify="space-between">
       <IconButton
         label={t('previousMonth')}
         icon="chevron-back"

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { RADII, SPACING, type Tone } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { usePalette } from '@/hooks/use-palette';
 import { TextLink } from './Button';
 import { Icon, type IconName } from './Icon';
-import { Column } from './Layout';
+import { Column, Row } from './Layout';
 import { Text } from './Text';
 
 const DEFAULT_ICONS: Record<Tone, IconName> = {
@@ -35,14 +35,14 @@ export function Notice({
 }: NoticeProps): ReactNode {
   useAnnouncement(tone === 'bad' ? message : undefined);
   return (
-    <View
+    <Row
       role={tone === 'bad' ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: usePalette()[`${tone}Tint`] }]}
     >
       <Icon name={icon} color={tone} />
       <Column fills gap="none">
         {title !== undefined && (
-          <Text variant="strong" color={tone}>
+          <Text variant="strong" color={tone === 'neutral' ? 'text' : tone}>
             {title}
           </Text>
         )}
@@ -51,14 +51,12 @@ export function Notice({
         </Text>
       </Column>
       {action && <TextLink {...action} color={tone === 'neutral' ? 'good' : tone} />}
-    </View>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
   notice: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: 10,
     padding: SPACING.medium,
     borderRadius: RADII.control,

@@ -15,5 +15,10 @@ export function Pill({ label, tone }: { label: string; tone: Tone }): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  pill: { paddingHorizontal: 10, paddingVertical: SPACING.tiny, borderRadius: RADII.full },
+  pill: {
+    maxWidth: '100%',
+    paddingHorizontal: 10,
+    paddingVertical: SPACING.tiny,
+    borderRadius: RADII.full,
+  },
 });

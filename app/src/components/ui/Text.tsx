@@ -11,7 +11,17 @@ export interface TextProps extends NativeTextProps {
   isTabular?: boolean;
 }
 
-const MAX_FONT_SCALE = 2;
+/** As in the system's own text styles, small text grows further than headings do. */
+const MAX_FONT_SCALES: Record<TextVariant, number> = {
+  amount: 1.2,
+  title: 1.4,
+  section: 1.7,
+  button: 1.8,
+  strong: 2,
+  body: 2,
+  label: 2,
+  caption: 2,
+};
 
 export function Text({
   variant = 'body',
@@ -24,7 +34,7 @@ export function Text({
   const palette = usePalette();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...props}
       style={[
         styles.base,

@@ -6,6 +6,7 @@ import { Disc, Icon, type IconName } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useTextFit } from './use-text-fit';
 
 export interface Shortcut {
   label: string;
@@ -50,6 +51,7 @@ export interface FeatureTile extends Omit<Shortcut, 'isDisabled'> {
 /** Large pastel tiles, two to a row, for a hub. */
 export function FeatureTiles({ tiles }: { tiles: FeatureTile[] }): ReactNode {
   const palette = usePalette();
+  const { isLargeText } = useTextFit();
   return (
     <View style={styles.tileGrid}>
       {tiles.map(({ label, detail, icon, tone, onPress }) => (
@@ -57,7 +59,11 @@ export function FeatureTiles({ tiles }: { tiles: FeatureTile[] }): ReactNode {
           key={label}
           label={`${label}, ${detail}`}
           onPress={onPress}
-          style={[styles.tile, { backgroundColor: palette[`${tone}Tint`] }]}
+          style={[
+            styles.tile,
+            isLargeText && styles.wideTile,
+            { backgroundColor: palette[`${tone}Tint`] },
+          ]}
         >
           <View style={[styles.tileIcon, { backgroundColor: palette.card }]}>
             <Icon name={icon} color={tone} />
@@ -90,6 +96,7 @@ const styles = StyleSheet.create({
     padding: SPACING.card,
     borderRadius: RADII.card,
   },
+  wideTile: { flexBasis: '100%' },
   tileIcon: {
     width: 40,
     height: 40,

@@ -173,7 +173,7 @@ export const advancesText = defineText({
       cancelled: 'Batal',
     },
     milestones: {
-      requested: 'Kirim',
+      requested: 'Dikirim',
       approved: 'Disetujui',
       reviewed: 'Dicek',
       funded: 'Terdanai',

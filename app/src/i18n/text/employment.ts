@@ -114,7 +114,7 @@ export const employmentText = defineText({
   id: {
     statuses: { invited: 'Diundang', active: 'Aktif', ended: 'Berakhir' },
     monthlySalary: 'Gaji bulanan',
-    salaryPerMonth: '{{monthlySalary, rupiah}}/bulan',
+    salaryPerMonth: '{{monthlySalary, rupiah}} per\u00a0bulan',
     salaryRateHint: 'Kasbonnya maksimal {{maxRate, percent}} dari gaji ini.',
     salaryAmountHint: 'Kasbonnya maksimal {{availableAmount, rupiah}}.',
     list: {

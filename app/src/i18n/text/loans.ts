@@ -93,7 +93,7 @@ export const loansText = defineText({
       defaulted: 'Gagal bayar',
       cancelled: 'Dibatalkan',
     },
-    installmentStatuses: { due: 'Belum', paid: 'Lunas', late: 'Terlambat' },
+    installmentStatuses: { due: 'Belum lunas', paid: 'Lunas', late: 'Terlambat' },
     milestones: {
       applied: 'Diajukan',
       approve: 'Disetujui',

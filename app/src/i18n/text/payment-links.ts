@@ -120,7 +120,7 @@ export const paymentLinksText = defineText({
       customerEmail: 'Email pelanggan',
       methods: 'Cara bayar',
       dueDate: 'Jatuh tempo',
-      recurrence: 'Pengulangan',
+      recurrence: 'Ulangi',
       endDate: 'Tanggal berakhir',
     },
     recurrences: { none: 'Sekali', weekly: 'Mingguan', monthly: 'Bulanan' },

@@ -82,7 +82,7 @@ export const scoreText = defineText({
     newStatements: 'Rekening koran Anda berubah. Perbarui skor agar ikut dihitung.',
     newStatementsLater:
       'Rekening koran Anda berubah, dan dihitung pada pengajuan atau pembaruan berikutnya.',
-    addStatements: 'Tambah atau kelola rekening koran',
+    addStatements: 'Kelola rekening koran',
     addStatementsHint: 'Enam bulan terakhir memberi skor paling adil',
     add: 'Tambah',
     backToScore: 'Kembali ke skor saya',

@@ -84,7 +84,7 @@ export const settingsText = defineText({
         processing: {
           question: 'Why is my transfer still processing?',
           answer:
-            'The bank has not confirmed it yet, and we keep asking. It ends as done, or as failed with a full refund. Above Rp 250,000,000 it arrives on the next working day. Do not send it again.',
+            'The bank has not confirmed it yet, and we keep asking. It ends as done, or as failed with a full refund. Above Rp\u00a0250,000,000 it arrives on the next working day. Do not send it again.',
         },
         locked: {
           question: 'Why is my PIN locked?',
@@ -195,7 +195,7 @@ export const settingsText = defineText({
         processing: {
           question: 'Mengapa transfer saya masih diproses?',
           answer:
-            'Bank belum mengonfirmasi dan kami terus menanyakannya. Hasilnya berhasil, atau gagal dengan dana kembali penuh. Di atas Rp 250.000.000, dana tiba pada hari kerja berikutnya. Jangan kirim ulang.',
+            'Bank belum mengonfirmasi dan kami terus menanyakannya. Hasilnya berhasil, atau gagal dengan dana kembali penuh. Di atas Rp\u00a0250.000.000, dana tiba pada hari kerja berikutnya. Jangan kirim ulang.',
         },
         locked: {
           question: 'Mengapa PIN saya terkunci?',

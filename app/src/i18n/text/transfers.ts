@@ -170,7 +170,7 @@ export const transfersText = defineText({
       time: 'Pukul',
       hour: 'Jam',
       minute: 'Menit',
-      repeat: 'Pengulangan',
+      repeat: 'Ulangi',
       endDate: 'Tanggal berakhir',
       fee: 'Biaya',
       arrival: 'Perkiraan tiba',
