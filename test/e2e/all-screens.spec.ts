@@ -12,6 +12,11 @@ const VARIANTS = ['light-en-320', 'dark-id-320'];
 const VISIT_NAMES = process.env.ALL_SCREEN_STATES
   ? Object.keys(SCREEN_VISITS)
   : [...Object.values(MAIN_VISIT_NAMES), 'pay-page-options'];
+/** These visits show a refusal, whose HTTP status Chromium logs as a console error. */
+const EXPECTED_PROBLEMS = {
+  'pay-page-missing': [expect.stringContaining('status of 404')],
+  'gold-operations-jump': [expect.stringContaining('status of 409')],
+};
 const TIMEOUT_PER_VISIT_MS = 10_000;
 
 /** The definitions import React Native, which Node cannot load, so their source is read as text. */
@@ -46,7 +51,7 @@ test('no screen has an axe violation, console error, foreign request or overflow
         await test.step(`${variant}/${name}`, async () => {
           await runVisit(SCREEN_VISITS[name]);
           expect.soft(page.url(), name).toMatch(getExpectedUrlPattern(name));
-          expect.soft(await listProblems(), name).toEqual([]);
+          expect.soft(await listProblems(), name).toEqual(EXPECTED_PROBLEMS[name] ?? []);
         });
       }
       await page.close();

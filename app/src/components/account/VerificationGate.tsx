@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
+import { Card } from '@/components/ui/Card';
 import { useProfile } from '@/hooks/use-profile';
+import { ActivationBenefits } from './ActivationBenefits';
 import { ActivationPrompt } from './ActivationPrompt';
 
 /** Renders `children` only for a verified user. */
@@ -11,7 +13,8 @@ export function VerificationGate({ children }: { children: ReactNode }): ReactNo
   if (query.data?.verifyStatus === 'verified') return children;
   return (
     <Screen title={t('title')} query={query}>
-      {query.data && <ActivationPrompt profile={query.data} />}
+      <Card>{query.data && <ActivationPrompt profile={query.data} />}</Card>
+      <ActivationBenefits />
     </Screen>
   );
 }

@@ -1,11 +1,14 @@
 import type { Listing } from '@bekal/core/funding/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { GRADE_TONES } from '@/components/loans/appearance';
 import { Disc } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+
+/** The accessory wraps below the name when it would leave less than this. */
+const MIN_NAME_WIDTH = 92;
 
 interface BusinessHeadingProps extends Pick<Listing, 'businessName' | 'grade'> {
   caption: string;
@@ -19,12 +22,13 @@ export function BusinessHeading({
   caption,
   accessory,
 }: BusinessHeadingProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   return (
     <Row>
       <Disc shape="square" tone={GRADE_TONES[grade]} text={grade} />
       <Column fills gap="none">
         <Row wraps gap="tiny">
-          <Column style={styles.name}>
+          <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_NAME_WIDTH * fontScale }}>
             <Text variant="strong">{businessName}</Text>
           </Column>
           {accessory}
@@ -54,6 +58,3 @@ export function LoanHeading({
     />
   );
 }
-
-// The accessory wraps below the name when it would leave less than `flexBasis`.
-const styles = StyleSheet.create({ name: { flexGrow: 1, flexBasis: 92 } });

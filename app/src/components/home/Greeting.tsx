@@ -25,7 +25,7 @@ export function Greeting({
 }): ReactNode {
   const { t } = useTranslation('home');
   return (
-    <Row style={styles.header}>
+    <Row wraps={false} style={styles.header}>
       <Avatar name={name} />
       <Column fills gap="none">
         <Text variant="caption" color="secondaryText">

@@ -29,20 +29,23 @@ export function FormTenorField<Values extends FieldValues, Output>({
             {t('common:months', { count: tenor })}
           </Text>
         </Column>
-        <IconButton
-          label={t('shorterTenor')}
-          icon="remove"
-          isFilled
-          isDisabled={tenor <= MIN_TENOR}
-          onPress={() => field.onChange(tenor - 1)}
-        />
-        <IconButton
-          label={t('longerTenor')}
-          icon="add"
-          isFilled
-          isDisabled={tenor >= MAX_TENOR}
-          onPress={() => field.onChange(tenor + 1)}
-        />
+        <Row wraps={false}>
+          {' '}
+          <IconButton
+            label={t('shorterTenor')}
+            icon="remove"
+            isFilled
+            isDisabled={tenor <= MIN_TENOR}
+            onPress={() => field.onChange(tenor - 1)}
+          />
+          <IconButton
+            label={t('longerTenor')}
+            icon="add"
+            isFilled
+            isDisabled={tenor >= MAX_TENOR}
+            onPress={() => field.onChange(tenor + 1)}
+          />
+        </Row>
       </Row>
       <Chips
         label={t('tenorPresets')}

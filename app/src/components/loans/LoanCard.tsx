@@ -6,6 +6,7 @@ import { Disc } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Stats, type Stat } from '@/components/ui/Stats';
 import { Text } from '@/components/ui/Text';
+import { useTextFit } from '@/components/ui/use-text-fit';
 import { useFormat } from '@/hooks/use-format';
 import { openScreen } from '@/navigation/actions';
 import { PRODUCT_APPEARANCE } from './appearance';
@@ -25,11 +26,12 @@ function useDateStat({ nextDueDate, daysLate, expiresAt, submittedAt }: LoanSumm
 
 export function LoanCard({ loan }: { loan: LoanSummary }): ReactNode {
   const { t } = useTranslation(['loans', 'borrowing', 'common']);
-  const { formatRupiah } = useFormat();
+  const { formatCompactRupiah, formatRupiah } = useFormat();
+  const formatAmount = useTextFit().isNarrow ? formatCompactRupiah : formatRupiah;
   const { id, product, amount, status } = loan;
   const productName = t(`products.${product}`);
   const stats = [
-    { label: t('common:amount'), value: formatRupiah(amount) },
+    { label: t('common:amount'), value: formatAmount(amount) },
     { label: t('tenor'), value: t('common:months', { count: loan.tenor }) },
     useDateStat(loan),
   ];

@@ -48,7 +48,7 @@ export function BillingSection({ control }: SectionProps): ReactNode {
 export function CustomerSection({ control }: SectionProps): ReactNode {
   const { t } = useTranslation('paymentLinks');
   return (
-    <>
+    <Card>
       <FormTextField
         control={control}
         name="customerName"
@@ -66,7 +66,7 @@ export function CustomerSection({ control }: SectionProps): ReactNode {
         autoComplete="off"
         autoCorrect={false}
       />
-    </>
+    </Card>
   );
 }
 

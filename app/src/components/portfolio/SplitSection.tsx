@@ -22,7 +22,7 @@ const HOLDING_SCREENS = {
 /** The share of each asset class in the total value. */
 export function SplitSection({ portfolio }: { portfolio: Portfolio }): ReactNode {
   const { t } = useTranslation('portfolio');
-  const { formatPercent, formatRupiah } = useFormat();
+  const { formatNumber, formatPercent } = useFormat();
   const palette = usePalette();
   const { holdings, totalValue } = portfolio;
   if (totalValue === 0) return null;
@@ -53,7 +53,7 @@ export function SplitSection({ portfolio }: { portfolio: Portfolio }): ReactNode
               {...ASSET_APPEARANCE[asset]}
               title={t(`split.${asset}`)}
               subtitle={formatPercent(getPercentage(asset).toFixed(1))}
-              value={formatRupiah(holdings[asset])}
+              value={formatNumber(holdings[asset])}
               onPress={() => openScreen(HOLDING_SCREENS[asset])}
             />
           ))}

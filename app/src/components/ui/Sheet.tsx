@@ -71,6 +71,12 @@ export function Sheet({
   const { t } = useTranslation();
   const isVisible = useIsSheetVisible(id, useIsScreenFocused() && isOpen);
   const durationMs = useIsMotionReduced() ? 1 : ANIMATION_DURATION_MS;
+  const content = (
+    <>
+      {Boolean(subtitle) && <Text color="secondaryText">{subtitle}</Text>}
+      {children}
+    </>
+  );
 
   return (
     <ReactNativeModal
@@ -98,18 +104,17 @@ export function Sheet({
       >
         <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
           <Row align="flex-start" style={styles.header}>
-            <Column fills gap="tiny" style={styles.heading}>
+            <Column fills style={styles.heading}>
               <Text variant="title" role="heading">
                 {title}
               </Text>
-              {Boolean(subtitle) && <Text color="secondaryText">{subtitle}</Text>}
             </Column>
             <IconButton label={t('close')} icon="close" onPress={onClose} isFilled />
           </Row>
           {isScrollable ? (
-            <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
+            <FormScrollView contentContainerStyle={styles.content}>{content}</FormScrollView>
           ) : (
-            <View style={[styles.content, styles.shrink]}>{children}</View>
+            <View style={[styles.content, styles.shrink]}>{content}</View>
           )}
         </View>
       </KeyboardAvoidingView>
@@ -126,7 +131,7 @@ const useStyles = createStyles((palette) => ({
     borderTopRightRadius: RADII.hero,
     backgroundColor: palette.card,
   },
-  header: { padding: SPACING.large, paddingBottom: SPACING.medium },
+  header: { padding: SPACING.large, paddingBottom: SPACING.small },
   heading: { minHeight: SIZES.touchTarget, justifyContent: 'center' },
   content: { gap: SPACING.medium, paddingHorizontal: SPACING.large, paddingBottom: SPACING.large },
   shrink: { flexShrink: 1 },

@@ -8,6 +8,8 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const MAX_INPUT_FONT_SCALE = 1.5;
+
 export interface FieldLabels {
   label: string;
   hint?: string;
@@ -88,7 +90,7 @@ export function TextField({
           ref={inputRef}
           aria-label={label}
           placeholderTextColor={palette.inputBorder}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
           {...inputProps}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
@@ -159,6 +161,7 @@ export function SearchField({
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={100}
+        maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={styles.input}

@@ -123,7 +123,7 @@ export const goldText = defineText({
       summary: 'Selisih {{spread, percent}} · {{publishedAt, datetime}}',
       chart: 'Pergerakan harga beli',
       range: 'Periode',
-      ranges: { week: '1Mg', month: '1B', half_year: '6B', year: '1T' },
+      ranges: { week: '1mgg', month: '1bln', half_year: '6bln', year: '1thn' },
       noHistory: 'Grafik tampil setelah ada harga untuk dua hari.',
     },
     buy: {

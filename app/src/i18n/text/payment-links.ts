@@ -175,7 +175,7 @@ export const paymentLinksText = defineText({
       share: 'Bagikan tautan',
       copy: 'Salin',
       qr: 'Kode QR',
-      invoice: 'PDF invoice',
+      invoice: 'Invoice',
       qrTitle: 'Pindai untuk bayar',
       qrHint: 'Pelanggan memindainya dengan kamera ponsel untuk membuka tautan.',
       message:

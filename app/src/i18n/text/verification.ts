@@ -5,6 +5,18 @@ export const verificationText = defineText({
     title: 'Verification',
     submit: 'Submit for review',
     createPin: 'Create your PIN',
+    benefits: {
+      heading: 'Once you are verified',
+      loans: {
+        title: 'Borrow without collateral',
+        detail: 'Cash loans, invoice financing and salary advances',
+      },
+      payments: { title: 'Spend and get paid', detail: 'Virtual cards and payment links' },
+      funding: { title: 'Fund businesses', detail: 'Choose loans yourself, or let a plan do it' },
+      savings: { title: 'Buy gold and bonds', detail: 'Start with a small amount' },
+      advances: { title: 'Get paid before payday', detail: 'Ask your employer for an advance' },
+      transfers: { title: 'Send money for free', detail: 'To any bank, now or on a schedule' },
+    },
     steps: { idPhoto: 'ID card', selfie: 'Selfie', identity: 'Details', business: 'Business' },
     idPhoto: {
       heading: 'Photograph your KTP',
@@ -61,6 +73,18 @@ export const verificationText = defineText({
     title: 'Verifikasi',
     submit: 'Kirim untuk ditinjau',
     createPin: 'Buat PIN',
+    benefits: {
+      heading: 'Setelah terverifikasi',
+      loans: {
+        title: 'Pinjam tanpa agunan',
+        detail: 'Pinjaman tunai, pembiayaan invoice, dan kasbon',
+      },
+      payments: { title: 'Belanja dan tagih', detail: 'Kartu virtual dan tautan pembayaran' },
+      funding: { title: 'Danai usaha', detail: 'Pilih sendiri, atau secara otomatis' },
+      savings: { title: 'Beli emas dan SBN', detail: 'Mulai dari jumlah kecil' },
+      advances: { title: 'Terima gaji lebih awal', detail: 'Ajukan kasbon ke pemberi kerja' },
+      transfers: { title: 'Kirim uang gratis', detail: 'Ke semua bank, langsung atau terjadwal' },
+    },
     steps: { idPhoto: 'KTP', selfie: 'Swafoto', identity: 'Data diri', business: 'Usaha' },
     idPhoto: {
       heading: 'Foto KTP Anda',

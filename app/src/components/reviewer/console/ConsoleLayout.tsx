@@ -11,7 +11,7 @@ const CONSOLE_COLUMN_WIDTH = 1040;
 export function ConsoleLayout({ children }: { children: ReactNode }): ReactNode {
   const isConsole = useIsConsole();
   return (
-    <Row fills gap="none" align="stretch">
+    <Row fills wraps={false} gap="none" align="stretch">
       {isConsole && <ConsoleSidebar />}
       <Column fills gap="none">
         <ColumnWidthContext value={isConsole ? CONSOLE_COLUMN_WIDTH : SIZES.contentWidth}>

@@ -13,6 +13,7 @@ import { Column, Divider, Row } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
 import { Stats, type Stat } from '@/components/ui/Stats';
 import { Text } from '@/components/ui/Text';
+import { useTextFit } from '@/components/ui/use-text-fit';
 import { useFormat } from '@/hooks/use-format';
 import { useHasTwoColumns } from '../console/use-console';
 
@@ -21,15 +22,22 @@ interface LoanReviewHeroProps {
   installment: Rupiah;
 }
 
+/** A full amount does not fit a cell of `StatGrid` on a narrow phone. */
+function useAmountFormat(): (amount: Rupiah) => string {
+  const { formatCompactRupiah, formatRupiah } = useFormat();
+  return useTextFit().isNarrow ? formatCompactRupiah : formatRupiah;
+}
+
 function useAffordabilityStats({ loan, installment }: LoanReviewHeroProps): Stat[] {
   const { t } = useTranslation('review');
-  const { formatCompactRupiah, formatPercent, formatRupiah } = useFormat();
+  const { formatCompactRupiah, formatPercent } = useFormat();
+  const formatAmount = useAmountFormat();
   const { monthlyRevenue } = loan.business;
   const openPrincipal = sumOpenPrincipal(loan.otherOpenLoans);
   return [
     {
       label: t('loan.stats.inflow'),
-      value: monthlyRevenue === null ? t('loan.stats.unknown') : formatRupiah(monthlyRevenue),
+      value: monthlyRevenue === null ? t('loan.stats.unknown') : formatAmount(monthlyRevenue),
     },
     {
       label: t('loan.stats.installmentToInflow'),
@@ -46,9 +54,10 @@ function useAffordabilityStats({ loan, installment }: LoanReviewHeroProps): Stat
 
 function useRepaymentStats(loan: ReviewedLoan): Stat[] {
   const { t } = useTranslation('review');
-  const { formatNumber, formatRupiah } = useFormat();
+  const { formatNumber } = useFormat();
+  const formatAmount = useAmountFormat();
   return [
-    { label: t('loan.stats.remaining'), value: formatRupiah(loan.totalAmount - loan.repaidAmount) },
+    { label: t('loan.stats.remaining'), value: formatAmount(loan.totalAmount - loan.repaidAmount) },
     {
       label: t('loan.stats.paid'),
       value: t('loan.stats.paidCount', { paidCount: loan.paidInstallmentCount, tenor: loan.tenor }),

@@ -32,7 +32,9 @@ export function ReportEntriesScreen({
     );
   return (
     <ListScreen
-      title={REPORT_CATEGORY_LABELS[category][language]}
+      title={
+        category in REPORT_CATEGORY_LABELS ? REPORT_CATEGORY_LABELS[category][language] : t('title')
+      }
       query={query}
       variant="rows"
       listHeader={total && <Hero label={formatMonth(month)} amount={formatRupiah(total.amount)} />}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivationBenefits } from '@/components/account/ActivationBenefits';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
@@ -35,6 +36,7 @@ export function IdentityCheckScreen(): ReactNode {
           caption={t(`status.${status}.message`)}
         />
       </Column>
+      {status === 'pending' && <ActivationBenefits />}
     </Screen>
   );
 }

@@ -21,7 +21,7 @@ import { openScreen } from '@/navigation/actions';
 const FEATURED_LISTING_COUNT = 2;
 
 function PortfolioHero({ portfolio }: { portfolio: Portfolio }): ReactNode {
-  const { t } = useTranslation('portfolio');
+  const { t } = useTranslation(['portfolio', 'account']);
   const { formatRupiah } = useFormat();
   const account = useAccount().data;
   return (
@@ -36,6 +36,15 @@ function PortfolioHero({ portfolio }: { portfolio: Portfolio }): ReactNode {
         ...(account ? [{ label: t('hub.balance'), value: formatRupiah(account.balance) }] : []),
       ]}
     >
+      {portfolio.totalValue === 0 && account?.balance === 0 && (
+        <Button
+          label={t('account:addMoney.title')}
+          variant="accent"
+          icon="add"
+          isCompact
+          onPress={() => openScreen('AddMoney')}
+        />
+      )}
       <Button
         label={t('hub.openPortfolio')}
         variant="overlay"
