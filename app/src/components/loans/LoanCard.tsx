@@ -47,7 +47,7 @@ export function LoanCard({ loan }: { loan: LoanSummary }): ReactNode {
             <Text variant="button">{productName}</Text>
             <LoanStatusPill status={status} />
           </Row>
-          <Text variant="caption" color="secondaryText" numberOfLines={1}>
+          <Text variant="caption" color="secondaryText" numberOfLines={2}>
             {loan.purpose ?? loan.beneficiaryName}
           </Text>
         </Column>

@@ -1,10 +1,12 @@
 import type { Beneficiary } from '@bekal/core/transfers/schemas';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { Disc } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { formatBankAccount } from './appearance';
+
+const MIN_LABELS_WIDTH = 125;
 
 interface BeneficiaryHeaderProps {
   beneficiary: Beneficiary;
@@ -13,11 +15,15 @@ interface BeneficiaryHeaderProps {
 }
 
 export function BeneficiaryHeader({ beneficiary, accessory }: BeneficiaryHeaderProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   return (
     <Row>
       <Disc icon="business" tone="info" />
       <Row fills wraps gap="tiny">
-        <Column gap="none" style={styles.labels}>
+        <Column
+          gap="none"
+          style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_LABELS_WIDTH * fontScale }}
+        >
           <Text variant="strong">{beneficiary.accountName}</Text>
           <Text variant="caption" color="secondaryText">
             {formatBankAccount(beneficiary)}
@@ -28,5 +34,3 @@ export function BeneficiaryHeader({ beneficiary, accessory }: BeneficiaryHeaderP
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ labels: { flexGrow: 1, flexShrink: 1, flexBasis: 125 } });

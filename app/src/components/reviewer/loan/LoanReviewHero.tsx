@@ -82,6 +82,7 @@ export function LoanReviewHero({ loan, installment }: LoanReviewHeroProps): Reac
   const { t } = useTranslation(['review', 'loans', 'common']);
   const { formatRupiah } = useFormat();
   const hasTwoColumns = useHasTwoColumns();
+  const { isLargeText } = useTextFit();
   const affordabilityStats = useAffordabilityStats({ loan, installment });
   const repaymentStats = useRepaymentStats(loan);
   const stats = [
@@ -109,7 +110,7 @@ export function LoanReviewHero({ loan, installment }: LoanReviewHeroProps): Reac
         </Row>
       </Column>
       <Divider color="heroOverlay" />
-      {hasTwoColumns ? <Stats stats={stats} isOnHero /> : <StatGrid stats={stats} />}
+      {hasTwoColumns || isLargeText ? <Stats stats={stats} isOnHero /> : <StatGrid stats={stats} />}
     </Hero>
   );
 }

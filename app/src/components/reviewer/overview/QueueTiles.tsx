@@ -6,6 +6,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useTextFit } from '@/components/ui/use-text-fit';
 import { RADII, SPACING, type Tone } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { usePalette } from '@/hooks/use-palette';
@@ -31,7 +32,8 @@ export function QueueTiles({ summaries }: { summaries: QueueSummaries }): ReactN
   const palette = usePalette();
   const { t } = useTranslation('review');
   const { formatNumber } = useFormat();
-  const flexBasis = useIsConsole() ? '16%' : '40%';
+  const phoneBasis = useTextFit().isLargeText ? '100%' : '40%';
+  const flexBasis = useIsConsole() ? '16%' : phoneBasis;
   return (
     <Row wraps align="stretch">
       {TILES.map(({ queue, icon, tone }) => {
