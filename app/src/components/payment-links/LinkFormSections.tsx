@@ -75,7 +75,7 @@ export function ScheduleSection({ control }: SectionProps): ReactNode {
   const [dueDate, recurrence] = useWatch({ control, name: ['dueDate', 'recurrence'] });
   const options = RECURRENCES.map((value) => ({ value, label: t(`recurrences.${value}`) }));
   return (
-    <>
+    <Card>
       <FormDateField
         control={control}
         name="dueDate"
@@ -98,7 +98,7 @@ export function ScheduleSection({ control }: SectionProps): ReactNode {
           minDate={dueDate}
         />
       )}
-    </>
+    </Card>
   );
 }
 
