@@ -24,7 +24,8 @@ const DATE_FORMAT = 'YYYY-MM-DD';
 
 /** A `CalendarDate` or `CalendarMonth` parses as 07:00 on that day, so it keeps its date. */
 export function convertToJakartaTime(value: Instant | CalendarDate): Moment {
-  return moment.utc(value).utcOffset(JAKARTA_OFFSET);
+  // `Date.parse` is several times faster than moment's own parser.
+  return moment.utc(Date.parse(value)).utcOffset(JAKARTA_OFFSET);
 }
 
 export function getJakartaDate(instant: Instant): CalendarDate {

@@ -3,6 +3,7 @@ import type { Instant } from '@bekal/core/dates/calendar';
 import { assertRupiah, type Rupiah } from '@bekal/core/money/rupiah';
 import { sql, type RawBuilder } from 'kysely';
 import type { DatabaseContext, Transactional } from '../platform/context';
+import { prepareQuery, type Bind } from '../platform/database/prepared-query';
 import { RefusalError } from '../platform/refusal-error';
 import { OPERATOR_ACCOUNT_IDS } from './accounts';
 
@@ -30,35 +31,46 @@ export interface PostedJournal {
   balanceAfter: Rupiah | null;
 }
 
+interface PostingValues {
+  category: EntryCategory;
+  referenceId: string;
+  counterparty: string | null;
+  note: string | null;
+  now: Instant;
+  accountIds: string[];
+  amounts: Rupiah[];
+  categories: EntryCategory[];
+  /** The number of distinct accounts with a stored balance, which are all but the operator's. */
+  storedAccountCount: number;
+  firstStoredAccountId: string | null;
+}
+
 interface PostingRow {
   journalId: number | null;
   missingAmount: Rupiah | null;
   balanceAfter: Rupiah | null;
 }
 
+const SMALL_JOURNAL_ENTRY_COUNT = 2;
+
 /**
  * Locks the accounts in id order, then writes nothing unless all exist and none would go negative.
  * `last_posted_at` keeps each account's entries in posting order even if process clocks differ.
  */
 function buildPostingStatement(
-  journal: Journal,
-  entries: JournalEntry[],
-  now: Instant,
+  bind: Bind<PostingValues>,
+  entryCount: number,
 ): RawBuilder<PostingRow> {
-  const accountIds = entries.map((entry) => entry.accountId);
-  const storedAccountIds = [...new Set(accountIds)].filter(
-    (id) => !OPERATOR_ACCOUNT_IDS.includes(id),
-  );
+  // LIMIT removes no row. It tells the planner the length of the arrays.
   return sql<PostingRow>`
     WITH input AS (
       SELECT * FROM unnest(
-        ${accountIds}::uuid[],
-        ${entries.map((entry) => entry.amount)}::bigint[],
-        ${entries.map((entry) => entry.category ?? journal.category)}::text[]
+        ${bind('accountIds')}::uuid[], ${bind('amounts')}::bigint[], ${bind('categories')}::text[]
       ) WITH ORDINALITY AS entry(account_id, amount, category, position)
+      LIMIT ${sql.lit(entryCount)}
     ), locked AS MATERIALIZED (
       SELECT account.id, account.balance AS old_balance, account.balance + change.amount AS new_balance,
-        greatest(account.last_posted_at, ${now}::timestamptz) AS posted_at
+        greatest(account.last_posted_at, ${bind('now')}::timestamptz) AS posted_at
       FROM ledger_accounts account
       JOIN (SELECT account_id, sum(amount)::bigint AS amount FROM input GROUP BY account_id) change
         ON change.account_id = account.id
@@ -66,9 +78,9 @@ function buildPostingStatement(
       FOR NO KEY UPDATE OF account
     ), journal AS (
       INSERT INTO journals (category, reference_id, counterparty, note, posted_at)
-      SELECT ${journal.category}, ${journal.referenceId}::uuid, ${journal.counterparty ?? null},
-        ${journal.note || null}, ${now}::timestamptz
-      WHERE (SELECT count(*) FROM locked WHERE new_balance >= 0) = ${storedAccountIds.length}
+      SELECT ${bind('category')}, ${bind('referenceId')}::uuid, ${bind('counterparty')},
+        ${bind('note')}, ${bind('now')}::timestamptz
+      WHERE (SELECT count(*) FROM locked WHERE new_balance >= 0) = ${bind('storedAccountCount')}
       RETURNING id, posted_at
     ), updated_accounts AS (
       UPDATE ledger_accounts SET balance = locked.new_balance, last_posted_at = locked.posted_at
@@ -83,7 +95,42 @@ function buildPostingStatement(
     )
     SELECT (SELECT id FROM journal) AS journal_id,
       (SELECT -min(new_balance) FROM locked WHERE new_balance < 0) AS missing_amount,
-      (SELECT new_balance FROM locked WHERE id = ${storedAccountIds[0] ?? null}) AS balance_after`;
+      (SELECT new_balance FROM locked WHERE id = ${bind('firstStoredAccountId')}) AS balance_after`;
+}
+
+const postSmallJournal = prepareQuery((_db, bind: Bind<PostingValues>) =>
+  buildPostingStatement(bind, SMALL_JOURNAL_ENTRY_COUNT),
+);
+
+/** Most journals have two entries and share one plan. Any other is planned for its own size. */
+async function executePosting(
+  db: DatabaseContext['db'],
+  values: PostingValues,
+): Promise<PostingRow[]> {
+  const entryCount = values.amounts.length;
+  if (entryCount === SMALL_JOURNAL_ENTRY_COUNT) return postSmallJournal(db, values);
+  const statement = buildPostingStatement((name) => sql.val(values[name]), entryCount);
+  return (await statement.execute(db)).rows;
+}
+
+function getPostingValues(journal: Journal, now: Instant): PostingValues {
+  const entries = journal.entries.filter((entry) => entry.amount !== 0);
+  const accountIds = entries.map((entry) => entry.accountId);
+  const storedAccountIds = [...new Set(accountIds)].filter(
+    (id) => !OPERATOR_ACCOUNT_IDS.includes(id),
+  );
+  return {
+    category: journal.category,
+    referenceId: journal.referenceId,
+    counterparty: journal.counterparty ?? null,
+    note: journal.note || null,
+    now,
+    accountIds,
+    amounts: entries.map((entry) => entry.amount),
+    categories: entries.map((entry) => entry.category ?? journal.category),
+    storedAccountCount: storedAccountIds.length,
+    firstStoredAccountId: storedAccountIds[0] ?? null,
+  };
 }
 
 /**
@@ -95,11 +142,9 @@ export async function postJournal(
   { db, clock }: Transactional<DatabaseContext>,
   journal: Journal,
 ): Promise<PostedJournal> {
-  const entries = journal.entries.filter((entry) => entry.amount !== 0);
-  for (const entry of entries) assertRupiah(entry.amount);
+  for (const entry of journal.entries) assertRupiah(entry.amount);
 
-  const { rows } = await buildPostingStatement(journal, entries, clock.getNow()).execute(db);
-  const [posting] = rows;
+  const [posting] = await executePosting(db, getPostingValues(journal, clock.getNow()));
   if (posting?.missingAmount) {
     throw new RefusalError('insufficient_balance', { missingAmount: posting.missingAmount });
   }

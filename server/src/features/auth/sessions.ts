@@ -1,6 +1,7 @@
 import type { TokenPair } from '@bekal/core/auth/routes';
 import { addMilliseconds, DAY_MS, MINUTE_MS, type Instant } from '@bekal/core/dates/calendar';
 import type { DatabaseContext, DataContext } from '../../platform/context';
+import { prepareQuery, type Bind } from '../../platform/database/prepared-query';
 import type { SessionUser } from '../../platform/http/session-user';
 import { generateId } from '../../platform/ids';
 import { RefusalError } from '../../platform/refusal-error';
@@ -26,14 +27,8 @@ export async function startSession(
   return issueTokens(context, session, user.role);
 }
 
-/** The session is read on every request, so revoking it ends its access token at once. */
-export async function authenticateRequest(
-  context: DataContext,
-  authorizationHeader = '',
-): Promise<SessionUser> {
-  const claims = await verifyAccessToken(context, authorizationHeader.replace(/^Bearer /i, ''));
-  if (!claims) throw new RefusalError('signed_out');
-  const user = await context.db
+const selectSessionUser = prepareQuery((db, bind: Bind<{ sessionId: string }>) =>
+  db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select([
@@ -43,8 +38,17 @@ export async function authenticateRequest(
       'verifyStatus',
       'paymentsBlockedUntil',
     ])
-    .where('sessions.id', '=', claims.sid)
-    .executeTakeFirst();
+    .where('sessions.id', '=', bind('sessionId')),
+);
+
+/** The session is read on every request, so revoking it ends its access token at once. */
+export async function authenticateRequest(
+  context: DataContext,
+  authorizationHeader = '',
+): Promise<SessionUser> {
+  const claims = await verifyAccessToken(context, authorizationHeader.replace(/^Bearer /i, ''));
+  if (!claims) throw new RefusalError('signed_out');
+  const [user] = await selectSessionUser(context.db, { sessionId: claims.sid });
   if (!user) throw new RefusalError('signed_out');
   return user;
 }

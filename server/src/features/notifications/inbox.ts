@@ -16,6 +16,7 @@ export async function countUnread({ db }: DatabaseContext, userId: string): Prom
     .select('userId')
     .where('userId', '=', userId)
     .where(IS_UNREAD)
+    .orderBy('id', 'desc')
     .limit(MAX_UNREAD_COUNT)
     .execute();
   return unreadRows.length;

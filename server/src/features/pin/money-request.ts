@@ -1,4 +1,6 @@
+import type { Instant } from '@bekal/core/dates/calendar';
 import type { DatabaseContext, DataContext, TransactionContext } from '../../platform/context';
+import { prepareQuery, type Bind } from '../../platform/database/prepared-query';
 import { runInTransaction } from '../../platform/database/transaction';
 import type { SessionUser } from '../../platform/http/session-user';
 import { RefusalError } from '../../platform/refusal-error';
@@ -26,32 +28,51 @@ export function assertOutgoingPaymentsAllowed({ clock }: DatabaseContext, user: 
   }
 }
 
-/** Returns the stored outcome of the key, or stores the result of `createOutcome`. Needs `lockPin`. */
-async function findOrStoreOutcome(
-  { db, clock }: TransactionContext,
-  identity: RequestIdentity,
-  createOutcome: () => Promise<RequestOutcome> | RequestOutcome,
-): Promise<RequestOutcome> {
-  const stored = await db
+const selectRequest = prepareQuery((db, bind: Bind<RequestIdentity>) =>
+  db
     .selectFrom('moneyRequests')
     .select(['fingerprint', 'outcome'])
-    .where('userId', '=', identity.userId)
-    .where('idempotencyKey', '=', identity.idempotencyKey)
-    .executeTakeFirst();
-  if (stored) {
-    const isOtherRequest =
-      stored.fingerprint && identity.fingerprint && stored.fingerprint !== identity.fingerprint;
-    return isOtherRequest ? { refusal: { code: 'idempotency_key_reused' } } : stored.outcome;
-  }
-  const outcome = await createOutcome();
-  await db
-    .insertInto('moneyRequests')
-    .values({ ...identity, outcome: JSON.stringify(outcome), createdAt: clock.getNow() })
-    .execute();
+    .where('userId', '=', bind('userId'))
+    .where('idempotencyKey', '=', bind('idempotencyKey')),
+);
+
+const insertRequest = prepareQuery(
+  (db, bind: Bind<RequestIdentity & { outcome: string; now: Instant }>) =>
+    db.insertInto('moneyRequests').values({
+      userId: bind('userId'),
+      idempotencyKey: bind('idempotencyKey'),
+      fingerprint: bind('fingerprint'),
+      outcome: bind('outcome'),
+      createdAt: bind('now'),
+    }),
+  { isDeferred: true },
+);
+
+async function storeOutcome(
+  { db, clock }: TransactionContext,
+  identity: RequestIdentity,
+  outcome: RequestOutcome,
+): Promise<RequestOutcome> {
+  await insertRequest(db, { ...identity, outcome: JSON.stringify(outcome), now: clock.getNow() });
   return outcome;
 }
 
-/** Checks the PIN, then runs `request.execute` at most once per idempotency key. */
+/** Needs `lockPin`, which waits for any request that is using the key. */
+async function findOutcome(
+  { db }: TransactionContext,
+  identity: RequestIdentity,
+): Promise<RequestOutcome | null> {
+  const [stored] = await selectRequest(db, identity);
+  if (!stored) return null;
+  const isOtherRequest =
+    stored.fingerprint && identity.fingerprint && stored.fingerprint !== identity.fingerprint;
+  return isOtherRequest ? { refusal: { code: 'idempotency_key_reused' } } : stored.outcome;
+}
+
+/**
+ * Checks the PIN, then commits `request.execute` at most once per idempotency key: the outcome is
+ * stored in the same transaction, under a primary key that rolls a repeat back.
+ */
 export async function runMoneyRequest(
   context: DataContext,
   request: MoneyRequest,
@@ -59,17 +80,18 @@ export async function runMoneyRequest(
   const { user, pinHash, idempotencyKey, fingerprint } = request;
   const identity = { userId: user.id, idempotencyKey, fingerprint };
 
-  const outcome = await runWithPin(context, user.id, pinHash, (transaction) =>
-    findOrStoreOutcome(transaction, identity, async () => {
-      if (!request.isAllowedAfterPinReset) assertOutgoingPaymentsAllowed(transaction, user);
-      return { response: await request.execute(transaction) };
-    }),
-  ).catch((error: unknown) => {
-    if (!(error instanceof RefusalError) || error instanceof PinRefusalError) throw error;
-    // The refusal rolled the first transaction back, so a second one stores it for replay.
-    return runWithPin(context, user.id, pinHash, (transaction) =>
-      findOrStoreOutcome(transaction, identity, () => ({ refusal: error.refusal })),
-    );
+  const outcome = await runWithPin(context, user.id, pinHash, async (transaction) => {
+    if (!request.isAllowedAfterPinReset) assertOutgoingPaymentsAllowed(transaction, user);
+    return storeOutcome(transaction, identity, { response: await request.execute(transaction) });
+  }).catch((error: unknown) => {
+    if (error instanceof PinRefusalError) throw error;
+    // A second transaction finds the first answer to a repeat, or stores a refusal for replay.
+    return runWithPin(context, user.id, pinHash, async (transaction) => {
+      const storedOutcome = await findOutcome(transaction, identity);
+      if (storedOutcome) return storedOutcome;
+      if (!(error instanceof RefusalError)) throw error;
+      return storeOutcome(transaction, identity, { refusal: error.refusal });
+    });
   });
 
   if ('response' in outcome) return outcome.response;
@@ -87,8 +109,10 @@ export function resolveMoneyRequest(
 ): Promise<RequestOutcome> {
   return runInTransaction(context, async (transaction) => {
     if (!(await lockPin(transaction, userId))) return { refusal: { code: 'pin_not_set' } };
-    return findOrStoreOutcome(transaction, { userId, idempotencyKey, fingerprint: null }, () => ({
-      refusal: { code: 'request_abandoned' },
-    }));
+    const identity = { userId, idempotencyKey, fingerprint: null };
+    return (
+      (await findOutcome(transaction, identity)) ??
+      storeOutcome(transaction, identity, { refusal: { code: 'request_abandoned' } })
+    );
   });
 }

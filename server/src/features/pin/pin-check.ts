@@ -3,6 +3,7 @@ import { MAX_PIN_ATTEMPTS, PIN_LOCK_DURATION_MS } from '@bekal/core/pin/limits';
 import type { Refusal } from '@bekal/core/refusals/refusal';
 import type { DataContext, TransactionContext } from '../../platform/context';
 import { areSecretsEqual, computeHmac } from '../../platform/crypto';
+import { prepareQuery, type Bind } from '../../platform/database/prepared-query';
 import { runInTransaction } from '../../platform/database/transaction';
 import { RefusalError } from '../../platform/refusal-error';
 import { notifyUser } from '../notifications/notify';
@@ -16,14 +17,17 @@ export function computePinHmac({ settings }: DataContext, userId: string, pinHas
   return computeHmac(settings.pinKey, `${userId}:${pinHash}`);
 }
 
+const selectPinForUpdate = prepareQuery((db, bind: Bind<{ userId: string }>) =>
+  db.selectFrom('pins').selectAll().where('userId', '=', bind('userId')).forNoKeyUpdate(),
+);
+
 /** This row lock serializes one user's PIN attempts and money requests across all processes. */
-export function lockPin({ db }: TransactionContext, userId: string): Promise<PinRow | undefined> {
-  return db
-    .selectFrom('pins')
-    .selectAll()
-    .where('userId', '=', userId)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
+export async function lockPin(
+  { db }: TransactionContext,
+  userId: string,
+): Promise<PinRow | undefined> {
+  const [pin] = await selectPinForUpdate(db, { userId });
+  return pin;
 }
 
 async function updatePin(

@@ -1,5 +1,5 @@
 import type { Page, SearchQuery } from '@bekal/core/api/schemas';
-import { HOUR_MS } from '@bekal/core/dates/calendar';
+import { HOUR_MS, type Instant } from '@bekal/core/dates/calendar';
 import type { BankAccount } from '@bekal/core/transfers/inputs';
 import { checkPayeeConfirmation } from '@bekal/core/transfers/rules';
 import type { Beneficiary } from '@bekal/core/transfers/schemas';
@@ -7,6 +7,7 @@ import type { ServerContext } from '../../feature';
 import { requireBank } from '../../gateways/gateways';
 import type { DatabaseContext, TransactionContext } from '../../platform/context';
 import { fetchPage } from '../../platform/database/pagination';
+import { prepareQuery, type Bind } from '../../platform/database/prepared-query';
 import { generateId } from '../../platform/ids';
 import { enforceRateLimit, type RateLimit } from '../../platform/rate-limit';
 import { RefusalError, requireFound, throwIfRefused } from '../../platform/refusal-error';
@@ -39,6 +40,17 @@ export async function lookUpPayee(
     .executeTakeFirstOrThrow();
 }
 
+const markPayeeAsRecent = prepareQuery(
+  (db, bind: Bind<BankAccount & { accountId: string; now: Instant }>) =>
+    db
+      .updateTable('payees')
+      .set({ isRecent: true, lastUsedAt: bind('now') })
+      .where('accountId', '=', bind('accountId'))
+      .where('bankCode', '=', bind('bankCode'))
+      .where('accountNo', '=', bind('accountNo'))
+      .returningAll(),
+);
+
 /** Checks `beneficiary` against the stored lookup and marks that payee as recent, in one statement. */
 export async function recordPayeeUse(
   { db, clock }: TransactionContext,
@@ -46,14 +58,7 @@ export async function recordPayeeUse(
   beneficiary: Beneficiary,
 ): Promise<PayeeRow> {
   const now = clock.getNow();
-  const payee = await db
-    .updateTable('payees')
-    .set({ isRecent: true, lastUsedAt: now })
-    .where('accountId', '=', accountId)
-    .where('bankCode', '=', beneficiary.bankCode)
-    .where('accountNo', '=', beneficiary.accountNo)
-    .returningAll()
-    .executeTakeFirst();
+  const [payee] = await markPayeeAsRecent(db, { ...beneficiary, accountId, now });
   if (!payee) throw new RefusalError('payee_not_confirmed');
   throwIfRefused(checkPayeeConfirmation(payee.confirmedAt, now));
   const { accountName } = payee;

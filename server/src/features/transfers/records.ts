@@ -1,35 +1,73 @@
 import { convertToJakartaTime } from '@bekal/core/dates/calendar';
 import { findNextStatus } from '@bekal/core/status/transitions';
 import { TRANSFER_FEE } from '@bekal/core/transfers/limits';
+import type { Beneficiary } from '@bekal/core/transfers/schemas';
 import { TRANSFER_TRANSITIONS, type TransferAction } from '@bekal/core/transfers/status';
-import { sql, type Insertable } from 'kysely';
+import { sql } from 'kysely';
 import type { TransactionContext } from '../../platform/context';
+import { prepareQuery, type Bind } from '../../platform/database/prepared-query';
 import { RefusalError, requireFound } from '../../platform/refusal-error';
-import type { TransferRow, TransferTable } from './tables';
+import type { TransferRow } from './tables';
+
+const INSERT_DEFAULTS = {
+  scheduledAt: null,
+  recurrence: 'none',
+  endDate: null,
+  firstDate: null,
+  occurrenceIndex: 0,
+  balanceAfter: null,
+  nextAttemptAt: null,
+} as const;
+
+type RequiredValues = Beneficiary &
+  Pick<TransferRow, 'id' | 'accountId' | 'payeeId' | 'amount' | 'note' | 'status' | 'effectiveAt'>;
+type OptionalValues = Pick<TransferRow, keyof typeof INSERT_DEFAULTS>;
+
+const insertRow = prepareQuery(
+  (db, bind: Bind<RequiredValues & OptionalValues & { datePrefix: string }>) =>
+    db
+      .insertInto('transfers')
+      .values({
+        id: bind('id'),
+        accountId: bind('accountId'),
+        payeeId: bind('payeeId'),
+        bankCode: bind('bankCode'),
+        accountNo: bind('accountNo'),
+        accountName: bind('accountName'),
+        amount: bind('amount'),
+        note: bind('note'),
+        status: bind('status'),
+        effectiveAt: bind('effectiveAt'),
+        scheduledAt: bind('scheduledAt'),
+        recurrence: bind('recurrence'),
+        endDate: bind('endDate'),
+        firstDate: bind('firstDate'),
+        occurrenceIndex: bind('occurrenceIndex'),
+        balanceAfter: bind('balanceAfter'),
+        nextAttemptAt: bind('nextAttemptAt'),
+        reference: sql`${bind('datePrefix')}::text || nextval('transfer_numbers')`,
+        fee: TRANSFER_FEE,
+      })
+      .returningAll(),
+);
 
 /** The reference is today's date as `YYMMDD`, followed by a serial number. */
-export function insertTransfer(
+export async function insertTransfer(
   { db, clock }: TransactionContext,
-  values: Omit<Insertable<TransferTable>, 'reference' | 'fee'>,
+  values: RequiredValues & Partial<OptionalValues>,
 ): Promise<TransferRow> {
   const datePrefix = convertToJakartaTime(clock.getNow()).format('YYMMDD');
-  const reference = sql<string>`${datePrefix}::text || nextval('transfer_numbers')`;
-  return db
-    .insertInto('transfers')
-    .values({ ...values, reference, fee: TRANSFER_FEE })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  const [transfer] = await insertRow(db, { ...INSERT_DEFAULTS, ...values, datePrefix });
+  return requireFound(transfer);
 }
 
+const selectForUpdate = prepareQuery((db, bind: Bind<{ id: string }>) =>
+  db.selectFrom('transfers').selectAll().where('id', '=', bind('id')).forNoKeyUpdate(),
+);
+
 export async function lockTransfer({ db }: TransactionContext, id: string): Promise<TransferRow> {
-  return requireFound(
-    await db
-      .selectFrom('transfers')
-      .selectAll()
-      .where('id', '=', id)
-      .forNoKeyUpdate()
-      .executeTakeFirst(),
-  );
+  const [transfer] = await selectForUpdate(db, { id });
+  return requireFound(transfer);
 }
 
 /** The only function that changes a status. `transfer` must be locked. */

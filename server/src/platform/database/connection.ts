@@ -2,10 +2,13 @@ import { assertRupiah } from '@bekal/core/money/rupiah';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { createPipelinedClient } from './pipelined-client';
 import type { Tables } from './tables';
 
 const MAX_POOL_SIZE = 16;
 const CONNECTION_TIMEOUT_MS = 30_000;
+/** The default page cost models a spinning disk, and JIT compilation outlasts every query here. */
+const SESSION_SETTINGS = 'SET random_page_cost = 1.1; SET jit = off';
 
 function parseBigint(text: string): number {
   const value = Number(text);
@@ -37,11 +40,24 @@ export function createPool(config: pg.PoolConfig, logger: Logger): pg.Pool {
 /** Identifiers are camelCase in TypeScript and snake_case in SQL. Close it with `destroy`. */
 export function openDatabase(databaseUrl: string, logger: Logger): Kysely<Tables> {
   const pool = createPool(
-    { connectionString: databaseUrl, max: MAX_POOL_SIZE, types: createTypeParsers() },
+    {
+      connectionString: databaseUrl,
+      max: MAX_POOL_SIZE,
+      types: createTypeParsers(),
+      pipeline: true,
+      // pg-pool awaits the promise, although its type says `void`.
+      // eslint-disable-next-line @typescript-eslint/no-misused-promises
+      onConnect: (client) => client.query(SESSION_SETTINGS),
+    },
     logger,
   );
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({
+      pool: {
+        connect: async () => createPipelinedClient(await pool.connect()),
+        end: () => pool.end(),
+      },
+    }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

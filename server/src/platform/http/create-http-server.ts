@@ -16,6 +16,7 @@ import type { z } from 'zod';
 import type { DataContext } from '../context';
 import { RefusalError } from '../refusal-error';
 import { handleRequestError, sendRefusal } from './errors';
+import { RequestLogController } from './request-log';
 
 const MAX_BODY_BYTES = 64 * 1024;
 const REQUEST_TIMEOUT_MS = 180_000;
@@ -57,6 +58,7 @@ export async function createHttpServer({
   const loggerInstance: FastifyBaseLogger = logger;
   const http = fastify({
     loggerInstance,
+    logController: new RequestLogController(),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: settings.trustedProxies,

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { DatabaseContext } from '../context';
+import { prepareQuery, type Bind } from '../database/prepared-query';
 
 /**
  * Background work on one record. A job may run twice or be delayed for hours by a killed worker,
@@ -12,23 +13,28 @@ export interface Job<Context> {
   processItem(context: Context, id: string): Promise<void>;
 }
 
-const MAX_JOB_ATTEMPTS = 3;
-
 /** `high` is for a job that a user is waiting on, such as a sign-in code; `low` is for bulk mail. */
 export type JobPriority = 'high' | 'normal' | 'low';
 const PRIORITY_VALUES: Record<JobPriority, number> = { high: -2, normal: 0, low: 1 };
 
-/** Enqueues one job per id. Inside a transaction, the jobs commit or roll back with it. */
+const insertStagedJobs = prepareQuery(
+  (_db, bind: Bind<{ jobName: string; ids: string[]; priority: number }>) => sql`
+    INSERT INTO staged_jobs (name, priority, item_id)
+    VALUES (${bind('jobName')}, ${bind('priority')}, unnest(${bind('ids')}::text[]))`,
+  { isDeferred: true },
+);
+
+/**
+ * Enqueues one job per id. Inside a transaction, the jobs commit or roll back with it.
+ *
+ * The jobs are staged, and a worker relays them to graphile-worker. Adding them directly sends a
+ * NOTIFY, and PostgreSQL commits notifying transactions one at a time, with a disk flush for each.
+ */
 export async function enqueueJobs(
   { db }: DatabaseContext,
   jobName: string,
   ids: string[],
   priority: JobPriority = 'normal',
 ): Promise<void> {
-  await sql`
-    SELECT FROM graphile_worker.add_jobs(ARRAY(
-      SELECT (${jobName}::text, json_build_object('id', id), NULL, NULL, ${sql.lit(MAX_JOB_ATTEMPTS)},
-        NULL, ${sql.lit(PRIORITY_VALUES[priority])}, NULL)::graphile_worker.job_spec
-      FROM unnest(${ids}::text[]) AS id
-    ))`.execute(db);
+  await insertStagedJobs(db, { jobName, ids, priority: PRIORITY_VALUES[priority] });
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { DataContext } from '../context';
 import { createPool } from '../database/connection';
 import type { Job } from './job';
+import { relayStagedJobs, runJobRelay } from './relay';
 import { superviseRunner } from './runner';
 import { createSweepTask, runSweeps, type Sweep } from './sweep';
 import { createWorkerLogger } from './worker-logger';
@@ -69,16 +70,17 @@ export function createWorker<Context extends DataContext>(
   }
 
   async function drainJobs(): Promise<void> {
+    await relayStagedJobs(context);
     do {
       await Promise.allSettled(runningTasks);
       await runOnce({ ...options });
-    } while (runningTasks.size > 0);
+    } while ((await relayStagedJobs(context)) > 0 || runningTasks.size > 0);
   }
 
   return {
     drainJobs,
     start() {
-      loops = taskLists.map(startRunner);
+      loops = [...taskLists.map(startRunner), runJobRelay(context, stopController.signal)];
       return Promise.resolve();
     },
     async runDueWork() {

@@ -1,8 +1,8 @@
-import { addMilliseconds, MINUTE_MS } from '@bekal/core/dates/calendar';
+import { addMilliseconds, MINUTE_MS, type Instant } from '@bekal/core/dates/calendar';
 import type { ServerContext } from '../../../feature';
 import { requireBank } from '../../../gateways/gateways';
-import type { Clock } from '../../../platform/clock';
 import type { DatabaseContext } from '../../../platform/context';
+import { prepareQuery, type Bind } from '../../../platform/database/prepared-query';
 import { runInTransaction } from '../../../platform/database/transaction';
 import type { Sweep } from '../../../platform/jobs/sweep';
 import type { TransferRow } from '../tables';
@@ -12,24 +12,45 @@ import { recordAttemptResult, type AttemptResult } from './outcome';
 const LEASE_MS = 3 * MINUTE_MS;
 const MAX_SEND_COUNT = 3;
 
-function createLease(clock: Clock): Pick<TransferRow, 'leasedUntil' | 'nextAttemptAt'> {
-  const leasedUntil = addMilliseconds(clock.getNow(), LEASE_MS);
-  return { leasedUntil, nextAttemptAt: leasedUntil };
+interface Lease {
+  id: string;
+  leasedUntil: Instant;
 }
 
 /** A first attempt is due whatever the time, since the API's clock may be ahead of the worker's. */
-function claimTransfer(
+const leaseDueTransfer = prepareQuery((db, bind: Bind<Lease & { now: Instant }>) =>
+  db
+    .updateTable('transfers')
+    .set({ leasedUntil: bind('leasedUntil'), nextAttemptAt: bind('leasedUntil') })
+    .set((builder) => ({ attemptCount: builder('attemptCount', '+', 1) }))
+    .where('id', '=', bind('id'))
+    .where('status', '=', 'processing')
+    .where((builder) => builder('attemptCount', '=', 0).or('nextAttemptAt', '<=', bind('now')))
+    .returningAll(),
+);
+
+const incrementSendCount = prepareQuery((db, bind: Bind<Lease & { attemptCount: number }>) =>
+  db
+    .updateTable('transfers')
+    .set({ leasedUntil: bind('leasedUntil'), nextAttemptAt: bind('leasedUntil') })
+    .set((builder) => ({ sendCount: builder('sendCount', '+', 1) }))
+    .where('id', '=', bind('id'))
+    .where('status', '=', 'processing')
+    .where('attemptCount', '=', bind('attemptCount'))
+    .returning('id'),
+);
+
+async function claimTransfer(
   { db, clock }: DatabaseContext,
   id: string,
 ): Promise<TransferRow | undefined> {
-  return db
-    .updateTable('transfers')
-    .set((builder) => ({ ...createLease(clock), attemptCount: builder('attemptCount', '+', 1) }))
-    .where('id', '=', id)
-    .where('status', '=', 'processing')
-    .where((builder) => builder('attemptCount', '=', 0).or('nextAttemptAt', '<=', clock.getNow()))
-    .returningAll()
-    .executeTakeFirst();
+  const now = clock.getNow();
+  const [claim] = await leaseDueTransfer(db, {
+    id,
+    now,
+    leasedUntil: addMilliseconds(now, LEASE_MS),
+  });
+  return claim;
 }
 
 /**
@@ -37,14 +58,9 @@ function claimTransfer(
  * first. Returns false if the transfer was resolved or claimed again since `claim`.
  */
 async function recordSend({ db, clock }: DatabaseContext, claim: TransferRow): Promise<boolean> {
-  const { numUpdatedRows } = await db
-    .updateTable('transfers')
-    .set({ ...createLease(clock), sendCount: claim.sendCount + 1 })
-    .where('id', '=', claim.id)
-    .where('status', '=', 'processing')
-    .where('attemptCount', '=', claim.attemptCount)
-    .executeTakeFirst();
-  return numUpdatedRows > 0n;
+  const leasedUntil = addMilliseconds(clock.getNow(), LEASE_MS);
+  const updatedRows = await incrementSendCount(db, { ...claim, leasedUntil });
+  return updatedRows.length > 0;
 }
 
 /** Sends only if the bank cannot have the payment: it was never sent, or the bank does not know it. */

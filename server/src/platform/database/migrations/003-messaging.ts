@@ -1,4 +1,13 @@
 export const messagingScript = `
+-- The table is usually empty, and VACUUM would lock it to truncate it.
+CREATE TABLE staged_jobs (
+  id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+  name text NOT NULL,
+  item_id text NOT NULL,
+  priority smallint NOT NULL,
+  enqueued_at timestamptz NOT NULL DEFAULT now()
+) WITH (vacuum_truncate = false);
+
 CREATE TABLE outbound_messages (
   id uuid PRIMARY KEY,
   encrypted_payload bytea NOT NULL,
@@ -18,5 +27,5 @@ CREATE TABLE notifications (
   created_at timestamptz NOT NULL,
   PRIMARY KEY (user_id, id)
 );
-CREATE INDEX ON notifications (user_id) WHERE NOT is_read;
+CREATE INDEX ON notifications (user_id, id) WHERE NOT is_read;
 `;
