@@ -5,7 +5,11 @@ import { sql, type NotNull, type RawBuilder, type SqlBool } from 'kysely';
 import type { DatabaseContext } from '../../platform/context';
 import { fetchPage, mapPage } from '../../platform/database/pagination';
 
-const DIRECTION_CONDITIONS = { in: sql`entry.amount > 0`, out: sql`entry.amount < 0` };
+const DIRECTION_CONDITIONS = {
+  in: sql`entry.amount > 0`,
+  // Repeats the predicate of the index on customers' debits.
+  out: sql`entry.amount < 0 AND entry.balance_after IS NOT NULL`,
+};
 
 /** Lists customers' entries, newest first. `condition` refers to the ledger entry as `entry`. */
 export async function listEntries(

@@ -72,10 +72,13 @@ export async function listBondValuesAt(
   instants: readonly Instant[],
 ): Promise<Rupiah[]> {
   const { rows } = await sql<{ value: Rupiah }>`
+    WITH recent_orders AS MATERIALIZED (
+      SELECT amount, placed_at, ended_at FROM bond_orders
+      WHERE user_id = ${userId} AND (ended_at IS NULL OR ended_at > ${instants.toSorted()[0] ?? null})
+    )
     SELECT (
-      SELECT ${sumAmounts('amount')} FROM bond_orders
-      WHERE user_id = ${userId} AND placed_at <= point.instant
-        AND (ended_at IS NULL OR ended_at > point.instant)
+      SELECT ${sumAmounts('amount')} FROM recent_orders
+      WHERE placed_at <= point.instant AND (ended_at IS NULL OR ended_at > point.instant)
     ) AS value
     FROM unnest(${instants}::timestamptz[]) WITH ORDINALITY AS point(instant, position)
     ORDER BY point.position`.execute(db);

@@ -68,6 +68,8 @@ export interface FundingRow {
   /** The ledger account that is credited if the loan is cancelled. */
   refundAccountId: string;
   refundedAt: Instant | null;
+  /** When the loan was paid or cancelled. It finds an investor's open loans without the others. */
+  closedAt: Instant | null;
   createdAt: Instant;
 }
 

@@ -2,6 +2,7 @@ import { addMilliseconds, DAY_MS } from '@bekal/core/dates/calendar';
 import type { Figures } from '@bekal/core/i18n/language';
 import { calculateDisbursement } from '@bekal/core/loans/simulation';
 import {
+  CLOSED_LOAN_STATUSES,
   LOAN_STATUS_TIMEOUTS,
   LOAN_TRANSITIONS,
   type LoanAction,
@@ -101,6 +102,8 @@ export async function transitionLoan(
     .where('id', '=', loan.id)
     .returningAll()
     .executeTakeFirstOrThrow();
+  if (CLOSED_LOAN_STATUSES.includes(status))
+    await db.updateTable('fundings').set({ closedAt: now }).where('loanId', '=', loan.id).execute();
 
   const isAnnouncementPending = updatedLoan.fundedAmount > 0 && action in investorNotifications;
   const event = await db

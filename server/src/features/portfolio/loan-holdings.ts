@@ -13,7 +13,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { DatabaseContext, DataContext } from '../../platform/context';
 import { sumAmounts } from '../../platform/database/expressions';
 import type { InstallmentRow } from '../loans/tables';
-import { OPEN_POSITION_STATUSES, selectPositions } from './positions';
+import { IS_FUNDING_OPEN, selectPositions } from './positions';
 
 function sumPrincipal(statuses: readonly LoanStatus[]): RawBuilder<Rupiah> {
   return sumAmounts('outstandingPrincipal', sql`status = ANY(${statuses})`);
@@ -23,11 +23,7 @@ export function getLoanPrincipal(
   context: DatabaseContext,
   investorId: string,
 ): Promise<LoanPrincipal> {
-  const positions = selectPositions(context, investorId).where(
-    'loans.status',
-    'in',
-    OPEN_POSITION_STATUSES,
-  );
+  const positions = selectPositions(context, investorId, IS_FUNDING_OPEN);
   return context.db
     .selectFrom(positions.as('positions'))
     .select([
@@ -52,8 +48,10 @@ export async function listLoanValuesAt(
     WITH held_loans AS (
       SELECT id, CASE WHEN status = 'cancelled' THEN status_changed_at ELSE defaulted_at END AS ended_at
       FROM loans
-      WHERE id IN (SELECT loan_id FROM fundings WHERE investor_id = ${investorId})
-        AND (status = ANY(${OPEN_POSITION_STATUSES}) OR status_changed_at >= ${instants[0]})
+      WHERE id IN (
+        SELECT loan_id FROM fundings
+        WHERE investor_id = ${investorId} AND (${IS_FUNDING_OPEN} OR closed_at >= ${instants[0]})
+      )
     ), movements AS (
       SELECT created_at AS at, amount, ended_at
       FROM held_loans JOIN fundings ON loan_id = held_loans.id AND investor_id = ${investorId}
@@ -97,7 +95,7 @@ export async function listExpectedLoanPayouts(
   const unpaidInstallments = sql<Pick<InstallmentRow, 'no' | 'dueDate' | 'amount'>[]>`(
     SELECT json_agg(json_build_object('no', no, 'dueDate', due_date, 'amount', amount) ORDER BY no)
     FROM installments WHERE loan_id = loans.id AND paid_at IS NULL AND due_date <= ${lastDate})`;
-  const positions = await selectPositions(context, investorId)
+  const positions = await selectPositions(context, investorId, IS_FUNDING_OPEN)
     .select(unpaidInstallments.as('installments'))
     .where('loans.status', 'in', CURRENT_LOAN_STATUSES)
     .where('nextDueDate', '<=', lastDate)

@@ -16,7 +16,7 @@ import {
   type LoanStatus,
 } from '@bekal/core/loans/status';
 import type { Rupiah } from '@bekal/core/money/rupiah';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { getToday } from '../../platform/clock';
 import type { DatabaseContext, DataContext } from '../../platform/context';
 import { sumAmounts } from '../../platform/database/expressions';
@@ -33,31 +33,32 @@ const STATUSES_BY_GROUP: Record<PositionGroup, readonly LoanStatus[]> = {
   overdue: OVERDUE_LOAN_STATUSES,
   closed: CLOSED_LOAN_STATUSES,
 };
-export const OPEN_POSITION_STATUSES = [...STATUSES_BY_GROUP.active, ...STATUSES_BY_GROUP.overdue];
 
-/** Selects one row per loan that `investorId` has funded. */
+export const IS_FUNDING_OPEN = sql<SqlBool>`fundings.closed_at IS NULL`;
+
+/** Selects one row per loan in which `investorId` has a funding that meets `fundingCondition`. */
 export function selectPositions(
   context: DatabaseContext,
   investorId: string,
+  fundingCondition: RawBuilder<SqlBool> = sql`true`,
 ): SelectQueryBuilder<Tables, 'loans', PositionRow> {
-  const stakes = context.db
-    .selectFrom('fundings')
+  const fundings = context.db.selectFrom('fundings').where('investorId', '=', investorId);
+  const stakes = fundings
     .select(({ fn }) => [
-      'loanId',
-      sumAmounts('amount').as('stake'),
-      sumAmounts('amount', sql`source = 'auto'`).as('autoStake'),
-      sumAmounts('amount', sql`refunded_at IS NULL`).as('unrefundedStake'),
+      sumAmounts('fundings.amount').as('stake'),
+      sumAmounts('fundings.amount', sql`source = 'auto'`).as('autoStake'),
+      sumAmounts('fundings.amount', sql`refunded_at IS NULL`).as('unrefundedStake'),
       fn.min('createdAt').as('fundedAt'),
     ])
-    .where('investorId', '=', investorId)
-    .groupBy('loanId');
+    .where('loanId', '=', sql.ref<string>('loans.id'));
   const received = sql<{ returnsPaid: Rupiah }>`(
     SELECT ${sumAmounts('payouts.principal')} AS principal,
       coalesce(sum(payouts.principal + payouts.interest - payouts.tax), 0)::bigint AS returns_paid
     FROM repayments JOIN payouts ON payouts.repayment_id = repayments.id
     WHERE repayments.loan_id = loans.id AND payouts.investor_id = ${investorId})`;
   return selectListings(context)
-    .innerJoin(stakes.as('stakes'), 'stakes.loanId', 'loans.id')
+    .where('loans.id', 'in', fundings.select('loanId').where(fundingCondition))
+    .crossJoinLateral(stakes.as('stakes'))
     .crossJoinLateral(received.as('received'))
     .select(['stake', 'autoStake', 'fundedAt', 'returnsPaid'])
     .select(['totalAmount', 'repaidAmount', 'paidInstallmentCount', 'nextDueDate'])
@@ -73,10 +74,11 @@ export async function listPositions(
   investorId: string,
   query: PositionQuery,
 ): Promise<Page<Position>> {
-  let positions = selectPositions(context, investorId);
+  const isOpenGroup = query.group && query.group !== 'closed';
+  let positions = selectPositions(context, investorId, isOpenGroup ? IS_FUNDING_OPEN : undefined);
   if (query.group)
     positions = positions.where('loans.status', 'in', STATUSES_BY_GROUP[query.group]);
-  const page = await fetchPage(positions, query, { columns: ['stakes.loanId'], direction: 'desc' });
+  const page = await fetchPage(positions, query, { columns: ['loans.id'], direction: 'desc' });
   return mapPage(page, (row) => derivePositionFields(context, row));
 }
 

@@ -1,5 +1,5 @@
 import { addMilliseconds, DAY_MS } from '@bekal/core/dates/calendar';
-import { sumRupiah, type Rupiah } from '@bekal/core/money/rupiah';
+import { sumRupiah } from '@bekal/core/money/rupiah';
 import type { Portfolio } from '@bekal/core/portfolio/routes';
 import type { DatabaseContext } from '../../platform/context';
 import { findLatestPlan, listUnplacedAmountsAt } from '../auto-funding/queries';
@@ -9,6 +9,7 @@ import { getLoanPrincipal, listLoanValuesAt } from './loan-holdings';
 
 const HISTORY_WEEK_COUNT = 26;
 
+/** Values a user's investments. Defaulted principal is left out of `totalValue`. */
 export async function getValuation(
   context: DatabaseContext,
   userId: string,
@@ -26,11 +27,6 @@ export async function getValuation(
     bonds: bonds.heldPrincipal + bonds.reservedAmount,
   };
   return { totalValue: sumRupiah(Object.values(holdings)), holdings, loanPrincipal };
-}
-
-/** The total value of a user's investments. Defaulted principal is left out. */
-export async function getPortfolioValue(context: DatabaseContext, userId: string): Promise<Rupiah> {
-  return (await getValuation(context, userId)).totalValue;
 }
 
 export async function getValueHistory(

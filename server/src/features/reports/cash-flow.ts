@@ -1,6 +1,6 @@
 import type { ActivityEntry } from '@bekal/core/accounts/routes';
 import type { Page } from '@bekal/core/api/schemas';
-import { shiftMonth, type CalendarMonth, type Instant } from '@bekal/core/dates/calendar';
+import { getMonthInterval, shiftMonth, type CalendarMonth } from '@bekal/core/dates/calendar';
 import { sumRupiah, type Rupiah } from '@bekal/core/money/rupiah';
 import {
   CASH_IN_CATEGORIES,
@@ -17,7 +17,7 @@ import { sql } from 'kysely';
 import type { DatabaseContext } from '../../platform/context';
 import { sumAmounts } from '../../platform/database/expressions';
 import { listEntries } from '../accounts/activity';
-import { classifyEntry, isOwnedBy, isPostedInMonth } from './classification';
+import { classifyEntry, isInReport, selectOwnAccounts } from './classification';
 
 type CashFlow = MonthTotals & Pick<Report, 'cashInCategories' | 'cashOutCategories'>;
 
@@ -31,8 +31,7 @@ export async function getCashFlow(
   const rows = await db
     .selectFrom('ledgerEntries as entry')
     .select([classifyEntry(month).as('reportCategory'), sumAmounts('amount').as('netAmount')])
-    .where(isOwnedBy(userId))
-    .where(isPostedInMonth(month))
+    .where(isInReport(userId, month))
     .groupBy('reportCategory')
     .execute();
 
@@ -68,19 +67,20 @@ export function getCashFlowTrend(
   return Promise.all(months.map((month) => getCashFlow(context, userId, month)));
 }
 
-/** The total of the user's account, cards and money set aside just before `instant`. */
-export async function getTotalBalanceBefore(
+/** The total of the user's account, cards and money set aside at one `boundary` of `month`. */
+export async function getTotalBalance(
   { db }: DatabaseContext,
   userId: string,
-  instant: Instant,
+  month: CalendarMonth,
+  boundary: 'start' | 'end',
 ): Promise<Rupiah> {
   const { rows } = await sql<{ balance: Rupiah | null }>`
     SELECT (
       SELECT balance_after FROM ledger_entries
-      WHERE account_id = account.id AND posted_at < ${instant}
+      WHERE account_id = account.id AND posted_at < ${getMonthInterval(month)[boundary]}
       ORDER BY posted_at DESC, id DESC LIMIT 1
     ) AS balance
-    FROM ledger_accounts account WHERE owner_id = ${userId}`.execute(db);
+    FROM (${selectOwnAccounts(userId, month)}) account`.execute(db);
   return sumRupiah(rows.map((row) => row.balance ?? 0));
 }
 
@@ -92,7 +92,7 @@ export function listCategoryEntries(
 ): Promise<Page<ActivityEntry>> {
   return listEntries(
     context,
-    sql`${isOwnedBy(userId)} AND ${isPostedInMonth(month)} AND ${classifyEntry(month)} = ${query.category}`,
+    sql`${isInReport(userId, month)} AND ${classifyEntry(month)} = ${query.category}`,
     query,
   );
 }

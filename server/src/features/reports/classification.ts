@@ -54,12 +54,15 @@ export function classifyEntry(month: CalendarMonth): RawBuilder<ReportCategory |
     ${CATEGORY_CASES} END`;
 }
 
-export function isPostedInMonth(month: CalendarMonth): RawBuilder<SqlBool> {
-  const { start, end } = getMonthInterval(month);
-  return sql`entry.posted_at >= ${start} AND entry.posted_at < ${end}`;
+/** Selects the `id` of the user's account, cards and money set aside, unless emptied before `month`. */
+export function selectOwnAccounts(userId: string, month: CalendarMonth): RawBuilder<unknown> {
+  return sql`SELECT id FROM ledger_accounts
+    WHERE owner_id = ${userId} AND emptied_at >= ${getMonthInterval(month).start}`;
 }
 
-/** True for an entry of the user's account, cards or money set aside. */
-export function isOwnedBy(userId: string): RawBuilder<SqlBool> {
-  return sql`entry.account_id = ANY(ARRAY(SELECT id FROM ledger_accounts WHERE owner_id = ${userId}))`;
+/** True for an entry of `selectOwnAccounts` that was posted in `month`. */
+export function isInReport(userId: string, month: CalendarMonth): RawBuilder<SqlBool> {
+  const { start, end } = getMonthInterval(month);
+  return sql`entry.account_id = ANY(ARRAY(${selectOwnAccounts(userId, month)}))
+    AND entry.posted_at >= ${start} AND entry.posted_at < ${end}`;
 }

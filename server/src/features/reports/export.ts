@@ -11,7 +11,7 @@ import { sql } from 'kysely';
 import type { DatabaseContext } from '../../platform/context';
 import { createCsvDownload, type CsvRow } from '../../platform/files/csv';
 import type { FileDownload } from '../../platform/http/file-transfer';
-import { classifyEntry } from './classification';
+import { classifyEntry, selectOwnAccounts } from './classification';
 
 interface EntryKey {
   postedAt: Instant;
@@ -41,7 +41,7 @@ async function fetchBatch(
   const { rows } = await sql<ExportedEntry>`
     SELECT entry.id, entry.posted_at, entry.amount, counterparty, note,
       ${classifyEntry(month)} AS report_category
-    FROM ledger_accounts account
+    FROM (${selectOwnAccounts(userId, month)}) account
     CROSS JOIN LATERAL (
       SELECT * FROM ledger_entries
       WHERE account_id = account.id AND (posted_at, id) > (${after.postedAt}, ${after.id})
@@ -49,7 +49,6 @@ async function fetchBatch(
       ORDER BY posted_at, id LIMIT ${BATCH_SIZE}
     ) entry
     JOIN journals ON journals.id = entry.journal_id
-    WHERE account.owner_id = ${userId}
     ORDER BY entry.posted_at, entry.id LIMIT ${BATCH_SIZE}`.execute(db);
   return rows;
 }

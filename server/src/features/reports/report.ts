@@ -1,5 +1,6 @@
 import { getMonthInterval, type CalendarMonth } from '@bekal/core/dates/calendar';
 import { simulateLoan } from '@bekal/core/loans/simulation';
+import { OUTSTANDING_LOAN_STATUSES } from '@bekal/core/loans/status';
 import { roundToRupiah, sumRupiah } from '@bekal/core/money/rupiah';
 import type { Report } from '@bekal/core/reports/routes';
 import type { DatabaseContext } from '../../platform/context';
@@ -7,7 +8,7 @@ import { sumAmounts } from '../../platform/database/expressions';
 import { sumBondCoupons } from '../bonds/position';
 import { sumRealizedGoldGain } from '../gold/position';
 import { getLoanReturns } from '../portfolio/loan-holdings';
-import { getCashFlow, getTotalBalanceBefore } from './cash-flow';
+import { getCashFlow, getTotalBalance } from './cash-flow';
 
 async function getLoanCosts(
   { db }: DatabaseContext,
@@ -24,6 +25,12 @@ async function getLoanCosts(
   const { interest } = await borrowerLoans
     .innerJoin('repayments', 'repayments.loanId', 'loans.id')
     .select(sumAmounts('interest').as('interest'))
+    .where((builder) =>
+      builder.or([
+        builder('status', 'in', OUTSTANDING_LOAN_STATUSES),
+        builder('status', '=', 'paid').and('statusChangedAt', '>=', start),
+      ]),
+    )
     .where('paidAt', '>=', start)
     .where('paidAt', '<', end)
     .executeTakeFirstOrThrow();
@@ -58,7 +65,6 @@ export function getReport(
   userId: string,
   month: CalendarMonth,
 ): Promise<Report> {
-  const { start, end } = getMonthInterval(month);
   return db
     .transaction()
     .setIsolationLevel('repeatable read')
@@ -66,8 +72,8 @@ export function getReport(
       const context = { db: snapshot, clock };
       return {
         ...(await getCashFlow(context, userId, month)),
-        openingBalance: await getTotalBalanceBefore(context, userId, start),
-        closingBalance: await getTotalBalanceBefore(context, userId, end),
+        openingBalance: await getTotalBalance(context, userId, month, 'start'),
+        closingBalance: await getTotalBalance(context, userId, month, 'end'),
         loanCosts: await getLoanCosts(context, userId, month),
         returns: await getReturns(context, userId, month),
       };

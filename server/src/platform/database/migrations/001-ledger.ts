@@ -10,9 +10,14 @@ CREATE TABLE ledger_accounts (
   kind text NOT NULL,
   owner_id uuid,
   balance bigint NOT NULL DEFAULT 0 CHECK (balance >= 0),
-  last_posted_at timestamptz
+  last_posted_at timestamptz,
+  -- Lets a report skip the finished plans and orders of earlier months. It is constant for other
+  -- kinds, so a change of their balance remains a HOT update.
+  emptied_at timestamptz GENERATED ALWAYS AS (
+    CASE WHEN kind = 'reserve' AND balance = 0 THEN last_posted_at ELSE 'infinity' END
+  ) STORED
 ) WITH (fillfactor = 50);
-CREATE INDEX ON ledger_accounts (owner_id);
+CREATE INDEX ON ledger_accounts (owner_id, emptied_at);
 
 CREATE TABLE journals (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
@@ -36,6 +41,9 @@ CREATE TABLE ledger_entries (
   PRIMARY KEY (journal_id, id)
 );
 CREATE INDEX ON ledger_entries (account_id, posted_at, id);
+-- Finds an investor's few debits among many payouts. The operator's entries are left out.
+CREATE INDEX ON ledger_entries (account_id, posted_at, id)
+  WHERE amount < 0 AND balance_after IS NOT NULL;
 
 CREATE TABLE ledger_check_runs (
   date date PRIMARY KEY,

@@ -48,7 +48,8 @@ CREATE TABLE loans (
   UNIQUE (borrower_id, request_id)
 );
 CREATE INDEX ON loans (borrower_id, id);
-CREATE INDEX ON loans (borrower_id, status);
+CREATE INDEX ON loans (borrower_id, status, status_changed_at);
+CREATE INDEX ON loans (borrower_id, disbursed_at);
 CREATE INDEX ON loans (status, queue_rank, id);
 CREATE INDEX ON loans (expires_at) WHERE expires_at IS NOT NULL;
 CREATE INDEX ON loans (next_due_date, id) WHERE next_due_date IS NOT NULL;
@@ -81,10 +82,12 @@ CREATE TABLE fundings (
   source text NOT NULL,
   refund_account_id uuid NOT NULL,
   refunded_at timestamptz,
+  closed_at timestamptz,
   created_at timestamptz NOT NULL
 );
 CREATE INDEX ON fundings (loan_id, investor_id);
 CREATE INDEX ON fundings (investor_id, loan_id);
+CREATE INDEX ON fundings (investor_id, closed_at);
 
 CREATE TABLE repayments (
   id uuid PRIMARY KEY,

@@ -38,5 +38,4 @@ CREATE INDEX ON advances (employer_id, id) WHERE status = 'requested';
 CREATE INDEX ON advances (expires_at) WHERE expires_at IS NOT NULL;
 
 CREATE INDEX ON loans (borrower_id, status, beneficiary_id) WHERE product = 'salary';
-CREATE INDEX ON loans (borrower_id, disbursed_at) WHERE product = 'salary';
 `;

@@ -49,7 +49,8 @@ CREATE TABLE transfers (
 );
 CREATE INDEX ON transfers (account_id, effective_at, id);
 CREATE INDEX ON transfers (payee_id, effective_at, id);
-CREATE INDEX ON transfers (account_id, effective_at, id) WHERE status = 'scheduled';
+CREATE INDEX ON transfers (account_id, status, effective_at, id)
+  WHERE status IN ('scheduled', 'failed', 'cancelled');
 CREATE INDEX ON transfers (effective_at) WHERE status = 'scheduled';
 CREATE INDEX ON transfers (next_attempt_at) WHERE status = 'processing';
 CREATE INDEX ON transfers (account_no);
