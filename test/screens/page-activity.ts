@@ -7,9 +7,11 @@ const QUIET_PERIOD_MS = 50;
 async function isScreenDrawn(quietPeriodMs) {
   await document.fonts.ready;
   await new Promise((resolve) => setTimeout(() => requestAnimationFrame(resolve), quietPeriodMs));
-  const isShown = (selector) =>
-    [...document.querySelectorAll(selector)].some((element) => element.checkVisibility());
-  return isShown('main, [role=main]') && !isShown('[aria-busy=true]');
+  // tsx wraps a named inner function in `__name`, which the page does not define.
+  const [hasScreen, isBusy] = ['main, [role=main]', '[aria-busy=true]'].map((selector) =>
+    [...document.querySelectorAll(selector)].some((element) => element.checkVisibility()),
+  );
+  return hasScreen && !isBusy;
 }
 
 /**
