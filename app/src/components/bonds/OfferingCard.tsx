@@ -35,7 +35,7 @@ export function OfferingCard({ offering }: { offering: BondOffering }): ReactNod
           ]}
         />
       </Inset>
-      <Row gap="small">
+      <Row wraps={false} gap="small">
         <Icon name="calendar-outline" size={16} color="secondaryText" />
         <Text variant="caption" color="secondaryText">
           {windowText}

@@ -58,10 +58,11 @@ export function TrendChart({
           <Circle cx={plotWidth} cy={getY(last.value)} r={4} fill={stroke} />
         </Svg>
       </View>
-      <Row justify="space-between">
+      <Row wraps={false} justify="space-between">
         {[first, last].map((point, index) => (
           <Text
             key={index}
+            maxFontSizeMultiplier={1.3}
             variant="caption"
             color={isOnHero ? 'heroLabel' : 'secondaryText'}
             align={index === 0 ? 'left' : 'right'}

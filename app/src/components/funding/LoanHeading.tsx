@@ -1,7 +1,6 @@
 import type { Listing } from '@bekal/core/funding/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { GRADE_TONES } from '@/components/loans/appearance';
 import { Disc } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
@@ -22,13 +21,12 @@ export function BusinessHeading({
   caption,
   accessory,
 }: BusinessHeadingProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
   return (
     <Row>
       <Disc shape="square" tone={GRADE_TONES[grade]} text={grade} />
       <Column fills gap="none">
         <Row wraps gap="tiny">
-          <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_NAME_WIDTH * fontScale }}>
+          <Column basis={MIN_NAME_WIDTH}>
             <Text variant="strong">{businessName}</Text>
           </Column>
           {accessory}

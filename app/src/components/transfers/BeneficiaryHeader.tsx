@@ -1,6 +1,5 @@
 import type { Beneficiary } from '@bekal/core/transfers/schemas';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { Disc } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -15,15 +14,11 @@ interface BeneficiaryHeaderProps {
 }
 
 export function BeneficiaryHeader({ beneficiary, accessory }: BeneficiaryHeaderProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
   return (
     <Row>
       <Disc icon="business" tone="info" />
       <Row fills wraps gap="tiny">
-        <Column
-          gap="none"
-          style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_LABELS_WIDTH * fontScale }}
-        >
+        <Column gap="none" basis={MIN_LABELS_WIDTH}>
           <Text variant="strong">{beneficiary.accountName}</Text>
           <Text variant="caption" color="secondaryText">
             {formatBankAccount(beneficiary)}

@@ -10,6 +10,8 @@ interface FlexProps extends ViewProps {
   justify?: ViewStyle['justifyContent'];
   /** Takes the remaining space of its parent. */
   fills?: boolean;
+  /** In a wrapping `Row`: the width that it needs at the default font scale. It grows from there. */
+  basis?: number;
 }
 
 export function Column({
@@ -17,14 +19,16 @@ export function Column({
   align,
   justify,
   fills,
+  basis,
   style,
   ...props
 }: FlexProps): ReactNode {
-  const { isLargeText } = useTextFit();
+  const { fontScale, isLargeText } = useTextFit();
   const layout = {
     gap: gap === 'none' ? 0 : SPACING[gap],
     alignItems: align,
     justifyContent: justify,
+    ...(basis !== undefined && { flexGrow: 1, flexShrink: 1, flexBasis: basis * fontScale }),
   };
   return (
     <View

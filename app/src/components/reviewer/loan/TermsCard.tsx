@@ -6,12 +6,11 @@ import { ExactDecimal } from '@bekal/core/money/decimal';
 import { roundToRupiah } from '@bekal/core/money/rupiah';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { FormAmountField } from '@/components/form/FormAmountField';
 import { FormPercentField } from '@/components/form/FormPercentField';
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
-import { Divider, Row } from '@/components/ui/Layout';
+import { Column, Divider, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { useFormat } from '@/hooks/use-format';
@@ -19,6 +18,7 @@ import type { TermsForm } from './use-terms-form';
 
 const RATE_NAMES = ['annualRate', 'originationRate'] as const;
 const FEE_NAMES = ['adminFee', 'insurance'] as const;
+const MIN_FEE_FIELD_WIDTH = 148;
 
 /** Two fields to a row, so that the figures stay in view above a phone's keyboard. */
 function EditableTerms({ form: { control } }: Pick<TermsForm, 'form'>): ReactNode {
@@ -27,16 +27,16 @@ function EditableTerms({ form: { control } }: Pick<TermsForm, 'form'>): ReactNod
     <>
       <Row gap="small" align="flex-start">
         {RATE_NAMES.map((name) => (
-          <View key={name} style={styles.rateField}>
+          <Column key={name} fills>
             <FormPercentField control={control} name={name} label={t(`terms.${name}`)} />
-          </View>
+          </Column>
         ))}
       </Row>
       <Row wraps gap="small" align="flex-start">
         {FEE_NAMES.map((name) => (
-          <View key={name} style={styles.feeField}>
+          <Column key={name} basis={MIN_FEE_FIELD_WIDTH}>
             <FormAmountField control={control} name={name} label={t(`terms.${name}`)} />
-          </View>
+          </Column>
         ))}
       </Row>
     </>
@@ -117,8 +117,3 @@ export function TermsCard({
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  rateField: { flex: 1 },
-  feeField: { flexGrow: 1, flexBasis: 148 },
-});
