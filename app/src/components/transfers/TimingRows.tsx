@@ -1,17 +1,21 @@
-import type { Instant } from '@bekal/core/dates/calendar';
+import { getJakartaDate, type Instant } from '@bekal/core/dates/calendar';
 import type { Rupiah } from '@bekal/core/money/rupiah';
 import { chooseRail, getRtgsArrivalDate } from '@bekal/core/transfers/schedule';
 import type { Transfer } from '@bekal/core/transfers/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailRow } from '@/components/ui/DetailRow';
+import { getServerToday } from '@/store/connection';
 
 export function ArrivalRow({ amount, sendsAt }: { amount: Rupiah; sendsAt: Instant }): ReactNode {
   const { t } = useTranslation('transfers');
+  const isRtgs = chooseRail(amount) === 'rtgs';
+  const date = isRtgs ? getRtgsArrivalDate(sendsAt) : getJakartaDate(sendsAt);
+  const isLater = isRtgs || date > getServerToday();
   return (
     <DetailRow
       label={t('fields.arrival')}
-      value={t(`arrival.${chooseRail(amount)}`, { date: getRtgsArrivalDate(sendsAt) })}
+      value={isLater ? t('arrival.later', { date }) : t('arrival.immediate')}
     />
   );
 }

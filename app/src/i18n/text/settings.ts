@@ -30,6 +30,8 @@ export const settingsText = defineText({
     addEmail: {
       title: 'Add an email address',
       detail: 'For receipts, reminders and invitations',
+      heading: 'What is your email?',
+      message: 'Receipts, reminders and invitations go there. We will send a code to confirm it.',
       added: 'Your email address was added',
     },
     pin: {
@@ -141,6 +143,9 @@ export const settingsText = defineText({
     addEmail: {
       title: 'Tambah alamat email',
       detail: 'Untuk bukti, pengingat, dan undangan',
+      heading: 'Apa email Anda?',
+      message:
+        'Bukti, pengingat, dan undangan dikirim ke sana. Kami kirim kode untuk memastikannya.',
       added: 'Alamat email Anda sudah ditambahkan',
     },
     pin: {

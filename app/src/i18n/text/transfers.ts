@@ -18,7 +18,7 @@ export const transfersText = defineText({
       cancelled: 'Cancelled',
     },
     recurrences: { none: 'Once', weekly: 'Weekly', monthly: 'Monthly' },
-    arrival: { instant: 'Within minutes', rtgs: '{{date, date}}' },
+    arrival: { immediate: 'Within minutes', later: '{{date, date}}' },
     fields: {
       bank: 'Bank',
       accountNo: 'Account number',
@@ -160,7 +160,7 @@ export const transfersText = defineText({
       cancelled: 'Dibatalkan',
     },
     recurrences: { none: 'Sekali', weekly: 'Mingguan', monthly: 'Bulanan' },
-    arrival: { instant: 'Beberapa menit', rtgs: '{{date, date}}' },
+    arrival: { immediate: 'Beberapa menit', later: '{{date, date}}' },
     fields: {
       bank: 'Bank',
       accountNo: 'Nomor rekening',

@@ -5,6 +5,7 @@ import { CodeEntryScreen } from '@/components/account/CodeEntryScreen';
 import { FormTextField } from '@/components/form/FormTextField';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
+import { Intro } from '@/components/ui/Intro';
 import { useApiAction } from '@/hooks/use-api-action';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { goBack } from '@/navigation/actions';
@@ -53,11 +54,11 @@ export function AddEmailScreen(): ReactNode {
         />
       }
     >
+      <Intro heading={t('addEmail.heading')} message={t('addEmail.message')} />
       <FormTextField
         control={control}
         name="email"
         label={t('details.email')}
-        hint={t('addEmail.detail')}
         inputMode="email"
         autoCapitalize="none"
         autoComplete="email"

@@ -87,6 +87,7 @@ export function EmployeeListScreen(): ReactNode {
   ];
   const employeeCount = summary.activeCount + summary.invitedCount;
   const emptyKey = status || search ? 'noMatch' : 'empty';
+  const hasNoTeam = emptyKey === 'empty' && query.data !== undefined && query.items.length === 0;
   return (
     <ListScreen
       title={t('list.title')}
@@ -100,25 +101,27 @@ export function EmployeeListScreen(): ReactNode {
         />
       }
       listHeader={
-        <>
-          <SummaryHero summary={summary} />
-          <WaitingRequestsSection />
-          <Section title={t('list.team')}>
-            {(employeeCount >= MIN_SEARCHABLE_COUNT || searchText !== '') && (
-              <SearchField
-                label={t('list.search')}
-                value={searchText}
-                onChangeText={setSearchText}
+        !hasNoTeam && (
+          <>
+            <SummaryHero summary={summary} />
+            <WaitingRequestsSection />
+            <Section title={t('list.team')}>
+              {(employeeCount >= MIN_SEARCHABLE_COUNT || searchText !== '') && (
+                <SearchField
+                  label={t('list.search')}
+                  value={searchText}
+                  onChangeText={setSearchText}
+                />
+              )}
+              <Chips<typeof status>
+                label={t('common:filter')}
+                options={options}
+                value={status}
+                onChange={setStatus}
               />
-            )}
-            <Chips<typeof status>
-              label={t('common:filter')}
-              options={options}
-              value={status}
-              onChange={setStatus}
-            />
-          </Section>
-        </>
+            </Section>
+          </>
+        )
       }
       renderItem={(employee) => (
         <EmployeeRow

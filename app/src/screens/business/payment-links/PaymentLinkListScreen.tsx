@@ -34,6 +34,7 @@ export function PaymentLinkListScreen(): ReactNode {
   const isAvailable = totals?.isAvailable !== false;
   const unfilteredEmptyKey = isAvailable ? 'list.empty' : 'list.unavailable';
   const emptyKey = status ? 'list.noMatch' : unfilteredEmptyKey;
+  const hasNoLinks = !status && query.data !== undefined && query.items.length === 0;
   const statusOptions = [
     { value: undefined, label: t('common:all') },
     ...LINK_STATUSES.map((value) => ({ value, label: LINK_STATUS_NAMES[value][language] })),
@@ -67,7 +68,7 @@ export function PaymentLinkListScreen(): ReactNode {
       title={t('list.title')}
       query={query}
       variant="rows"
-      listHeader={header}
+      listHeader={!hasNoLinks && header}
       renderItem={(link) => <LinkRow link={link} />}
       emptyState={{
         icon: 'link',
