@@ -1,11 +1,14 @@
+import { createRequire } from 'node:module';
 import { formatMessage } from '@bekal/core/i18n/messages';
 import type { Environment } from '@bekal/dev/environment';
 import type { Timeline } from '@bekal/dev/sample-data/timeline';
 import type { TestUser } from '@bekal/dev/scenarios/users';
 import type { Page } from '@playwright/test';
-import { NAMESPACES } from '../../app/src/i18n/namespaces';
 import { loadApp } from '../e2e/support/web-app';
 import { watchActivity } from './page-activity';
+
+// The app is a CommonJS package, from which Playwright's loader cannot import named exports.
+const { NAMESPACES } = createRequire(import.meta.url)('../../app/src/i18n/namespaces');
 
 const ACTION_TIMEOUT_MS = 20_000;
 
