@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@bekal/core/dates/calendar';
-import { loadUserData, saveSnapshot } from '@/store/user-data';
+import { loadUserData, saveSnapshot, useUserData } from '@/store/user-data';
 import { createTestDevice } from './support/device';
 
 /** Returns a spy on the writes that follow the first snapshot. */
@@ -30,4 +30,16 @@ test('unchanged data gets a new timestamp after a minute', async () => {
     expect.any(String),
     expect.stringContaining(`${Date.now()}`),
   );
+});
+
+test('saving many records evicts the oldest one but no pinned snapshot', async () => {
+  await loadUserData(createTestDevice().userStorage, 'user');
+  saveSnapshot('home', { balance: 1 }, true);
+  for (let index = 0; index < 100; index += 1) {
+    jest.advanceTimersByTime(1);
+    saveSnapshot(`loan-${index}`, { index });
+  }
+  const { snapshots } = useUserData.getState();
+  expect(snapshots).toHaveProperty('home');
+  expect(snapshots).not.toHaveProperty('loan-0');
 });

@@ -10,9 +10,9 @@ import {
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { z } from 'zod';
-import { getQueryKey } from '@/services/api/query-cache';
+import { getQueryKey, saveQuerySnapshot } from '@/services/api/query-cache';
 import { useServices } from '@/services/services';
-import { saveSnapshot, useUserData, type QuerySnapshot } from '@/store/user-data';
+import { useUserData, type QuerySnapshot } from '@/store/user-data';
 import { useIsScreenFocused } from './use-screen-focus';
 
 interface QueryOptions<Data> {
@@ -69,7 +69,7 @@ export function useApiQuery<R extends Route>(
       state.data !== undefined && options.getPollInterval?.(state.data),
     async queryFn() {
       const response = await api.callRoute(route, input);
-      if (options.savesOffline) saveSnapshot(hashKey(queryKey), response);
+      if (options.savesOffline) saveQuerySnapshot(route, queryKey, response);
       return response;
     },
   });
@@ -126,7 +126,7 @@ export function usePagedQuery<R extends PagedRoute>(
     async queryFn({ pageParam: cursor }) {
       const page = await fetchPage(cursor);
       if (options.savesOffline && !cursor)
-        saveSnapshot(hashKey(queryKey), { pages: [page], pageParams: [null] });
+        saveQuerySnapshot(route, queryKey, { pages: [page], pageParams: [null] });
       return page;
     },
   });

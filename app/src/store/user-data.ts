@@ -6,6 +6,7 @@ import { readJson } from './storage';
 
 export interface QuerySnapshot {
   data: unknown;
+  isPinned: boolean;
   /** By the device's clock, as TanStack Query expects. */
   updatedAtMs: number;
 }
@@ -27,7 +28,7 @@ interface UserData {
 }
 
 const SECTIONS = ['snapshots', 'drafts', 'pendingRequest'] as const;
-const MAX_SNAPSHOT_COUNT = 60;
+const MAX_UNPINNED_SNAPSHOTS = 50;
 /** A save rewrites every snapshot, which is too slow for each poll that brings the same data. */
 const UNCHANGED_SNAPSHOT_SAVE_INTERVAL_MS = MINUTE_MS;
 
@@ -79,15 +80,19 @@ function isSnapshotCurrent(snapshot: QuerySnapshot | undefined, data: unknown): 
   );
 }
 
-/** Keeps the most recently fetched queries. */
-export function saveSnapshot(queryHash: string, data: unknown): void {
+/** Keeps every pinned snapshot, and the most recently fetched of the others. */
+export function saveSnapshot(queryHash: string, data: unknown, isPinned = false): void {
   if (isSnapshotCurrent(useUserData.getState().snapshots[queryHash], data)) return;
   const entries = Object.entries({
     ...useUserData.getState().snapshots,
-    [queryHash]: { data, updatedAtMs: Date.now() },
+    [queryHash]: { data, isPinned, updatedAtMs: Date.now() },
   });
-  entries.sort(([, first], [, second]) => second.updatedAtMs - first.updatedAtMs);
-  void saveSection('snapshots', Object.fromEntries(entries.slice(0, MAX_SNAPSHOT_COUNT)));
+  const pinnedEntries = entries.filter(([, snapshot]) => snapshot.isPinned);
+  const recentEntries = entries
+    .filter(([, snapshot]) => !snapshot.isPinned)
+    .sort(([, first], [, second]) => second.updatedAtMs - first.updatedAtMs)
+    .slice(0, MAX_UNPINNED_SNAPSHOTS);
+  void saveSection('snapshots', Object.fromEntries([...pinnedEntries, ...recentEntries]));
 }
 
 export function getDraft<Draft>(draftKey: string): Draft | undefined {

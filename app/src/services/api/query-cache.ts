@@ -25,6 +25,11 @@ export function getQueryKey(
   return [route.path, params, query];
 }
 
+/** Only routes with path parameters can be evicted, so opening many records never drops Home or a list. */
+export function saveQuerySnapshot(route: Route, queryKey: QueryKey, data: unknown): void {
+  saveSnapshot(hashKey(queryKey), data, route.params === undefined);
+}
+
 /** Stores `data` as the response of `route`, in memory and for offline use, without a request. */
 export function storeResponse<R extends Route>(
   queryClient: QueryClient,
@@ -34,5 +39,5 @@ export function storeResponse<R extends Route>(
 ): void {
   const queryKey = getQueryKey(route, input);
   queryClient.setQueryData<unknown>(queryKey, data);
-  saveSnapshot(hashKey(queryKey), data);
+  saveQuerySnapshot(route, queryKey, data);
 }
