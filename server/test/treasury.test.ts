@@ -1,6 +1,3 @@
-import { execFile } from 'node:child_process';
-import { fileURLToPath } from 'node:url';
-import { promisify } from 'node:util';
 import { auditRoutes } from '@bekal/core/audit/routes';
 import { DAY_MS, HOUR_MS } from '@bekal/core/dates/calendar';
 import { treasuryRoutes } from '@bekal/core/treasury/routes';
@@ -8,9 +5,8 @@ import { createUser } from '@bekal/dev/scenarios/users';
 import { describe, expect, test } from 'vitest';
 import { recordOperatorMovement } from '../src/features/treasury/movements';
 import { sumOperatorBalance } from '../src/ledger/accounts';
+import { runCommand } from './support/commands';
 import { listInboxTitles, startTransferTests } from './support/transfers';
-
-const COMMAND_PATH = fileURLToPath(new URL('../src/commands/operator.ts', import.meta.url));
 
 const { environment, advanceBy, attemptTransfer } = await startTransferTests();
 const { bank, context } = environment;
@@ -18,15 +14,6 @@ const reviewer = await createUser(environment, { role: 'reviewer' });
 
 async function getLatestCheck() {
   return (await reviewer.callRoute(treasuryRoutes.listBankChecks, { query: {} })).items[0];
-}
-
-function runOperatorCommand(...commandArguments) {
-  const env = { ...process.env, DATABASE_URL: environment.variables.DATABASE_URL };
-  return promisify(execFile)(
-    process.execPath,
-    ['--import', 'tsx', COMMAND_PATH, ...commandArguments],
-    { env },
-  );
 }
 
 describe('the daily check', () => {
@@ -79,7 +66,15 @@ describe('the daily check', () => {
 
 describe("the operator's command", () => {
   test('records an audited payment against an account', async () => {
-    await runOperatorCommand('paid', 'insurance', 'Rp1.500.000', 'INS-01', 'January premium');
+    await runCommand(
+      environment,
+      'operator',
+      'paid',
+      'insurance',
+      'Rp1.500.000',
+      'INS-01',
+      'January premium',
+    );
     expect(await sumOperatorBalance(context, 'insurance')).toBe(-1_500_000);
     const { items } = await reviewer.callRoute(auditRoutes.listAuditEvents, {
       query: { search: 'January premium' },
@@ -90,9 +85,9 @@ describe("the operator's command", () => {
   });
 
   test('refuses an ambiguous amount', async () => {
-    await expect(
-      runOperatorCommand('received', 'fees', '10.5', 'FEE-01', 'Interest'),
-    ).rejects.toThrow('unclear');
+    expect(
+      await runCommand(environment, 'operator', 'received', 'fees', '10.5', 'FEE-01', 'Interest'),
+    ).toMatchObject({ exitCode: 1, stderr: expect.stringContaining('unclear') });
   });
 
   test('records one bank reference once', async () => {

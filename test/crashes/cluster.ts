@@ -18,6 +18,8 @@ function buildBundle() {
     platform: 'node',
     format: 'esm',
     minifyWhitespace: true,
+    // Node prints the source line of an uncaught error.
+    lineLimit: 200,
     // pdfkit reads its own directory, and graphile-worker loads typescript only for a config file.
     external: ['pdfkit', 'typescript'],
     banner: { js: "const require = (await import('node:module')).createRequire(import.meta.url);" },
