@@ -17,7 +17,6 @@ export function ScreenHost(): ReactNode {
   const role = useRole();
   const isSidebarScreen = useIsSidebarScreen(route.name);
   const definition = SCREENS[route.name as ScreenName];
-  if (!definition) throw new Error(`screen ${route.name} is not in SCREENS`);
 
   const { access } = definition;
   const Component = definition.component as ComponentType<{ params: unknown }>;

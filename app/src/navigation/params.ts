@@ -22,4 +22,4 @@ export interface ScreenDefinition<Name extends ScreenName> {
   access: Access;
 }
 
-export type ScreenDefinitions = { [Name in ScreenName]?: ScreenDefinition<Name> };
+export type ScreenDefinitions = { [Name in ScreenName]: ScreenDefinition<Name> };

@@ -34,8 +34,8 @@ function listAllowedScreens(stage: AppStage): ScreenName[] {
     .map(([name]) => name as ScreenName);
 }
 
-function mapToPaths(names: ScreenName[]): Record<string, string | undefined> {
-  return Object.fromEntries(names.map((name) => [name, SCREENS[name]?.path]));
+function mapToPaths(names: ScreenName[]): Record<string, string> {
+  return Object.fromEntries(names.map((name) => [name, SCREENS[name].path]));
 }
 
 function createLayout(

@@ -22,4 +22,4 @@ export const accountScreens = {
   AddMoney: { component: AddMoneyScreen, path: 'add-money', access: ACCESS.verifiedCustomer },
   Inbox: { component: InboxScreen, path: 'inbox', access: ACCESS.signedIn },
   Verification: { component: IdentityCheckScreen, path: 'verification', access: ACCESS.customer },
-} satisfies ScreenDefinitions;
+} satisfies Partial<ScreenDefinitions>;

@@ -16,4 +16,4 @@ export const authScreens = {
   Landing: { component: LandingScreen, path: 'welcome', access: ACCESS.public },
   SignIn: { component: SignInScreen, path: 'sign-in', access: ACCESS.public },
   RoleChoice: { component: RoleChoiceScreen, path: 'register', access: ACCESS.signedIn },
-} satisfies ScreenDefinitions;
+} satisfies Partial<ScreenDefinitions>;

@@ -53,4 +53,4 @@ export const bondsScreens = {
     path: 'review/bonds/offerings/:id',
     access: ACCESS.reviewer,
   },
-} satisfies ScreenDefinitions;
+} satisfies Partial<ScreenDefinitions>;

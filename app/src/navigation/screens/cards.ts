@@ -23,4 +23,4 @@ export const cardsScreens = {
   Card: { component: CardScreen, path: 'cards/:id', access },
   CardTopUp: { component: CardTopUpScreen, path: 'cards/:id/top-up', access },
   CardWithdrawal: { component: CardWithdrawalScreen, path: 'cards/:id/move-back', access },
-} satisfies ScreenDefinitions;
+} satisfies Partial<ScreenDefinitions>;

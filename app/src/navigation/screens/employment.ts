@@ -35,4 +35,4 @@ export const employmentScreens = {
   Advances: { ...employee, component: AdvanceListScreen, path: 'advances' },
   Advance: { ...employee, component: AdvanceScreen, path: 'advances/:id' },
   AdvanceRequest: { ...employee, component: AdvanceRequestScreen, path: 'request-advance' },
-} satisfies ScreenDefinitions;
+} satisfies Partial<ScreenDefinitions>;

@@ -24,4 +24,4 @@ export const fundingScreens = {
   FundLoan: { component: FundLoanScreen, path: 'marketplace/:id/fund', access },
   AutoFunding: { component: AutoFundingScreen, path: 'auto-funding', access },
   NewPlan: { component: NewPlanScreen, path: 'auto-funding/new', access },
-} satisfies ScreenDefinitions;
+} satisfies Partial<ScreenDefinitions>;

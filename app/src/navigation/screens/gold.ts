@@ -36,4 +36,4 @@ export const goldScreens = {
     access: ACCESS.verifiedInvestor,
   },
   GoldOperations: { component: GoldOperationsScreen, path: 'review/gold', access: ACCESS.reviewer },
-} satisfies ScreenDefinitions;
+} satisfies Partial<ScreenDefinitions>;

@@ -46,4 +46,4 @@ export const loansScreens = {
     path: 'loans/:id/receipts/:installmentNo',
     access: ACCESS.verifiedBusiness,
   },
-} satisfies ScreenDefinitions;
+} satisfies Partial<ScreenDefinitions>;

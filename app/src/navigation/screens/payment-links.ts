@@ -22,4 +22,4 @@ export const paymentLinksScreens = {
   PaymentLinks: { component: PaymentLinkListScreen, path: 'payment-links', access },
   NewPaymentLink: { component: NewPaymentLinkScreen, path: 'payment-links/new', access },
   PaymentLink: { component: PaymentLinkScreen, path: 'payment-links/:id', access },
-} satisfies ScreenDefinitions;
+} satisfies Partial<ScreenDefinitions>;

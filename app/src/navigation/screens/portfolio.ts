@@ -23,4 +23,4 @@ export const portfolioScreens = {
   Portfolio: { component: PortfolioScreen, path: 'portfolio', access },
   Fundings: { component: FundingListScreen, path: 'fundings', access },
   Funding: { component: FundingScreen, path: 'fundings/:id', access },
-} satisfies ScreenDefinitions;
+} satisfies Partial<ScreenDefinitions>;

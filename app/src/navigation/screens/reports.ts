@@ -22,4 +22,4 @@ export const reportsScreens = {
     access: ACCESS.verifiedCustomer,
   },
   Outlook: { component: OutlookScreen, path: 'outlook', access: ACCESS.verifiedCustomer },
-} satisfies ScreenDefinitions;
+} satisfies Partial<ScreenDefinitions>;

@@ -36,4 +36,4 @@ export const reviewScreens = {
   LoanReview: { component: LoanReviewScreen, path: 'review/loans/:id', access },
   OperationsHub: { component: OperationsHubScreen, path: 'review/operations', access },
   AuditTrail: { component: AuditTrailScreen, path: 'review/audit', access },
-} satisfies ScreenDefinitions;
+} satisfies Partial<ScreenDefinitions>;

@@ -31,4 +31,4 @@ export const scoreScreens = {
     path: 'review/statements/:id',
     access: ACCESS.reviewer,
   },
-} satisfies ScreenDefinitions;
+} satisfies Partial<ScreenDefinitions>;

@@ -42,4 +42,4 @@ export const settingsScreens = {
   PinReset: { component: PinResetScreen, path: 'pin/reset', access: ACCESS.customer },
   Support: { component: SupportScreen, path: 'help', access: ACCESS.public },
   Disclosures: { component: DisclosuresScreen, path: 'disclosures', access: ACCESS.public },
-} satisfies ScreenDefinitions;
+} satisfies Partial<ScreenDefinitions>;

@@ -48,4 +48,4 @@ export const transfersScreens = {
     access: ACCESS.reviewer,
   },
   BankChecks: { component: BankChecksScreen, path: 'review/bank-checks', access: ACCESS.reviewer },
-} satisfies ScreenDefinitions;
+} satisfies Partial<ScreenDefinitions>;
