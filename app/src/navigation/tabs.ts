@@ -2,7 +2,6 @@ import type { Role } from '@bekal/core/users/roles';
 import type { IconName } from '@/components/ui/Icon';
 import type { commonText } from '@/i18n/text/common';
 import type { ScreenName } from './params';
-import { REVIEWER_TABS } from './reviewer-tabs';
 
 export interface TabDefinition {
   screen: ScreenName;
@@ -60,6 +59,23 @@ const ADVANCES_TAB: TabDefinition = {
   icon: 'wallet-outline',
   activeIcon: 'wallet',
 };
+
+const REVIEWER_TABS: TabDefinition[] = [
+  { screen: 'ReviewOverview', labelKey: 'overview', icon: 'grid-outline', activeIcon: 'grid' },
+  {
+    screen: 'VerificationQueue',
+    labelKey: 'verifications',
+    icon: 'id-card-outline',
+    activeIcon: 'id-card',
+  },
+  { screen: 'LoanQueue', labelKey: 'loans', icon: 'cash-outline', activeIcon: 'cash' },
+  {
+    screen: 'OperationsHub',
+    labelKey: 'operations',
+    icon: 'briefcase-outline',
+    activeIcon: 'briefcase',
+  },
+];
 
 /** A screen is a tab for the roles that list it here, and a pushed screen for the others. */
 export const TABS_BY_ROLE: Record<Role, TabDefinition[]> = {
