@@ -136,7 +136,7 @@ describe('CSV export', () => {
       { accountId: OPERATOR_ACCOUNTS.bank, amount: -amount },
     ]);
     await runInTransaction(environment.context, (transaction) =>
-      postJournal(transaction, { category: 'deposit', referenceId: owner.id, entries }),
+      postJournal(transaction, { category: 'card_refund', referenceId: owner.id, entries }),
     );
     const rows = parse(await exportCsv(owner), { bom: true, columns: true });
     expect(rows.map((row) => Number(row['Amount (Rp)']))).toEqual(amounts);
