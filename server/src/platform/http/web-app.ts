@@ -21,7 +21,7 @@ export async function registerWebApp(http: FastifyInstance, directory: string): 
       immutable: true,
       maxAge: '1y',
       preCompressed: true,
-      setHeaders: (response) => response.setHeader('vary', 'accept-encoding'),
+      setHeaders: (response) => void response.setHeader('vary', 'accept-encoding'),
     });
   }
   await http.register(
