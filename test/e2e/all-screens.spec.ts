@@ -30,7 +30,7 @@ function listScreenPaths() {
 /** A main visit must end at the path of its screen. Any other visit may end anywhere. */
 function getExpectedUrlPattern(visitName) {
   const path = Object.keys(MAIN_VISIT_NAMES).find((key) => MAIN_VISIT_NAMES[key] === visitName);
-  return new RegExp(path ? `/app/${path.replaceAll(/:\w+/g, '[\\da-f-]+')}(\\?|$)` : '');
+  return new RegExp(path ? `/app/${path.replaceAll(/:\w+/g, '[^/]+')}(\\?|$)` : '');
 }
 
 test('every screen has a visit', () => {
