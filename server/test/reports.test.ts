@@ -5,6 +5,7 @@ import {
   getMonthInterval,
 } from '@bekal/core/dates/calendar';
 import { homeRoutes } from '@bekal/core/home/routes';
+import { sumRupiah } from '@bekal/core/money/rupiah';
 import { reportRoutes } from '@bekal/core/reports/routes';
 import { chargeCard, createCard } from '@bekal/dev/scenarios/cards';
 import { createLoanAtStage, repayNextInstallment } from '@bekal/dev/scenarios/loans';
@@ -12,6 +13,7 @@ import { createPaymentLink } from '@bekal/dev/scenarios/payment-links';
 import { sendTransfer } from '@bekal/dev/scenarios/transfers';
 import { createUser } from '@bekal/dev/scenarios/users';
 import { parse } from 'csv-parse/sync';
+import { sql } from 'kysely';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { OPERATOR_ACCOUNTS } from '../src/ledger/accounts';
 import { postJournal } from '../src/ledger/post-journal';
@@ -138,6 +140,10 @@ describe('CSV export', () => {
     await runInTransaction(environment.context, (transaction) =>
       postJournal(transaction, { category: 'card_refund', referenceId: owner.id, entries }),
     );
+    await sql`
+      INSERT INTO incoming_payments (id, customer_no, bank_reference, amount, received_at)
+      SELECT id, customer_no, 'batch', ${sumRupiah(amounts)}, opened_at FROM accounts WHERE id = ${owner.id}
+    `.execute(environment.context.db);
     const rows = parse(await exportCsv(owner), { bom: true, columns: true });
     expect(rows.map((row) => Number(row['Amount (Rp)']))).toEqual(amounts);
   });
