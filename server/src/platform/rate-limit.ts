@@ -2,7 +2,7 @@ import { addMilliseconds, type Instant } from '@bekal/core/dates/calendar';
 import { sql } from 'kysely';
 import type { DatabaseContext } from './context';
 import { computeSha256 } from './crypto';
-import type { Sweep } from './jobs/sweep';
+import { createCleanupSweep } from './jobs/cleanup';
 import { RefusalError } from './refusal-error';
 
 declare module './database/tables' {
@@ -48,20 +48,9 @@ export async function enforceRateLimit(
   }
 }
 
-export const rateLimitCleanupSweep: Sweep<DatabaseContext> = {
+export const rateLimitCleanupSweep = createCleanupSweep({
   name: 'delete_expired_rate_limits',
-  findDueItems: ({ db, clock }, limit) =>
-    db
-      .selectFrom('rateLimits')
-      .select('key as id')
-      .where('windowEndsAt', '<=', clock.getNow())
-      .limit(limit)
-      .execute(),
-  async processItem({ db, clock }, key) {
-    await db
-      .deleteFrom('rateLimits')
-      .where('key', '=', key)
-      .where('windowEndsAt', '<=', clock.getNow())
-      .execute();
-  },
-};
+  table: 'rateLimits',
+  keyColumn: 'key',
+  timeColumn: 'windowEndsAt',
+});

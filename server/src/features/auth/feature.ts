@@ -6,11 +6,17 @@ import { getProfile } from '../users/profile';
 import { upsertUser } from '../users/users';
 import { addEmail, createAddEmailScope } from './add-email';
 import { normalizeContact } from './contact';
-import { consumeOneTimeCode, sendOneTimeCode } from './one-time-codes';
-import { refreshSession, revokeOtherSessions, revokeSession, startSession } from './sessions';
+import { codeCleanupSweep, consumeOneTimeCode, sendOneTimeCode } from './one-time-codes';
+import {
+  refreshSession,
+  revokeOtherSessions,
+  revokeSession,
+  sessionCleanupSweep,
+  startSession,
+} from './sessions';
 
 export const authFeature: Feature = {
-  sweeps: [rateLimitCleanupSweep],
+  sweeps: [rateLimitCleanupSweep, codeCleanupSweep, sessionCleanupSweep],
   routes: [
     implementRoute(authRoutes.requestSignInCode, ({ context, body, language, clientAddress }) =>
       sendOneTimeCode(

@@ -9,6 +9,7 @@ import type { ServerContext } from '../../feature';
 import type { DataContext } from '../../platform/context';
 import { areSecretsEqual, computeHmac } from '../../platform/crypto';
 import { runInTransaction } from '../../platform/database/transaction';
+import { createCleanupSweep } from '../../platform/jobs/cleanup';
 import { enforceRateLimit, type RateLimit } from '../../platform/rate-limit';
 import { RefusalError } from '../../platform/refusal-error';
 import { enqueueMessages, type OutboundMessage } from '../messages/outbox';
@@ -137,3 +138,10 @@ export async function consumeOneTimeCode(
     .executeTakeFirst();
   return numDeletedRows === 1n;
 }
+
+export const codeCleanupSweep = createCleanupSweep({
+  name: 'delete_expired_codes',
+  table: 'oneTimeCodes',
+  keyColumn: 'scope',
+  timeColumn: 'expiresAt',
+});

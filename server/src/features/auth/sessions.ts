@@ -4,6 +4,7 @@ import type { DatabaseContext, DataContext } from '../../platform/context';
 import { prepareQuery, type Bind } from '../../platform/database/prepared-query';
 import type { SessionUser } from '../../platform/http/session-user';
 import { generateId } from '../../platform/ids';
+import { createCleanupSweep } from '../../platform/jobs/cleanup';
 import { RefusalError } from '../../platform/refusal-error';
 import type { UserRow } from '../users/tables';
 import type { SessionRow } from './tables';
@@ -107,3 +108,11 @@ export async function refreshSession(
   await revokeSession(context, presented.id);
   throw new RefusalError('signed_out');
 }
+
+export const sessionCleanupSweep = createCleanupSweep({
+  name: 'delete_idle_sessions',
+  table: 'sessions',
+  keyColumn: 'id',
+  timeColumn: 'rotatedAt',
+  retentionMs: SESSION_IDLE_TIMEOUT_MS,
+});

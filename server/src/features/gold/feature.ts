@@ -5,11 +5,12 @@ import { assertOutgoingPaymentsAllowed } from '../pin/money-request';
 import { goldLedgerChecks } from './ledger-checks';
 import { getGoldLiability, getGoldOverview } from './position';
 import { listDailyGoldPrices, listPublishedGoldPrices, publishGoldPrice } from './prices';
-import { createGoldQuote } from './quotes';
+import { createGoldQuote, quoteCleanupSweep } from './quotes';
 import { getGoldTrade, listGoldTrades, tradeGold } from './trades';
 
 export const goldFeature: Feature = {
   ledgerChecks: goldLedgerChecks,
+  sweeps: [quoteCleanupSweep],
   routes: [
     implementRoute(goldRoutes.getGoldOverview, ({ context, user }) =>
       getGoldOverview(context, user.id),

@@ -4,6 +4,7 @@ import { checkQuoteExpiry } from '@bekal/core/gold/prices';
 import type { GoldQuote } from '@bekal/core/gold/schemas';
 import type { DatabaseContext, TransactionContext } from '../../platform/context';
 import { generateId } from '../../platform/ids';
+import { createCleanupSweep } from '../../platform/jobs/cleanup';
 import { RefusalError, requireFound, throwIfRefused } from '../../platform/refusal-error';
 import { findCurrentGoldPrice } from './prices';
 
@@ -16,12 +17,6 @@ export async function createGoldQuote(
 ): Promise<GoldQuote> {
   const price = await findCurrentGoldPrice(context);
   if (!price || price.isStale) throw new RefusalError('gold_trading_paused');
-  const now = context.clock.getNow();
-  await context.db
-    .deleteFrom('goldQuotes')
-    .where('userId', '=', userId)
-    .where('expiresAt', '<', addMilliseconds(now, -EXPIRED_QUOTE_RETENTION_MS))
-    .execute();
   return context.db
     .insertInto('goldQuotes')
     .values({
@@ -29,7 +24,7 @@ export async function createGoldQuote(
       userId,
       buyPrice: price.buyPrice,
       sellPrice: price.sellPrice,
-      expiresAt: addMilliseconds(now, GOLD_QUOTE_LIFETIME_MS),
+      expiresAt: addMilliseconds(context.clock.getNow(), GOLD_QUOTE_LIFETIME_MS),
     })
     .returningAll()
     .executeTakeFirstOrThrow();
@@ -55,3 +50,11 @@ export async function consumeGoldQuote(
   await db.updateTable('goldQuotes').set({ isUsed: true }).where('id', '=', quoteId).execute();
   return quote;
 }
+
+export const quoteCleanupSweep = createCleanupSweep({
+  name: 'delete_expired_gold_quotes',
+  table: 'goldQuotes',
+  keyColumn: 'id',
+  timeColumn: 'expiresAt',
+  retentionMs: EXPIRED_QUOTE_RETENTION_MS,
+});

@@ -34,6 +34,7 @@ CREATE TABLE rate_limits (
   request_count integer NOT NULL,
   window_ends_at timestamptz NOT NULL
 );
+CREATE INDEX ON rate_limits (window_ends_at);
 
 CREATE TABLE one_time_codes (
   scope text PRIMARY KEY,
@@ -41,6 +42,7 @@ CREATE TABLE one_time_codes (
   attempt_count integer NOT NULL,
   expires_at timestamptz NOT NULL
 );
+CREATE INDEX ON one_time_codes (expires_at);
 
 CREATE TABLE sessions (
   id uuid PRIMARY KEY,
@@ -49,6 +51,7 @@ CREATE TABLE sessions (
   rotated_at timestamptz NOT NULL
 );
 CREATE INDEX ON sessions (user_id);
+CREATE INDEX ON sessions (rotated_at);
 
 CREATE TABLE pins (
   user_id uuid PRIMARY KEY REFERENCES users,

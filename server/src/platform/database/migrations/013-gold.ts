@@ -16,7 +16,7 @@ CREATE TABLE gold_quotes (
   is_used boolean NOT NULL DEFAULT false,
   expires_at timestamptz NOT NULL
 );
-CREATE INDEX ON gold_quotes (user_id, expires_at);
+CREATE INDEX ON gold_quotes (expires_at);
 
 CREATE TABLE gold_holdings (
   user_id uuid PRIMARY KEY REFERENCES users,
