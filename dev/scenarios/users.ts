@@ -1,4 +1,4 @@
-import { pbkdf2Sync, randomInt } from 'node:crypto';
+import { pbkdf2Sync } from 'node:crypto';
 import type { TokenPair } from '@bekal/core/auth/routes';
 import type { Rupiah } from '@bekal/core/money/rupiah';
 import { PIN_HASH_PARAMETERS } from '@bekal/core/pin/limits';
@@ -19,6 +19,7 @@ import { decideVerification } from '@bekal/server/features/verification/decision
 import { submitVerification } from '@bekal/server/features/verification/submission';
 import { getBalance } from '@bekal/server/ledger/accounts';
 import { runInTransaction } from '@bekal/server/platform/database/transaction';
+import { generateDigits } from '@bekal/server/platform/ids';
 import { createApiClient, type ApiClient } from '../api-client';
 import type { Environment } from '../environment';
 import { readSamplePhoto } from '../samples/documents';
@@ -60,10 +61,6 @@ export interface TestUser extends ApiClient {
   getBalance(): Promise<Rupiah>;
   /** Pays into the user's virtual account through the stand-in bank. */
   depositMoney(amount: Rupiah): Promise<void>;
-}
-
-function generateDigits(length: number): string {
-  return Array.from({ length }, () => randomInt(10)).join('');
 }
 
 export async function loadTestUser(

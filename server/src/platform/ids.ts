@@ -1,8 +1,14 @@
+import { randomInt } from 'node:crypto';
 import { v7 } from 'uuid';
 
 /** Returns a time-ordered UUID, so that `ORDER BY id` is creation order. Never use it as a secret. */
 export function generateId(): string {
   return v7();
+}
+
+/** Returns `digitCount` cryptographically random digits. */
+export function generateDigits(digitCount: number): string {
+  return Array.from({ length: digitCount }, () => randomInt(10)).join('');
 }
 
 /** Appends the Luhn check digit to `digits`, so that a mistyped number matches no other number. */

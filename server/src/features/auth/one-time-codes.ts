@@ -1,4 +1,3 @@
-import { randomInt } from 'node:crypto';
 import { CODE_LENGTH, CODE_LIFETIME_MS, MAX_CODE_ATTEMPTS } from '@bekal/core/auth/limits';
 import type { CodeSent } from '@bekal/core/auth/routes';
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '@bekal/core/dates/calendar';
@@ -9,6 +8,7 @@ import type { ServerContext } from '../../feature';
 import type { DataContext } from '../../platform/context';
 import { areSecretsEqual, computeHmac } from '../../platform/crypto';
 import { runInTransaction } from '../../platform/database/transaction';
+import { generateDigits } from '../../platform/ids';
 import { createCleanupSweep } from '../../platform/jobs/cleanup';
 import { enforceRateLimit, type RateLimit } from '../../platform/rate-limit';
 import { RefusalError } from '../../platform/refusal-error';
@@ -92,7 +92,7 @@ export async function sendOneTimeCode(
   for (const limit of RECIPIENT_LIMITS)
     await enforceRateLimit(context, limit, scope.contact.address);
 
-  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+  const code = generateDigits(CODE_LENGTH);
   const expiresAt = addMilliseconds(context.clock.getNow(), CODE_LIFETIME_MS);
   const values = { codeHmac: computeCodeHmac(context, scope, code), attemptCount: 0, expiresAt };
   await runInTransaction(context, async (transaction) => {

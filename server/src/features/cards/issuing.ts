@@ -1,4 +1,3 @@
-import { randomInt } from 'node:crypto';
 import { isSameRequest } from '@bekal/core/api/request-id';
 import { CARD_VALIDITY_MONTHS, MAX_CARD_COUNT } from '@bekal/core/cards/limits';
 import type { NewCardInput } from '@bekal/core/cards/routes';
@@ -8,7 +7,7 @@ import { openLedgerAccount } from '../../ledger/accounts';
 import type { DataContext, TransactionContext } from '../../platform/context';
 import { computeBlindIndex } from '../../platform/crypto';
 import { decryptJson, encryptJson } from '../../platform/encrypted-json';
-import { appendCheckDigit, generateId } from '../../platform/ids';
+import { appendCheckDigit, generateDigits, generateId } from '../../platform/ids';
 import { RefusalError } from '../../platform/refusal-error';
 import type { Settings } from '../../platform/settings';
 import { lockBusiness } from '../users/users';
@@ -29,10 +28,6 @@ export function requireCardSettings({ settings }: DataContext): NonNullable<Sett
 
 export function decryptCardSecrets(context: DataContext, card: CardRow): CardSecrets {
   return decryptJson(context, card.encryptedSecrets);
-}
-
-function generateDigits(digitCount: number): string {
-  return String(randomInt(10 ** digitCount)).padStart(digitCount, '0');
 }
 
 function generateSecretColumns(context: DataContext): SecretColumns {

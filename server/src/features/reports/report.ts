@@ -1,7 +1,7 @@
 import { getMonthInterval, type CalendarMonth } from '@bekal/core/dates/calendar';
-import { simulateLoan } from '@bekal/core/loans/simulation';
+import { calculateDisbursement } from '@bekal/core/loans/simulation';
 import { OUTSTANDING_LOAN_STATUSES } from '@bekal/core/loans/status';
-import { roundToRupiah, sumRupiah } from '@bekal/core/money/rupiah';
+import { sumRupiah } from '@bekal/core/money/rupiah';
 import type { Report } from '@bekal/core/reports/routes';
 import type { DatabaseContext } from '../../platform/context';
 import { sumAmounts } from '../../platform/database/expressions';
@@ -35,12 +35,14 @@ async function getLoanCosts(
     .where('paidAt', '<', end)
     .executeTakeFirstOrThrow();
 
-  const totalFees = sumRupiah(
-    disbursedLoans.map((loan) => loan.amount - roundToRupiah(simulateLoan(loan).netReceived)),
-  );
-  const adminFee = sumRupiah(disbursedLoans.map((loan) => loan.adminFee));
-  const insurance = sumRupiah(disbursedLoans.map((loan) => loan.insurance));
-  return { interest, adminFee, insurance, origination: totalFees - adminFee - insurance };
+  return {
+    interest,
+    origination: sumRupiah(
+      disbursedLoans.map((loan) => calculateDisbursement(loan).originationFee),
+    ),
+    adminFee: sumRupiah(disbursedLoans.map((loan) => loan.adminFee)),
+    insurance: sumRupiah(disbursedLoans.map((loan) => loan.insurance)),
+  };
 }
 
 async function getReturns(
