@@ -58,7 +58,6 @@ export async function createServer({
 
   const worker = createWorker(
     context,
-    FEATURES.flatMap((feature) => feature.jobs ?? []),
     FEATURES.flatMap((feature) => feature.sweeps ?? []),
   );
   return {

@@ -7,7 +7,6 @@ import type { DataContext, TransactionContext } from './platform/context';
 import type { FileDownload, UploadedFile } from './platform/http/file-transfer';
 import type { SessionUser } from './platform/http/session-user';
 import type { Webhook } from './platform/http/webhooks';
-import type { Job } from './platform/jobs/job';
 import type { Sweep } from './platform/jobs/sweep';
 
 /** What a handler, job or sweep has outside a transaction. */
@@ -44,7 +43,6 @@ export function implementRoute<R extends Route>(
 /** Everything that one folder of `features/` adds to the server. */
 export interface Feature {
   routes?: RouteImplementation[];
-  jobs?: Job<ServerContext>[];
   sweeps?: Sweep<ServerContext>[];
   ledgerChecks?: LedgerCheck[];
   createWebhooks?(context: ServerContext): Webhook[];

@@ -28,7 +28,9 @@ test("the worker goes on after its connection drops while it records a job's res
     .mockImplementationOnce(() =>
       sql`SELECT FROM graphile_worker._private_jobs FOR UPDATE`.execute(transaction),
     );
-  const sampleWorker = createWorker(context, [{ name: 'sample', processItem }], []);
+  const sampleWorker = createWorker(context, [
+    { name: 'sample', findDueItems: async () => [], processItem },
+  ]);
   onTestFinished(() => sampleWorker.stop());
   await sampleWorker.start();
   await enqueueJobs(context, 'sample', ['first']);

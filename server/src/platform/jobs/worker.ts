@@ -2,7 +2,6 @@ import { parseCrontab, runOnce, type RunnerOptions, type TaskList } from 'graphi
 import { z } from 'zod';
 import type { DataContext } from '../context';
 import { createPool } from '../database/connection';
-import type { Job } from './job';
 import { relayStagedJobs, runJobRelay } from './relay';
 import { superviseRunner } from './runner';
 import { createSweepTask, runSweeps, type Sweep } from './sweep';
@@ -29,7 +28,6 @@ export interface Worker {
 
 export function createWorker<Context extends DataContext>(
   context: Context,
-  jobs: Job<Context>[],
   sweeps: Sweep<Context>[],
 ): Worker {
   const runningTasks = new Set<Promise<void>>();
@@ -42,10 +40,10 @@ export function createWorker<Context extends DataContext>(
   const taskListsByRunner: Record<string, TaskList> = {
     database: { [SWEEP_TASK_NAME]: () => trackTask(runSweepTask()) },
   };
-  for (const job of [...jobs, ...sweeps]) {
-    const taskList = (taskListsByRunner[job.gateway ?? 'database'] ??= {});
-    taskList[job.name] = (payload): Promise<void> =>
-      trackTask(job.processItem(context, jobPayloadSchema.parse(payload).id));
+  for (const sweep of sweeps) {
+    const taskList = (taskListsByRunner[sweep.gateway ?? 'database'] ??= {});
+    taskList[sweep.name] = (payload): Promise<void> =>
+      trackTask(sweep.processItem(context, jobPayloadSchema.parse(payload).id));
   }
   const taskLists = Object.values(taskListsByRunner);
 
