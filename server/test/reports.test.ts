@@ -138,7 +138,7 @@ describe('CSV export', () => {
       { accountId: OPERATOR_ACCOUNTS.bank, amount: -amount },
     ]);
     await runInTransaction(environment.context, (transaction) =>
-      postJournal(transaction, { category: 'card_refund', referenceId: owner.id, entries }),
+      postJournal(transaction, { category: 'deposit', referenceId: owner.id, entries }),
     );
     await sql`
       INSERT INTO incoming_payments (id, customer_no, bank_reference, amount, received_at)
