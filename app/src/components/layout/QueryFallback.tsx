@@ -4,6 +4,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadingBlocks } from '@/components/ui/LoadingBlocks';
 import type { ApiQuery } from '@/hooks/use-api-query';
 import { describeError } from '@/i18n/errors';
+import { findRefusal } from '@/services/api/problem';
 import { useIsOnline } from '@/store/connection';
 
 const DEFAULT_SKELETON_HEIGHTS = [170, 76, 220];
@@ -28,13 +29,14 @@ export function QueryFallback({
       />
     );
   if (!query.error) return <LoadingBlocks heights={skeletonHeights} />;
+  const canRetry = findRefusal(query.error)?.code !== 'not_found';
   return (
     <EmptyState
       icon="alert-circle"
       tone="bad"
       title={t('loadFailed')}
       message={describeError(query.error)}
-      action={{ label: t('retry'), onPress: () => void query.refetch() }}
+      action={canRetry ? { label: t('retry'), onPress: () => void query.refetch() } : undefined}
     />
   );
 }
