@@ -223,6 +223,23 @@ describe('money coming back', () => {
     expect((await plan.requestStop()).status).toBe(200);
   });
 
+  test("stopping does not wait for locks on a disbursed loan's fundings", async () => {
+    const { owner, params } = await listLoan(environment);
+    const plan = await runPlan();
+    expect(await plan.listAllocations()).toHaveLength(1);
+    await advanceLoan(environment, params.id, 'disbursed', { owner });
+
+    await environment.context.db.transaction().execute(async (transaction) => {
+      await transaction
+        .selectFrom('fundings')
+        .select('id')
+        .where('loanId', '=', params.id)
+        .forNoKeyUpdate()
+        .execute();
+      expect((await plan.requestStop()).status).toBe(200);
+    });
+  });
+
   test('a plan stops once', async () => {
     const plan = await runPlan();
     const responses = await Promise.all([plan.requestStop(), plan.requestStop()]);

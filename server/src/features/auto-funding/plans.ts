@@ -45,11 +45,20 @@ export async function startPlan(
   return { ...plan, unplacedAmount: plan.amount };
 }
 
+/**
+ * Only an undisbursed loan can be refunded. Locking a disbursed loan's fundings would deadlock with
+ * its last repayment, which locks the investor's ledger account first and the fundings second.
+ */
 async function redirectRefunds({ db }: TransactionContext, plan: PlanRow): Promise<void> {
+  const refundableLoanIds = db
+    .selectFrom('loans')
+    .select('id')
+    .where('status', 'in', ['listed', 'funded']);
   await db
     .updateTable('fundings')
     .set({ refundAccountId: plan.investorId })
     .where('id', 'in', db.selectFrom('planAllocations').select('id').where('planId', '=', plan.id))
+    .where('loanId', 'in', refundableLoanIds)
     .where('refundedAt', 'is', null)
     .execute();
 }
