@@ -51,12 +51,12 @@ export function addMilliseconds(instant: Instant, durationMs: number): Instant {
 }
 
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return moment.utc(date).add(dayCount, 'days').format(DATE_FORMAT);
+  return convertToJakartaTime(date).add(dayCount, 'days').format(DATE_FORMAT);
 }
 
 /** Clamps to the last day of a shorter month: 31 January plus one month is 28 February. */
 export function addMonths(date: CalendarDate, monthCount: number): CalendarDate {
-  return moment.utc(date).add(monthCount, 'months').format(DATE_FORMAT);
+  return convertToJakartaTime(date).add(monthCount, 'months').format(DATE_FORMAT);
 }
 
 export function shiftMonth(month: CalendarMonth, monthCount: number): CalendarMonth {
