@@ -1,6 +1,7 @@
 import type { ParsedRouteInput, Route, RouteResponse } from '@bekal/core/api/route';
 import type { Language } from '@bekal/core/i18n/language';
 import type { FastifyInstance } from 'fastify';
+import { z } from 'zod';
 import type { Gateways } from './gateways/gateways';
 import type { LedgerCheck } from './ledger/checks';
 import type { DataContext, TransactionContext } from './platform/context';
@@ -27,17 +28,36 @@ type HandlerResult<R extends Route> = R['kind'] extends 'download'
   ? FileDownload
   : RouteResponse<R>;
 
-export interface RouteImplementation {
-  route: Route;
-  handleRequest(request: object): unknown;
+interface RouteOptions {
+  /** For a busy `money` route that touches only its caller's rows: see `runInSharedTransaction`. */
+  sharesTransaction?: boolean;
 }
 
-/** Binds a handler to an entry of the route table, which types its input and its result. */
+export interface RouteImplementation extends RouteOptions {
+  route: Route;
+  handleRequest(request: object): Promise<unknown>;
+}
+
+/**
+ * Binds a handler to an entry of the route table, which types its input and its result.
+ * The result is parsed before a `money` route commits: undeclared fields are neither stored nor
+ * sent, and a movement whose response is invalid rolls back.
+ */
 export function implementRoute<R extends Route>(
   route: R,
   handleRequest: (request: HandlerRequest<R>) => Promise<HandlerResult<R>> | HandlerResult<R>,
+  options: RouteOptions = {},
 ): RouteImplementation {
-  return { route, handleRequest };
+  let responseSchema: Route['response'];
+  return {
+    ...options,
+    route,
+    async handleRequest(request: HandlerRequest<R>) {
+      const result = await handleRequest(request);
+      responseSchema ??= route.response && z.compile(route.response);
+      return responseSchema ? responseSchema.parse(result) : result;
+    },
+  };
 }
 
 /** Everything that one folder of `features/` adds to the server. */

@@ -11,10 +11,8 @@ import type { TransactionContext } from './platform/context';
 import { computeSha256 } from './platform/crypto';
 import { readUploadedFile, sendDownload, type FileDownload } from './platform/http/file-transfer';
 import { getRequestLanguage } from './platform/http/language';
-import { assertAccess, type SessionUser } from './platform/http/session-user';
+import { assertAccess } from './platform/http/session-user';
 import { RefusalError } from './platform/refusal-error';
-
-const usersByRequest = new WeakMap<FastifyRequest, SessionUser>();
 
 function requiresPin(route: Route): boolean {
   return route.kind === 'money' || route.kind === 'pin';
@@ -48,27 +46,25 @@ async function runHandler(
   request: FastifyRequest,
 ): Promise<unknown> {
   const { route } = implementation;
-  const { params, query } = request;
+  const { params, query, user } = request;
   const { pinHash = '', ...body } = (request.body ?? {}) as { pinHash?: string };
-  const user = usersByRequest.get(request) ?? null;
   const file = route.kind === 'upload' ? await readUploadedFile(request) : null;
-  const input = {
-    user,
-    params,
-    query,
-    body,
-    file,
-    language: getRequestLanguage(request),
-    clientAddress: request.ip,
-  };
-  if (!requiresPin(route)) return implementation.handleRequest({ ...input, context });
+  const language = getRequestLanguage(request);
+  const execute = (handlerContext: ServerContext | TransactionContext): Promise<unknown> =>
+    implementation.handleRequest({
+      context: handlerContext,
+      user,
+      params,
+      query,
+      body,
+      file,
+      language,
+      clientAddress: request.ip,
+    });
+  if (!requiresPin(route)) return execute(context);
 
   if (!user) throw new Error(`route ${route.path} requires a PIN but has public access`);
-  // Parsing before the commit drops undeclared fields from the stored response, and rolls back
-  // a movement whose response could not be sent.
-  const execute = async (transaction: TransactionContext): Promise<unknown> =>
-    route.response?.parse(await implementation.handleRequest({ ...input, context: transaction }));
-  if (route.kind === 'pin') return runWithPin(context, user.id, pinHash, execute);
+  if (route.kind === 'pin') return runWithPin(context, { userId: user.id, pinHash }, execute);
 
   return runMoneyRequest(context, {
     user,
@@ -76,6 +72,7 @@ async function runHandler(
     idempotencyKey: readIdempotencyKey(request),
     fingerprint: computeSha256(JSON.stringify([route.method, route.path, params, body])),
     isAllowedAfterPinReset: route.isAllowedAfterPinReset ?? false,
+    sharesTransaction: implementation.sharesTransaction ?? false,
     execute,
   });
 }
@@ -96,7 +93,7 @@ export function registerRoute(
       if (route.access.type === 'public') return;
       const user = await authenticateRequest(context, request.headers.authorization);
       assertAccess(route.access, user);
-      usersByRequest.set(request, user);
+      request.user = user;
     },
     async handler(request, reply) {
       const result = await runHandler(context, implementation, request);

@@ -1,7 +1,7 @@
 import type { TokenPair } from '@bekal/core/auth/routes';
 import { addMilliseconds, DAY_MS, MINUTE_MS, type Instant } from '@bekal/core/dates/calendar';
 import type { DatabaseContext, DataContext } from '../../platform/context';
-import { prepareQuery, type Bind } from '../../platform/database/prepared-query';
+import { prepareBatchedQuery, type BatchInput } from '../../platform/database/batched-query';
 import type { SessionUser } from '../../platform/http/session-user';
 import { generateId } from '../../platform/ids';
 import { createCleanupSweep } from '../../platform/jobs/cleanup';
@@ -28,18 +28,14 @@ export async function startSession(
   return issueTokens(context, session, user.role);
 }
 
-const selectSessionUser = prepareQuery((db, bind: Bind<{ sessionId: string }>) =>
-  db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select([
-      'users.id',
-      'sessions.id as sessionId',
-      'role',
-      'verifyStatus',
-      'paymentsBlockedUntil',
-    ])
-    .where('sessions.id', '=', bind('sessionId')),
+const selectSessionUser = prepareBatchedQuery(
+  (db, input: BatchInput<{ sessionId: string }>) =>
+    db
+      .selectFrom(input)
+      .innerJoin('sessions', 'sessions.id', 'input.sessionId')
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .select(['users.id', 'sessionId', 'role', 'verifyStatus', 'paymentsBlockedUntil']),
+  { columnTypes: { sessionId: 'uuid' }, keyColumns: ['sessionId'] },
 );
 
 /** The session is read on every request, so revoking it ends its access token at once. */
@@ -49,7 +45,7 @@ export async function authenticateRequest(
 ): Promise<SessionUser> {
   const claims = await verifyAccessToken(context, authorizationHeader.replace(/^Bearer /i, ''));
   if (!claims) throw new RefusalError('signed_out');
-  const [user] = await selectSessionUser(context.db, { sessionId: claims.sid });
+  const user = await selectSessionUser(context.db, { sessionId: claims.sid });
   if (!user) throw new RefusalError('signed_out');
   return user;
 }

@@ -1,5 +1,6 @@
 import type { Instant } from '@bekal/core/dates/calendar';
 import type { DatabaseContext, DataContext, TransactionContext } from '../../platform/context';
+import { prepareBatchedQuery, type BatchInput } from '../../platform/database/batched-query';
 import { prepareQuery, type Bind } from '../../platform/database/prepared-query';
 import { runInTransaction } from '../../platform/database/transaction';
 import type { SessionUser } from '../../platform/http/session-user';
@@ -19,6 +20,7 @@ interface MoneyRequest {
   idempotencyKey: string;
   fingerprint: string;
   isAllowedAfterPinReset: boolean;
+  sharesTransaction: boolean;
   execute(context: TransactionContext): Promise<unknown>;
 }
 
@@ -36,16 +38,19 @@ const selectRequest = prepareQuery((db, bind: Bind<RequestIdentity>) =>
     .where('idempotencyKey', '=', bind('idempotencyKey')),
 );
 
-const insertRequest = prepareQuery(
-  (db, bind: Bind<RequestIdentity & { outcome: string; now: Instant }>) =>
-    db.insertInto('moneyRequests').values({
-      userId: bind('userId'),
-      idempotencyKey: bind('idempotencyKey'),
-      fingerprint: bind('fingerprint'),
-      outcome: bind('outcome'),
-      createdAt: bind('now'),
-    }),
-  { isDeferred: true },
+const insertRequest = prepareBatchedQuery(
+  (db, input: BatchInput<RequestIdentity & { outcome: string; createdAt: Instant }>, columns) =>
+    db.insertInto('moneyRequests').columns(columns).expression(db.selectFrom(input).selectAll()),
+  {
+    columnTypes: {
+      userId: 'uuid',
+      idempotencyKey: 'uuid',
+      fingerprint: 'text',
+      outcome: 'json',
+      createdAt: 'timestamptz',
+    },
+    isDeferred: true,
+  },
 );
 
 async function storeOutcome(
@@ -53,7 +58,11 @@ async function storeOutcome(
   identity: RequestIdentity,
   outcome: RequestOutcome,
 ): Promise<RequestOutcome> {
-  await insertRequest(db, { ...identity, outcome: JSON.stringify(outcome), now: clock.getNow() });
+  await insertRequest(db, {
+    outcome: JSON.stringify(outcome),
+    createdAt: clock.getNow(),
+    ...identity,
+  });
   return outcome;
 }
 
@@ -77,16 +86,21 @@ export async function runMoneyRequest(
   context: DataContext,
   request: MoneyRequest,
 ): Promise<unknown> {
-  const { user, pinHash, idempotencyKey, fingerprint } = request;
+  const { user, pinHash, idempotencyKey, fingerprint, sharesTransaction } = request;
+  const attempt = { userId: user.id, pinHash };
   const identity = { userId: user.id, idempotencyKey, fingerprint };
 
-  const outcome = await runWithPin(context, user.id, pinHash, async (transaction) => {
-    if (!request.isAllowedAfterPinReset) assertOutgoingPaymentsAllowed(transaction, user);
-    return storeOutcome(transaction, identity, { response: await request.execute(transaction) });
-  }).catch((error: unknown) => {
+  const outcome = await runWithPin(
+    context,
+    { sharesTransaction, ...attempt },
+    async (transaction) => {
+      if (!request.isAllowedAfterPinReset) assertOutgoingPaymentsAllowed(transaction, user);
+      return storeOutcome(transaction, identity, { response: await request.execute(transaction) });
+    },
+  ).catch((error: unknown) => {
     if (error instanceof PinRefusalError) throw error;
     // A second transaction finds the first answer to a repeat, or stores a refusal for replay.
-    return runWithPin(context, user.id, pinHash, async (transaction) => {
+    return runWithPin(context, attempt, async (transaction) => {
       const storedOutcome = await findOutcome(transaction, identity);
       if (storedOutcome) return storedOutcome;
       if (!(error instanceof RefusalError)) throw error;

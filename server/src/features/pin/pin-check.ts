@@ -3,7 +3,8 @@ import { MAX_PIN_ATTEMPTS, PIN_LOCK_DURATION_MS } from '@bekal/core/pin/limits';
 import type { Refusal } from '@bekal/core/refusals/refusal';
 import type { DataContext, TransactionContext } from '../../platform/context';
 import { areSecretsEqual, computeHmac } from '../../platform/crypto';
-import { prepareQuery, type Bind } from '../../platform/database/prepared-query';
+import { prepareBatchedQuery, type BatchInput } from '../../platform/database/batched-query';
+import { runInSharedTransaction } from '../../platform/database/shared-transaction';
 import { runInTransaction } from '../../platform/database/transaction';
 import { RefusalError } from '../../platform/refusal-error';
 import { notifyUser } from '../notifications/notify';
@@ -17,17 +18,19 @@ export function computePinHmac({ settings }: DataContext, userId: string, pinHas
   return computeHmac(settings.pinKey, `${userId}:${pinHash}`);
 }
 
-const selectPinForUpdate = prepareQuery((db, bind: Bind<{ userId: string }>) =>
-  db.selectFrom('pins').selectAll().where('userId', '=', bind('userId')).forNoKeyUpdate(),
+const selectPinForUpdate = prepareBatchedQuery(
+  (db, input: BatchInput<{ userId: string }>) =>
+    db
+      .selectFrom(input)
+      .innerJoin('pins', 'pins.userId', 'input.userId')
+      .selectAll('pins')
+      .forNoKeyUpdate('pins'),
+  { columnTypes: { userId: 'uuid' }, keyColumns: ['userId'] },
 );
 
 /** This row lock serializes one user's PIN attempts and money requests across all processes. */
-export async function lockPin(
-  { db }: TransactionContext,
-  userId: string,
-): Promise<PinRow | undefined> {
-  const [pin] = await selectPinForUpdate(db, { userId });
-  return pin;
+export function lockPin({ db }: TransactionContext, userId: string): Promise<PinRow | undefined> {
+  return selectPinForUpdate(db, { userId });
 }
 
 async function updatePin(
@@ -77,17 +80,28 @@ async function checkPin(
   return null;
 }
 
+interface PinAttempt {
+  userId: string;
+  pinHash: string;
+  /** See `runInSharedTransaction` for what this asks of the work. */
+  sharesTransaction?: boolean;
+}
+
 /** Checks the PIN and runs `work` in the same transaction. A wrong PIN commits its count. */
 export async function runWithPin<Result>(
   context: DataContext,
-  userId: string,
-  pinHash: string,
+  { userId, pinHash, sharesTransaction }: PinAttempt,
   work: (context: TransactionContext) => Promise<Result>,
 ): Promise<Result> {
-  const result = await runInTransaction(context, async (transaction) => {
+  const checkAndRun = async (
+    transaction: TransactionContext,
+  ): Promise<Result | PinRefusalError> => {
     const refusal = await checkPin(transaction, userId, pinHash);
     return refusal ? new PinRefusalError(refusal.code, refusal.figures) : work(transaction);
-  });
+  };
+  const result = sharesTransaction
+    ? await runInSharedTransaction(context, userId, checkAndRun)
+    : await runInTransaction(context, checkAndRun);
   if (result instanceof PinRefusalError) throw result;
   return result;
 }

@@ -30,12 +30,12 @@ export async function createTransfer(
   }
 
   const id = generateId();
-  const debit = await postDebit(context, { ...payment, id });
+  const debit = await postDebit(context, { id, ...payment });
   const transfer = await insertTransfer(context, {
-    ...payment,
-    ...debit,
     id,
     status: 'processing',
+    ...payment,
+    ...debit,
   });
   await enqueueJobs(context, payoutSweep.name, [id]);
   return transfer;

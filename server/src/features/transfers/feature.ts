@@ -42,8 +42,10 @@ export const transfersFeature: Feature = {
       updatePayee(context, user.id, params.id, { isSaved: false, isRecent: false }),
     ),
 
-    implementRoute(transferRoutes.createTransfer, ({ context, user, body }) =>
-      createTransfer(context, user.id, body),
+    implementRoute(
+      transferRoutes.createTransfer,
+      ({ context, user, body }) => createTransfer(context, user.id, body),
+      { sharesTransaction: true },
     ),
 
     implementRoute(transferRoutes.listTransfers, ({ context, user, query }) =>

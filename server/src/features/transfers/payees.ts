@@ -6,8 +6,8 @@ import type { Beneficiary } from '@bekal/core/transfers/schemas';
 import type { ServerContext } from '../../feature';
 import { requireBank } from '../../gateways/gateways';
 import type { DatabaseContext, TransactionContext } from '../../platform/context';
+import { prepareBatchedQuery, type BatchInput } from '../../platform/database/batched-query';
 import { fetchPage } from '../../platform/database/pagination';
-import { prepareQuery, type Bind } from '../../platform/database/prepared-query';
 import { generateId } from '../../platform/ids';
 import { enforceRateLimit, type RateLimit } from '../../platform/rate-limit';
 import { RefusalError, requireFound, throwIfRefused } from '../../platform/refusal-error';
@@ -40,15 +40,20 @@ export async function lookUpPayee(
     .executeTakeFirstOrThrow();
 }
 
-const markPayeeAsRecent = prepareQuery(
-  (db, bind: Bind<BankAccount & { accountId: string; now: Instant }>) =>
+const markPayeeAsRecent = prepareBatchedQuery(
+  (db, input: BatchInput<BankAccount & { accountId: string; now: Instant }>) =>
     db
       .updateTable('payees')
-      .set({ isRecent: true, lastUsedAt: bind('now') })
-      .where('accountId', '=', bind('accountId'))
-      .where('bankCode', '=', bind('bankCode'))
-      .where('accountNo', '=', bind('accountNo'))
-      .returningAll(),
+      .from(input)
+      .set((builder) => ({ isRecent: true, lastUsedAt: builder.ref('input.now') }))
+      .whereRef('payees.accountId', '=', 'input.accountId')
+      .whereRef('payees.bankCode', '=', 'input.bankCode')
+      .whereRef('payees.accountNo', '=', 'input.accountNo')
+      .returningAll('payees'),
+  {
+    columnTypes: { accountId: 'uuid', bankCode: 'text', accountNo: 'text', now: 'timestamptz' },
+    keyColumns: ['accountId', 'bankCode', 'accountNo'],
+  },
 );
 
 /** Checks `beneficiary` against the stored lookup and marks that payee as recent, in one statement. */
@@ -58,7 +63,8 @@ export async function recordPayeeUse(
   beneficiary: Beneficiary,
 ): Promise<PayeeRow> {
   const now = clock.getNow();
-  const [payee] = await markPayeeAsRecent(db, { ...beneficiary, accountId, now });
+  const { bankCode, accountNo } = beneficiary;
+  const payee = await markPayeeAsRecent(db, { accountId, bankCode, accountNo, now });
   if (!payee) throw new RefusalError('payee_not_confirmed');
   throwIfRefused(checkPayeeConfirmation(payee.confirmedAt, now));
   const { accountName } = payee;

@@ -5,6 +5,7 @@ import type { Beneficiary } from '@bekal/core/transfers/schemas';
 import { TRANSFER_TRANSITIONS, type TransferAction } from '@bekal/core/transfers/status';
 import { sql } from 'kysely';
 import type { TransactionContext } from '../../platform/context';
+import { prepareBatchedQuery, type BatchInput } from '../../platform/database/batched-query';
 import { prepareQuery, type Bind } from '../../platform/database/prepared-query';
 import { RefusalError, requireFound } from '../../platform/refusal-error';
 import type { TransferRow } from './tables';
@@ -23,32 +24,40 @@ type RequiredValues = Beneficiary &
   Pick<TransferRow, 'id' | 'accountId' | 'payeeId' | 'amount' | 'note' | 'status' | 'effectiveAt'>;
 type OptionalValues = Pick<TransferRow, keyof typeof INSERT_DEFAULTS>;
 
-const insertRow = prepareQuery(
-  (db, bind: Bind<RequiredValues & OptionalValues & { datePrefix: string }>) =>
-    db
+const insertRow = prepareBatchedQuery(
+  (db, input: BatchInput<RequiredValues & OptionalValues & { datePrefix: string }>, columns) => {
+    const copiedColumns = columns.filter((name) => name !== 'datePrefix');
+    const reference = sql`date_prefix || nextval('transfer_numbers')`.as('reference');
+    const fee = sql.lit(TRANSFER_FEE).as('fee');
+    return db
       .insertInto('transfers')
-      .values({
-        id: bind('id'),
-        accountId: bind('accountId'),
-        payeeId: bind('payeeId'),
-        bankCode: bind('bankCode'),
-        accountNo: bind('accountNo'),
-        accountName: bind('accountName'),
-        amount: bind('amount'),
-        note: bind('note'),
-        status: bind('status'),
-        effectiveAt: bind('effectiveAt'),
-        scheduledAt: bind('scheduledAt'),
-        recurrence: bind('recurrence'),
-        endDate: bind('endDate'),
-        firstDate: bind('firstDate'),
-        occurrenceIndex: bind('occurrenceIndex'),
-        balanceAfter: bind('balanceAfter'),
-        nextAttemptAt: bind('nextAttemptAt'),
-        reference: sql`${bind('datePrefix')}::text || nextval('transfer_numbers')`,
-        fee: TRANSFER_FEE,
-      })
-      .returningAll(),
+      .columns([...copiedColumns, 'reference', 'fee'])
+      .expression(db.selectFrom(input).select([...copiedColumns, reference, fee]))
+      .returningAll();
+  },
+  {
+    columnTypes: {
+      id: 'uuid',
+      accountId: 'uuid',
+      payeeId: 'uuid',
+      bankCode: 'text',
+      accountNo: 'text',
+      accountName: 'text',
+      amount: 'bigint',
+      note: 'text',
+      status: 'text',
+      effectiveAt: 'timestamptz',
+      scheduledAt: 'timestamptz',
+      recurrence: 'text',
+      endDate: 'date',
+      firstDate: 'date',
+      occurrenceIndex: 'integer',
+      balanceAfter: 'bigint',
+      nextAttemptAt: 'timestamptz',
+      datePrefix: 'text',
+    },
+    keyColumns: ['id'],
+  },
 );
 
 /** The reference is today's date as `YYMMDD`, followed by a serial number. */
@@ -57,8 +66,7 @@ export async function insertTransfer(
   values: RequiredValues & Partial<OptionalValues>,
 ): Promise<TransferRow> {
   const datePrefix = convertToJakartaTime(clock.getNow()).format('YYMMDD');
-  const [transfer] = await insertRow(db, { ...INSERT_DEFAULTS, ...values, datePrefix });
-  return requireFound(transfer);
+  return requireFound(await insertRow(db, { datePrefix, ...INSERT_DEFAULTS, ...values }));
 }
 
 const selectForUpdate = prepareQuery((db, bind: Bind<{ id: string }>) =>

@@ -11,12 +11,11 @@ type QueryResult = Pick<pg.QueryResult, 'rows'>;
 export function createPipelinedClient(client: pg.PoolClient): PostgresPoolClient {
   let beginResult: Promise<unknown> | undefined;
   const pendingResults: Promise<unknown>[] = [];
+  const { stream } = client.connection;
 
-  function sendStatement(text: string, values: unknown[], name?: string): Promise<QueryResult> {
-    // The statements of one tick leave in one system call.
-    const { stream } = client.connection;
-    stream.cork();
-    process.nextTick(() => stream.uncork());
+  /** Holds the statement back, so that it leaves in one system call with those that follow. */
+  function queueStatement(text: string, values: unknown[], name?: string): Promise<QueryResult> {
+    if (!stream.writableCorked) stream.cork();
     return client.query(name ? { name, text } : text, values);
   }
 
@@ -29,17 +28,21 @@ export function createPipelinedClient(client: pg.PoolClient): PostgresPoolClient
 
   async function runStatement(text: string, values: unknown[] = []): Promise<QueryResult> {
     if (text === 'begin') {
-      beginResult = sendStatement(text, values);
+      beginResult = queueStatement(text, values);
       return deferResult(beginResult);
     }
     // A write waits for `begin`: if that failed, the write would commit on its own.
-    if (beginResult && !text.startsWith('select')) await beginResult;
+    if (beginResult && !text.startsWith('select')) {
+      if (pendingResults.includes(beginResult)) stream.uncork();
+      await beginResult;
+    }
     if (text === 'commit' || text === 'rollback') beginResult = undefined;
 
     const statement = findPreparedStatement(text);
-    const result = sendStatement(text, values, statement?.name);
+    const result = queueStatement(text, values, statement?.name);
     if (beginResult && statement?.isDeferred) return deferResult(result);
 
+    stream.uncork();
     if (pendingResults.length > 0) await Promise.all([...pendingResults.splice(0), result]);
     return result;
   }

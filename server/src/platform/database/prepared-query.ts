@@ -5,13 +5,16 @@ import type { Tables } from './tables';
 /** Returns the SQL parameter that carries one of a query's `Values`. */
 export type Bind<Values> = <Name extends keyof Values>(name: Name) => RawBuilder<Values[Name]>;
 
-interface PreparedStatement {
-  name: string;
+export interface PreparedQueryOptions {
   /**
-   * For a write that returns nothing. In a transaction it resolves at once and is sent with the
-   * next statement, which throws its error if it fails.
+   * For a statement whose result is not needed. In a transaction it resolves at once and is sent
+   * with the next statement, which throws its error if it fails.
    */
-  isDeferred: boolean;
+  isDeferred?: boolean;
+}
+
+interface PreparedStatement extends PreparedQueryOptions {
+  name: string;
 }
 
 class Placeholder<Values> {
@@ -36,7 +39,7 @@ export function findPreparedStatement(text: string): PreparedStatement | undefin
  */
 export function prepareQuery<Values, Row>(
   buildQuery: (db: Kysely<Tables>, bind: Bind<Values>) => Compilable<Row> | RawBuilder<Row>,
-  { isDeferred = false }: Partial<Pick<PreparedStatement, 'isDeferred'>> = {},
+  { isDeferred = false }: PreparedQueryOptions = {},
 ): (db: Kysely<Tables>, values: Values) => Promise<Row[]> {
   let query: CompiledQuery<Row> | undefined;
 

@@ -2,7 +2,6 @@ import { SERVER_TIME_HEADER } from '@bekal/core/api/headers';
 import { MAX_FILE_BYTES } from '@bekal/core/documents/limits';
 import { validateInput } from '@bekal/core/refusals/schema-issues';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import {
@@ -11,12 +10,13 @@ import {
   type FastifyInstance,
   type FastifySchemaCompiler,
 } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 import type { DataContext } from '../context';
 import { RefusalError } from '../refusal-error';
 import { handleRequestError, sendRefusal } from './errors';
 import { RequestLogController } from './request-log';
+import { createSecurityHeaderHook } from './security-headers';
 
 const MAX_BODY_BYTES = 64 * 1024;
 const REQUEST_TIMEOUT_MS = 180_000;
@@ -39,9 +39,8 @@ async function registerSecurityHeaders(
     imgSrc: ["'self'", 'data:', 'blob:'],
     connectSrc: ["'self'", 'data:', 'blob:'],
     frameSrc: ["'self'", 'blob:'],
-    upgradeInsecureRequests: null,
   };
-  await http.register(helmet, { contentSecurityPolicy: { directives } });
+  http.addHook('onRequest', createSecurityHeaderHook(directives));
   await http.register(cors, {
     origin: corsOrigins,
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
@@ -64,8 +63,10 @@ export async function createHttpServer({
     trustProxy: settings.trustedProxies,
     frameworkErrors: handleRequestError,
   });
+  http.decorateRequest('user', null);
   http.setValidatorCompiler(compileValidator);
-  http.setSerializerCompiler(serializerCompiler);
+  // `registerRoute` has already parsed the response with its schema.
+  http.setSerializerCompiler(() => JSON.stringify);
   http.setErrorHandler(handleRequestError);
   http.setNotFoundHandler((request, reply) => sendRefusal(request, reply, { code: 'not_found' }));
   http.addHook('onRequest', (_request, reply, done) => {

@@ -13,6 +13,13 @@ export interface SessionUser {
   paymentsBlockedUntil: Instant | null;
 }
 
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Null on a public route. */
+    user: SessionUser | null;
+  }
+}
+
 export function assertAccess(access: Access, user: SessionUser): void {
   if (access.type !== 'role') return;
   if (!user.role || !access.roles.includes(user.role)) throw new RefusalError('role_not_allowed');

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { DatabaseContext } from '../context';
-import { prepareQuery, type Bind } from '../database/prepared-query';
+import { prepareBatchedQuery, type BatchInput } from '../database/batched-query';
 
 /**
  * Background work on one record. A job may run twice or be delayed for hours by a killed worker,
@@ -17,11 +17,10 @@ export interface Job<Context> {
 export type JobPriority = 'high' | 'normal' | 'low';
 const PRIORITY_VALUES: Record<JobPriority, number> = { high: -2, normal: 0, low: 1 };
 
-const insertStagedJobs = prepareQuery(
-  (_db, bind: Bind<{ jobName: string; ids: string[]; priority: number }>) => sql`
-    INSERT INTO staged_jobs (name, priority, item_id)
-    VALUES (${bind('jobName')}, ${bind('priority')}, unnest(${bind('ids')}::text[]))`,
-  { isDeferred: true },
+const insertStagedJob = prepareBatchedQuery(
+  (_db, input: BatchInput<{ name: string; priority: number; itemId: string }>) =>
+    sql`INSERT INTO staged_jobs (name, priority, item_id) SELECT * FROM ${input}`,
+  { columnTypes: { name: 'text', priority: 'integer', itemId: 'text' }, isDeferred: true },
 );
 
 /**
@@ -36,5 +35,9 @@ export async function enqueueJobs(
   ids: string[],
   priority: JobPriority = 'normal',
 ): Promise<void> {
-  await insertStagedJobs(db, { jobName, ids, priority: PRIORITY_VALUES[priority] });
+  await Promise.all(
+    ids.map((itemId) =>
+      insertStagedJob(db, { name: jobName, priority: PRIORITY_VALUES[priority], itemId }),
+    ),
+  );
 }

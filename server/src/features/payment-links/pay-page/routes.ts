@@ -8,6 +8,7 @@ import type { ServerContext } from '../../../feature';
 import { FONTS } from '../../../platform/files/pdf';
 import { sendDownload } from '../../../platform/http/file-transfer';
 import { getRequestLanguage } from '../../../platform/http/language';
+import { createSecurityHeaderHook } from '../../../platform/http/security-headers';
 import { enforceRateLimit, type RateLimit } from '../../../platform/rate-limit';
 import { RefusalError, requireFound } from '../../../platform/refusal-error';
 import { PAYMENT_OPTIONS, startCheckout } from '../checkouts';
@@ -78,9 +79,8 @@ function createPageOptions({ settings }: ServerContext): RouteShorthandOptions {
     // Browsers apply form-action to the redirect too, and a bank's checkout may be on any HTTPS host.
     formAction: ["'self'", 'https:', ...bankOrigins],
     frameAncestors: ["'none'"],
-    upgradeInsecureRequests: null,
   };
-  return { schema: { hide: true }, helmet: { contentSecurityPolicy: { directives } } };
+  return { schema: { hide: true }, onRequest: createSecurityHeaderHook(directives) };
 }
 
 /** Registers the customer's page. It needs no sign-in: the token in its address is the credential. */

@@ -64,7 +64,7 @@ CREATE TABLE money_requests (
   user_id uuid NOT NULL,
   idempotency_key uuid NOT NULL,
   fingerprint text,
-  outcome jsonb NOT NULL,
+  outcome json NOT NULL,
   created_at timestamptz NOT NULL,
   PRIMARY KEY (user_id, idempotency_key)
 );
