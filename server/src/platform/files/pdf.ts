@@ -1,8 +1,7 @@
-import { readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import { BRAND_COLORS, MARK_ACCENT_PATH, MARK_BASE_PATH, MARK_SIZE } from '@bekal/core/brand/mark';
 import PdfDocument from 'pdfkit';
+import { registerFonts } from './fonts';
 
 export type Pdf = PDFKit.PDFDocument;
 
@@ -16,16 +15,6 @@ export const PDF_COLORS = {
 } as const;
 export const PDF_MARGIN = 56;
 
-const require = createRequire(import.meta.url);
-
-function readFont(weight: string): Buffer {
-  return readFileSync(
-    require.resolve(`@expo-google-fonts/plus-jakarta-sans/${weight}/PlusJakartaSans_${weight}.ttf`),
-  );
-}
-
-export const FONTS = { regular: readFont('500Medium'), bold: readFont('700Bold') };
-
 /** Renders an A4 document. `draw` can use the fonts `regular` and `bold`. */
 export function renderPdf(title: string, draw: (pdf: Pdf) => void): Promise<Buffer> {
   const pdf = new PdfDocument({
@@ -33,7 +22,7 @@ export function renderPdf(title: string, draw: (pdf: Pdf) => void): Promise<Buff
     margin: PDF_MARGIN,
     info: { Title: title, Creator: 'Bekal' },
   });
-  pdf.registerFont('regular', FONTS.regular).registerFont('bold', FONTS.bold);
+  registerFonts(pdf);
   draw(pdf);
   pdf.end();
   return buffer(pdf);

@@ -5,7 +5,7 @@ import formbody from '@fastify/formbody';
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteShorthandOptions } from 'fastify';
 import { z } from 'zod';
 import type { ServerContext } from '../../../feature';
-import { FONTS } from '../../../platform/files/pdf';
+import { FONTS } from '../../../platform/files/fonts';
 import { sendDownload } from '../../../platform/http/file-transfer';
 import { getRequestLanguage } from '../../../platform/http/language';
 import { createSecurityHeaderHook } from '../../../platform/http/security-headers';
