@@ -5,7 +5,7 @@ import { notificationRoutes } from '@bekal/core/notifications/routes';
 import { chargeCard, createCard, refundPurchase } from '@bekal/dev/scenarios/cards';
 import { createUser } from '@bekal/dev/scenarios/users';
 import { postProcessorMessage } from '@bekal/dev/stand-ins/card-processor';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import {
   createProcessorSignature,
   PURCHASE_PATH,
@@ -23,6 +23,12 @@ async function createFundedCard(balance = 1_000_000) {
     owner,
     callCardRoute,
     makePurchase: (amount, overrides?) => chargeCard(environment, id, { amount, ...overrides }),
+    async guessSecurityCode(overrides?) {
+      const { securityCode } = await callCardRoute(cardRoutes.revealCard);
+      const wrongCode = securityCode === '000' ? '001' : '000';
+      return chargeCard(environment, id, { amount: 10_000, securityCode: wrongCode, ...overrides });
+    },
+    getCardStatus: async () => (await callCardRoute(cardRoutes.getCard)).status,
     getCardBalance: async () => (await callCardRoute(cardRoutes.getCard)).balance,
   };
 }
@@ -116,12 +122,8 @@ test('a purchase on a deleted card is declined', async () => {
 });
 
 test('a wrong security code is declined', async () => {
-  const { makePurchase, callCardRoute } = await createFundedCard();
-  const { securityCode } = await callCardRoute(cardRoutes.revealCard);
-  const decision = await makePurchase(150_000, {
-    securityCode: securityCode === '000' ? '001' : '000',
-  });
-  expect(decision.reason).toBe('security_code_incorrect');
+  const { guessSecurityCode } = await createFundedCard();
+  expect((await guessSecurityCode()).reason).toBe('security_code_incorrect');
 });
 
 test.each([
@@ -132,6 +134,70 @@ test.each([
   const { makePurchase, getCardBalance } = await createFundedCard();
   expect((await makePurchase(150_000, overrides)).reason).toBe(reason);
   expect(await getCardBalance()).toBe(1_000_000);
+});
+
+describe('wrong guesses', () => {
+  async function createGuessedCard(guessCount) {
+    const card = await createFundedCard();
+    for (let index = 0; index < guessCount; index += 1) await card.guessSecurityCode();
+    return card;
+  }
+
+  test('two leave the card active', async () => {
+    const { getCardStatus } = await createGuessedCard(2);
+    expect(await getCardStatus()).toBe('active');
+  });
+
+  test('after three, the right details are declined too', async () => {
+    const { makePurchase } = await createGuessedCard(3);
+    expect((await makePurchase(10_000)).reason).toBe('card_frozen');
+  });
+
+  test('a wrong expiry date counts with wrong security codes', async () => {
+    const { makePurchase, getCardStatus } = await createGuessedCard(2);
+    await makePurchase(10_000, { expiry: '12/99', securityCode: null });
+    expect(await getCardStatus()).toBe('frozen');
+  });
+
+  test('of eight sent together, three are checked', async () => {
+    const { guessSecurityCode } = await createFundedCard();
+    const decisions = await Promise.all(Array.from({ length: 8 }, () => guessSecurityCode()));
+    expect(decisions.filter(({ reason }) => reason !== 'card_frozen')).toHaveLength(3);
+  });
+
+  test('copies of one request count once', async () => {
+    const { guessSecurityCode, getCardStatus } = await createFundedCard();
+    const reference = randomUUID();
+    await Promise.all([1, 2, 3].map(() => guessSecurityCode({ reference })));
+    expect(await getCardStatus()).toBe('active');
+  });
+
+  test('a purchase with the right security code restarts the count', async () => {
+    const { makePurchase, guessSecurityCode, getCardStatus } = await createGuessedCard(2);
+    await makePurchase(10_000);
+    await guessSecurityCode();
+    expect(await getCardStatus()).toBe('active');
+  });
+
+  test('a charge on a stored card does not restart the count', async () => {
+    const { makePurchase, guessSecurityCode, getCardStatus } = await createGuessedCard(2);
+    await makePurchase(10_000, { securityCode: null });
+    await guessSecurityCode();
+    expect(await getCardStatus()).toBe('frozen');
+  });
+
+  test('an unfrozen card starts a new count', async () => {
+    const { callCardRoute, guessSecurityCode, makePurchase } = await createGuessedCard(3);
+    await callCardRoute(cardRoutes.unfreezeCard);
+    await guessSecurityCode();
+    expect((await makePurchase(10_000)).status).toBe('approved');
+  });
+
+  test('the owner is notified of the freeze, under a topic that cannot be muted', async () => {
+    const { owner } = await createGuessedCard(3);
+    const { items } = await owner.callRoute(notificationRoutes.listInbox);
+    expect(items[0]).toMatchObject({ title: 'We froze your Ads card', topic: 'account' });
+  });
 });
 
 test('two concurrent copies of a purchase get one decision and debit once', async () => {

@@ -6,6 +6,7 @@ import { AllowedRefusal, assertAgreement, callApi, sendWithDuplicates } from '..
 
 const MAX_REFUNDABLE_PURCHASES = 30;
 const REPLACEMENT_PROBABILITY = 0.3;
+const GUESSING_PROBABILITY = 0.3;
 
 async function issueCard({ cards }, owner) {
   const { id } = await createCard(owner);
@@ -74,6 +75,25 @@ async function replaceOldestCard(simulation) {
   simulation.countEvent('card replaced');
 }
 
+/** Three wrong expiry dates must freeze the oldest card until its owner unfreezes it. */
+async function guessOldestCard(simulation) {
+  if (!simulation.random.drawBoolean(GUESSING_PROBABILITY)) return;
+  const [{ id, owner }] = simulation.cards;
+  const assertDeclined = async (reason, overrides = {}) => {
+    const request = { reference: randomUUID(), amount: 5000, ...overrides };
+    const decision = await sendWithDuplicates(simulation, () =>
+      chargeCard(simulation.environment, id, request),
+    );
+    assertAgreement(`decline reason of card ${id}`, decision.reason, reason);
+  };
+  await Promise.all(
+    ['01/99', '02/99', '03/99'].map((expiry) => assertDeclined('expiry_incorrect', { expiry })),
+  );
+  await assertDeclined('card_frozen');
+  await owner.callRoute(cardRoutes.unfreezeCard, { params: { id } });
+  simulation.countEvent('card frozen by wrong guesses');
+}
+
 async function compareCardBalances({ cards, model }) {
   await Promise.all(
     [...cards].map(async ({ id, owner }) => {
@@ -91,7 +111,10 @@ export const cardWorkload = {
     simulation.purchases = [];
     for (const owner of simulation.businesses) await issueCard(simulation, owner);
   },
-  startRound: replaceOldestCard,
+  async startRound(simulation) {
+    await guessOldestCard(simulation);
+    await replaceOldestCard(simulation);
+  },
   reconcileRound: compareCardBalances,
   actions: {
     'top up a card': { weight: 7, listTargets: listCards, runStep: topUpCard },

@@ -1,13 +1,26 @@
 import { cardRoutes } from '@bekal/core/cards/routes';
+import type { CardAction } from '@bekal/core/cards/status';
 import { implementRoute, type Feature } from '../../feature';
+import type { DataContext } from '../../platform/context';
 import { runInTransaction } from '../../platform/database/transaction';
 import { assertOutgoingPaymentsAllowed } from '../pin/money-request';
 import { issueCard } from './issuing';
 import { cardLedgerChecks } from './ledger-checks';
 import { revealCard, topUpCard, transitionCard, withdrawFromCard } from './management';
 import { createProcessorWebhooks } from './processor/webhooks';
-import { getCardTotals, getOwnCard, listCards, lockOwnCard } from './queries';
+import { getCardTotals, getOwnCard, listCards, lockOwnCard, type CardRecord } from './queries';
 import { listCardTransactions } from './transactions';
+
+function transitionOwnCard(
+  context: DataContext,
+  ownerId: string,
+  cardId: string,
+  action: CardAction,
+): Promise<CardRecord> {
+  return runInTransaction(context, async (transaction) =>
+    transitionCard(transaction, await lockOwnCard(transaction, ownerId, cardId), action),
+  );
+}
 
 export const cardsFeature: Feature = {
   ledgerChecks: cardLedgerChecks,
@@ -50,15 +63,15 @@ export const cardsFeature: Feature = {
     }),
 
     implementRoute(cardRoutes.freezeCard, ({ context, user, params }) =>
-      transitionCard(context, user.id, params.id, 'freeze'),
+      transitionOwnCard(context, user.id, params.id, 'freeze'),
     ),
 
     implementRoute(cardRoutes.unfreezeCard, ({ context, user, params }) =>
-      transitionCard(context, user.id, params.id, 'unfreeze'),
+      transitionOwnCard(context, user.id, params.id, 'unfreeze'),
     ),
 
     implementRoute(cardRoutes.deleteCard, ({ context, user, params }) =>
-      transitionCard(context, user.id, params.id, 'delete'),
+      transitionOwnCard(context, user.id, params.id, 'delete'),
     ),
   ],
 };

@@ -92,6 +92,7 @@ export async function issueCard(
     purpose,
     status: 'active',
     expiryMonth,
+    wrongGuessCount: 0,
     createdAt,
   });
   await openLedgerAccount(context, { id, kind: 'card', ownerId });

@@ -10,11 +10,10 @@ import type { Rupiah } from '@bekal/core/money/rupiah';
 import { findNextStatus } from '@bekal/core/status/transitions';
 import { postJournal } from '../../ledger/post-journal';
 import type { DataContext, TransactionContext } from '../../platform/context';
-import { runInTransaction } from '../../platform/database/transaction';
 import { RefusalError, throwIfRefused } from '../../platform/refusal-error';
 import { getBusinessByOwner } from '../users/users';
 import { decryptCardSecrets, requireCardSettings } from './issuing';
-import { lockOwnCard, type CardRecord } from './queries';
+import type { CardRecord } from './queries';
 import { insertCardTransaction } from './transactions';
 
 /** Moves `balanceChange` from the owner's account to a locked card, or back if it is negative. */
@@ -61,20 +60,17 @@ export function withdrawFromCard(
   return changeCardBalance(context, card, -amount);
 }
 
-export function transitionCard(
-  context: DataContext,
-  ownerId: string,
-  cardId: string,
+/** Applies `action` to a locked card. */
+export async function transitionCard(
+  { db }: TransactionContext,
+  card: CardRecord,
   action: CardAction,
 ): Promise<CardRecord> {
-  return runInTransaction(context, async (transaction) => {
-    const card = await lockOwnCard(transaction, ownerId, cardId);
-    const status = findNextStatus(CARD_TRANSITIONS, card.status, action);
-    if (!status) throw new RefusalError('card_deleted');
-    if (action === 'delete') throwIfRefused(checkCardDeletion(card));
-    await transaction.db.updateTable('cards').set({ status }).where('id', '=', cardId).execute();
-    return { ...card, status };
-  });
+  const status = findNextStatus(CARD_TRANSITIONS, card.status, action);
+  if (!status) throw new RefusalError('card_deleted');
+  if (action === 'delete') throwIfRefused(checkCardDeletion(card));
+  await db.updateTable('cards').set({ status }).where('id', '=', card.id).execute();
+  return { ...card, status };
 }
 
 export async function revealCard(context: DataContext, card: CardRecord): Promise<CardCredentials> {

@@ -60,6 +60,17 @@ const DECLINE_BODIES: Record<DeclineReason, LocalizedText> = {
   },
 };
 
+/** Its topic cannot be muted. */
+export const AUTOMATIC_FREEZE_NOTIFICATION: NotificationTemplate = {
+  topic: 'account',
+  sendsMail: true,
+  title: { en: 'We froze your {{label}} card', id: 'Kartu {{label}} kami bekukan' },
+  body: {
+    en: 'A wrong expiry date or security code was entered {{wrongGuessCount}} times in a row for the card ending in {{last4}}. If that was you, unfreeze it. If not, move its money back and delete it.',
+    id: 'Masa berlaku atau kode keamanan kartu berakhiran {{last4}} salah dimasukkan {{wrongGuessCount}} kali berturut-turut. Jika itu Anda, aktifkan kembali kartunya. Jika bukan, tarik dananya lalu hapus kartunya.',
+  },
+};
+
 function selectTemplate({
   kind,
   declineReason,

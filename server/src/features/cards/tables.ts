@@ -18,6 +18,8 @@ export interface CardRow {
   /** The full number and the security code. */
   encryptedSecrets: Buffer;
   expiryMonth: CalendarMonth;
+  /** Consecutive purchases with a wrong expiry date or security code. */
+  wrongGuessCount: number;
   createdAt: Instant;
 }
 

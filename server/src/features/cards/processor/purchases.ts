@@ -9,6 +9,7 @@ import { lockOwnCard, type CardRecord } from '../queries';
 import type { CardTransactionRow } from '../tables';
 import { findProcessorTransaction, insertCardTransaction } from '../transactions';
 import type { ProcessorDecision, PurchaseRequest } from './protocol';
+import { recordWrongGuess, resetWrongGuesses } from './wrong-guesses';
 
 async function lockCardByNumber(
   context: TransactionContext,
@@ -61,14 +62,15 @@ export async function authorizePurchase(
       : { status: 'declined', reason: 'reference_reused' };
   }
 
+  const declineReason = findDeclineReason(context, card, request);
   const purchase = await insertCardTransaction(context, {
     ...details,
     cardId: card.id,
     kind: 'purchase',
     processorReference: reference,
-    declineReason: findDeclineReason(context, card, request),
+    declineReason,
   });
-  if (!purchase.declineReason) {
+  if (!declineReason) {
     await postJournal(context, {
       category: 'card_purchase',
       referenceId: card.id,
@@ -78,7 +80,11 @@ export async function authorizePurchase(
         { accountId: OPERATOR_ACCOUNTS.card_settlement, amount: purchase.amount },
       ],
     });
+    // A subscription has no security code, and must not earn anyone more guesses at it.
+    if (securityCode !== null) await resetWrongGuesses(context, card);
   }
   await notifyCardOwner(context, card, purchase);
+  if (declineReason === 'expiry_incorrect' || declineReason === 'security_code_incorrect')
+    await recordWrongGuess(context, card);
   return getDecision(purchase);
 }

@@ -10,6 +10,7 @@ CREATE TABLE cards (
   number_index text NOT NULL UNIQUE,
   encrypted_secrets bytea NOT NULL,
   expiry_month text NOT NULL,
+  wrong_guess_count integer NOT NULL,
   created_at timestamptz NOT NULL,
   UNIQUE (owner_id, request_id)
 );
