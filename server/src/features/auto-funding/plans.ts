@@ -1,6 +1,7 @@
 import { LOWEST_GRADES } from '@bekal/core/auto-funding/limits';
 import type { AutoPlan, PlanSettings } from '@bekal/core/auto-funding/routes';
 import { PLAN_TRANSITIONS } from '@bekal/core/auto-funding/status';
+import { FUNDING_LOAN_STATUSES } from '@bekal/core/loans/status';
 import { findNextStatus } from '@bekal/core/status/transitions';
 import { getBalance, openLedgerAccount } from '../../ledger/accounts';
 import { postJournal } from '../../ledger/post-journal';
@@ -48,18 +49,23 @@ export async function startPlan(
 /**
  * Only an undisbursed loan can be refunded. Locking a disbursed loan's fundings would deadlock with
  * its last repayment, which locks the investor's ledger account first and the fundings second.
+ * The order by loan keeps two stopping plans from deadlocking through their loans' cancellations.
  */
 async function redirectRefunds({ db }: TransactionContext, plan: PlanRow): Promise<void> {
-  const refundableLoanIds = db
-    .selectFrom('loans')
-    .select('id')
-    .where('status', 'in', ['listed', 'funded']);
+  const refundableFundingIds = db
+    .selectFrom('fundings')
+    .innerJoin('planAllocations', 'planAllocations.id', 'fundings.id')
+    .innerJoin('loans', 'loans.id', 'fundings.loanId')
+    .select('fundings.id')
+    .where('planId', '=', plan.id)
+    .where('loans.status', 'in', FUNDING_LOAN_STATUSES)
+    .where('refundedAt', 'is', null)
+    .orderBy('fundings.loanId')
+    .forNoKeyUpdate('fundings');
   await db
     .updateTable('fundings')
     .set({ refundAccountId: plan.investorId })
-    .where('id', 'in', db.selectFrom('planAllocations').select('id').where('planId', '=', plan.id))
-    .where('loanId', 'in', refundableLoanIds)
-    .where('refundedAt', 'is', null)
+    .where('id', 'in', refundableFundingIds)
     .execute();
 }
 

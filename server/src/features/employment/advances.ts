@@ -9,7 +9,7 @@ import { runInTransaction } from '../../platform/database/transaction';
 import { generateId } from '../../platform/ids';
 import type { Sweep } from '../../platform/jobs/sweep';
 import { RefusalError, throwIfRefused } from '../../platform/refusal-error';
-import { cancelLoan } from '../loans/application/cancellation';
+import { cancelLoan, cancelPendingLoans } from '../loans/application/cancellation';
 import { createLoan } from '../loans/application/submission';
 import { lockLoan } from '../loans/queries';
 import { getUser } from '../users/users';
@@ -122,17 +122,13 @@ export async function cancelPendingAdvances(
   context: TransactionContext,
   employment: EmploymentRow,
 ): Promise<void> {
+  const loanIds: string[] = [];
   for (const advanceId of await listPendingAdvanceIds(context, employment)) {
     const { advance } = await lockAdvance(context, advanceId);
-    if (advance.status === 'requested') {
-      await transitionAdvance(context, advance, 'cancel');
-      continue;
-    }
-    // A reviewer does not take the employment's lock, so the status may have changed since the query.
-    const loan = await lockLoan(context, advanceId);
-    if (PENDING_LOAN_STATUSES.includes(loan.status))
-      await cancelLoan(context, loan, { cause: 'employment_ended' });
+    if (advance.status === 'requested') await transitionAdvance(context, advance, 'cancel');
+    else loanIds.push(advanceId);
   }
+  await cancelPendingLoans(context, loanIds, 'employment_ended');
 }
 
 export const advanceLapseSweep: Sweep<DataContext> = {

@@ -1,4 +1,8 @@
-import { LOAN_STATUS_TIMEOUTS, type CancelCause } from '@bekal/core/loans/status';
+import {
+  LOAN_STATUS_TIMEOUTS,
+  PENDING_LOAN_STATUSES,
+  type CancelCause,
+} from '@bekal/core/loans/status';
 import { postJournal } from '../../../ledger/post-journal';
 import type { DataContext, TransactionContext } from '../../../platform/context';
 import { runInTransaction } from '../../../platform/database/transaction';
@@ -44,6 +48,44 @@ export async function cancelLoan(
   });
   if (loan.fundedAmount > 0) await refundFundings(context, loan);
   return cancelledLoan;
+}
+
+/** Each refund locks its accounts in id order, but two refunds in one transaction would not. */
+async function lockRefunds({ db }: TransactionContext, loanIds: string[]): Promise<void> {
+  const refundAccountIds = db
+    .selectFrom('fundings')
+    .select('refundAccountId')
+    .where('loanId', 'in', loanIds);
+  await refundAccountIds.orderBy('loanId').forNoKeyUpdate().execute();
+  await db
+    .selectFrom('ledgerAccounts')
+    .select('id')
+    .where('id', 'in', refundAccountIds)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+}
+
+/**
+ * Cancels those of `loanIds` that are still pending. Every feature locks loans, then fundings, then
+ * ledger accounts, so all the locks are taken before the first refund.
+ */
+export async function cancelPendingLoans(
+  context: TransactionContext,
+  loanIds: string[],
+  cause: CancelCause,
+): Promise<void> {
+  const loans: LoanRow[] = [];
+  for (const loanId of loanIds.toSorted()) {
+    const loan = await lockLoan(context, loanId);
+    if (PENDING_LOAN_STATUSES.includes(loan.status)) loans.push(loan);
+  }
+  if (loans.length > 1)
+    await lockRefunds(
+      context,
+      loans.map((loan) => loan.id),
+    );
+  for (const loan of loans) await cancelLoan(context, loan, { cause });
 }
 
 async function cancelIfExpired(context: TransactionContext, loanId: string): Promise<void> {
