@@ -2,6 +2,7 @@ import { accountRoutes } from '@bekal/core/accounts/routes';
 import { notificationRoutes } from '@bekal/core/notifications/routes';
 import { createUser } from '@bekal/dev/scenarios/users';
 import { expect, test } from 'vitest';
+import { formatSnapAmount } from '../src/gateways/bank/amounts';
 import { startTestEnvironment } from './support/environment';
 
 const environment = await startTestEnvironment();
@@ -31,6 +32,21 @@ test('an unknown virtual account is reported to the bank', async () => {
   expect((await environment.bank.payVirtualAccount('8808120000000000', 10_000)).responseCode).toBe(
     '4042412',
   );
+});
+
+test("a signed notice for another partner's virtual account credits nothing", async () => {
+  const { user, virtualAccountNo } = await createAccountHolder();
+  const customerNo = virtualAccountNo.slice(
+    environment.context.settings.bank.virtualAccountPrefix.length,
+  );
+  const { responseCode } = await environment.bank.sendNotice('transfer-va/payment', {
+    partnerServiceId: '  770011',
+    customerNo,
+    virtualAccountNo: `  770011${customerNo}`,
+    paymentRequestId: 'payment-2',
+    paidAmount: formatSnapAmount(250_000),
+  });
+  expect([responseCode, await user.getBalance()]).toEqual(['4042512', 0]);
 });
 
 test('activity is paged newest first with running balances', async () => {

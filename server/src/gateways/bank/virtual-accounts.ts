@@ -47,6 +47,15 @@ const UNKNOWN_ACCOUNT_REPLY: NoticeReply = {
   message: 'Invalid Bill/Virtual Account',
 };
 
+/** A bank may sign every partner's notices with one key, so a signature does not prove whose it is. */
+function isOwnAccount(
+  settings: BankSettings,
+  { partnerServiceId }: z.output<typeof accountFieldsSchema>,
+): boolean {
+  // SNAP pads `partnerServiceId` on the left to eight characters.
+  return Number(partnerServiceId) === Number(settings.virtualAccountPrefix);
+}
+
 async function answerInquiry(
   listener: VirtualAccountListener,
   inquiry: z.output<typeof inquirySchema>,
@@ -91,13 +100,17 @@ export function createVirtualAccountGateway(
         path: 'transfer-va/inquiry',
         serviceCode: '24',
         schema: inquirySchema,
-        handleNotice: (inquiry) => answerInquiry(listener, inquiry),
+        handleNotice: async (inquiry) =>
+          isOwnAccount(settings, inquiry)
+            ? answerInquiry(listener, inquiry)
+            : UNKNOWN_ACCOUNT_REPLY,
       }),
       createNoticeWebhook(settings, clock, {
         path: 'transfer-va/payment',
         serviceCode: '25',
         schema: paymentSchema,
-        handleNotice: (notice) => answerPayment(listener, notice),
+        handleNotice: async (notice) =>
+          isOwnAccount(settings, notice) ? answerPayment(listener, notice) : UNKNOWN_ACCOUNT_REPLY,
       }),
     ],
   };
