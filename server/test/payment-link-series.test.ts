@@ -2,6 +2,8 @@ import { createJakartaInstant } from '@bekal/core/dates/calendar';
 import { paymentLinkRoutes } from '@bekal/core/payment-links/routes';
 import { openCheckout } from '@bekal/dev/scenarios/payment-links';
 import { expect, test } from 'vitest';
+import { OWNER_MAIL_LIMIT } from '../src/features/payment-links/customer-mail';
+import { enforceRateLimit } from '../src/platform/rate-limit';
 import { advanceToDate } from './support/clock';
 import { startTestEnvironment } from './support/environment';
 import { createOwnerWithLink } from './support/payment-links';
@@ -34,6 +36,14 @@ test('the next link is emailed to the customer', async () => {
   expect(await listCustomerMail()).toMatchObject([
     { subject: 'Invoice INV-0002 from Toko Kenari', text: expect.stringContaining('21 Jan 2027') },
   ]);
+});
+
+test("the mail that follows marking a link paid counts against the owner's daily limit", async () => {
+  const { owner, sendLinkRequest } = await createSeries('2027-01-15');
+  for (let count = 1; count < OWNER_MAIL_LIMIT.maxRequests; count += 1)
+    await enforceRateLimit(environment.context, OWNER_MAIL_LIMIT, owner.id);
+  const { nextLink } = (await sendLinkRequest(markPaymentLinkPaid)).body;
+  expect((await sendLinkRequest(markPaymentLinkPaid, nextLink.id)).body.code).toBe('rate_limited');
 });
 
 test('two concurrent copies of a paid notice make one credit and one next link', async () => {

@@ -21,7 +21,11 @@ interface MailTemplate {
 
 // An owner chooses the recipient and part of the text, so these keep the server from relaying spam.
 const LINK_MAIL_LIMIT: RateLimit = { name: 'link_mail', maxRequests: 3, windowMs: HOUR_MS };
-const OWNER_MAIL_LIMIT: RateLimit = { name: 'owner_link_mail', maxRequests: 200, windowMs: DAY_MS };
+export const OWNER_MAIL_LIMIT: RateLimit = {
+  name: 'owner_link_mail',
+  maxRequests: 200,
+  windowMs: DAY_MS,
+};
 
 const INVOICE_MAIL: MailTemplate = {
   subject: {

@@ -4,11 +4,12 @@ import type { PaymentLinkDetail } from '@bekal/core/payment-links/schemas';
 import { implementRoute, type Feature } from '../../feature';
 import type { DataContext, TransactionContext } from '../../platform/context';
 import { runInTransaction } from '../../platform/database/transaction';
+import { enforceRateLimit } from '../../platform/rate-limit';
 import { throwIfRefused } from '../../platform/refusal-error';
 import { uploadDocument } from '../documents/file-access';
 import { handleCheckoutNotice } from './checkouts';
 import { createLink } from './creation';
-import { emailInvoice } from './customer-mail';
+import { emailInvoice, OWNER_MAIL_LIMIT } from './customer-mail';
 import { renderInvoice } from './invoice';
 import { linkLedgerChecks } from './ledger-checks';
 import { cancelLink, dueLinkSweep, lockLink, settleLink } from './lifecycle';
@@ -16,13 +17,11 @@ import { registerPayPage } from './pay-page/routes';
 import { getOwnLink, listLinks, loadLinkDetail, type LinkRecord } from './queries';
 import { getOpenLinkTotals, sumRecentPayments } from './totals';
 
-async function changeOwnLink(
+async function changeLink(
   context: DataContext,
-  ownerId: string,
-  linkId: string,
+  { id }: LinkRecord,
   applyChange: (context: TransactionContext, link: LinkRecord) => Promise<LinkRecord>,
 ): Promise<PaymentLinkDetail> {
-  const { id } = await getOwnLink(context, ownerId, linkId);
   const changedLink = await runInTransaction(context, async (transaction) =>
     applyChange(transaction, await lockLink(transaction, id)),
   );
@@ -59,14 +58,17 @@ export const paymentLinksFeature: Feature = {
       loadLinkDetail(context, await getOwnLink(context, user.id, params.id)),
     ),
 
-    implementRoute(paymentLinkRoutes.markPaymentLinkPaid, ({ context, user, params }) =>
-      changeOwnLink(context, user.id, params.id, (transaction, link) =>
-        settleLink(transaction, link, { isMarkedPaid: true }),
-      ),
-    ),
+    implementRoute(paymentLinkRoutes.markPaymentLinkPaid, async ({ context, user, params }) => {
+      const link = await getOwnLink(context, user.id, params.id);
+      // Settling a link mails its successor to the customer.
+      if (link.pendingSuccessorDueDate) await enforceRateLimit(context, OWNER_MAIL_LIMIT, user.id);
+      return changeLink(context, link, (transaction, lockedLink) =>
+        settleLink(transaction, lockedLink, { isMarkedPaid: true }),
+      );
+    }),
 
-    implementRoute(paymentLinkRoutes.cancelPaymentLink, ({ context, user, params }) =>
-      changeOwnLink(context, user.id, params.id, cancelLink),
+    implementRoute(paymentLinkRoutes.cancelPaymentLink, async ({ context, user, params }) =>
+      changeLink(context, await getOwnLink(context, user.id, params.id), cancelLink),
     ),
 
     implementRoute(paymentLinkRoutes.emailPaymentLink, async ({ context, user, params }) => {
