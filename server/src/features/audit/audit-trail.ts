@@ -1,9 +1,11 @@
 import type { Page } from '@bekal/core/api/schemas';
 import type { AuditAction, AuditEvent, AuditQuery } from '@bekal/core/audit/routes';
+import type { Instant } from '@bekal/core/dates/calendar';
 import type { Figures } from '@bekal/core/i18n/language';
 import type { DatabaseContext } from '../../platform/context';
 import { matchSearch } from '../../platform/database/expressions';
 import { fetchPage, mapPage } from '../../platform/database/pagination';
+import { prepareQuery, type Bind } from '../../platform/database/prepared-query';
 
 interface NewAuditEvent {
   action: AuditAction;
@@ -14,14 +16,24 @@ interface NewAuditEvent {
   details?: Figures;
 }
 
+const insertEvent = prepareQuery(
+  (db, bind: Bind<Omit<NewAuditEvent, 'details'> & { details: string; at: Instant }>) =>
+    db.insertInto('auditEvents').values({
+      action: bind('action'),
+      actorId: bind('actorId'),
+      subjectId: bind('subjectId'),
+      subjectName: bind('subjectName'),
+      details: bind('details'),
+      at: bind('at'),
+    }),
+  { isDeferred: true },
+);
+
 export async function recordAuditEvent(
   { db, clock }: DatabaseContext,
-  event: NewAuditEvent,
+  { details = {}, ...event }: NewAuditEvent,
 ): Promise<void> {
-  await db
-    .insertInto('auditEvents')
-    .values({ ...event, details: JSON.stringify(event.details ?? {}), at: clock.getNow() })
-    .execute();
+  await insertEvent(db, { ...event, details: JSON.stringify(details), at: clock.getNow() });
 }
 
 export async function listAuditEvents(

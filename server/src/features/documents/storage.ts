@@ -13,7 +13,14 @@ export interface DocumentFile {
   content: Buffer;
 }
 
-const SUMMARY_COLUMNS = ['id', 'kind', 'fileName', 'mimeType', 'sizeBytes', 'createdAt'] as const;
+export const DOCUMENT_SUMMARY_COLUMNS = [
+  'id',
+  'kind',
+  'fileName',
+  'mimeType',
+  'sizeBytes',
+  'createdAt',
+] as const;
 
 export function storeDocument(
   { db, clock, settings }: DataContext,
@@ -28,7 +35,7 @@ export function storeDocument(
       encryptedContent: encryptData(settings.encryptionKey, content),
       createdAt: clock.getNow(),
     })
-    .returning(SUMMARY_COLUMNS)
+    .returning(DOCUMENT_SUMMARY_COLUMNS)
     .executeTakeFirstOrThrow();
 }
 
@@ -51,7 +58,7 @@ export async function getOwnedDocuments(
 ): Promise<DocumentSummary[]> {
   const documents = await db
     .selectFrom('documents')
-    .select(SUMMARY_COLUMNS)
+    .select(DOCUMENT_SUMMARY_COLUMNS)
     .where('ownerId', '=', ownerId)
     .where((where) => where('id', '=', where.fn.any(where.val(documentIds))))
     .orderBy('id')

@@ -10,7 +10,8 @@ import { OPEN_PRINCIPAL_STATUSES } from '@bekal/core/loans/status';
 import type { DatabaseContext } from '../../platform/context';
 import { matchSearch } from '../../platform/database/expressions';
 import { fetchPage, mapPage, type PageOrder } from '../../platform/database/pagination';
-import { loadLoanDetail, deriveLoanFields } from '../loans/queries';
+import { loadLoanDetail } from '../loans/detail';
+import { deriveLoanFields } from '../loans/queries';
 import type { LoanRow } from '../loans/tables';
 import { getBusinessByOwner, getUser } from '../users/users';
 

@@ -1,7 +1,7 @@
 import type { Page } from '@bekal/core/api/schemas';
-import { countDaysLate, getInstallmentStatus } from '@bekal/core/loans/arrears';
+import { countDaysLate } from '@bekal/core/loans/arrears';
 import type { LoanListQuery } from '@bekal/core/loans/routes';
-import type { LoanDetail, LoanSummary } from '@bekal/core/loans/schemas';
+import type { LoanSummary } from '@bekal/core/loans/schemas';
 import {
   CLOSED_LOAN_STATUSES,
   LOAN_STATUSES,
@@ -13,8 +13,8 @@ import { getToday } from '../../platform/clock';
 import type { DatabaseContext, TransactionContext } from '../../platform/context';
 import { sumAmounts } from '../../platform/database/expressions';
 import { fetchPage, mapPage } from '../../platform/database/pagination';
+import { prepareQuery, type Bind } from '../../platform/database/prepared-query';
 import { requireFound } from '../../platform/refusal-error';
-import { getOwnedDocuments } from '../documents/storage';
 import type { LoanChanges, LoanRow } from './tables';
 
 const STATUSES_BY_GROUP = {
@@ -23,22 +23,23 @@ const STATUSES_BY_GROUP = {
   closed: CLOSED_LOAN_STATUSES,
 };
 
+const selectLoan = prepareQuery((db, bind: Bind<{ loanId: string }>) =>
+  db.selectFrom('loans').selectAll().where('id', '=', bind('loanId')),
+);
+
+const selectLoanForUpdate = prepareQuery((db, bind: Bind<{ loanId: string }>) =>
+  db.selectFrom('loans').selectAll().where('id', '=', bind('loanId')).forNoKeyUpdate(),
+);
+
 export async function getLoan({ db }: DatabaseContext, loanId: string): Promise<LoanRow> {
-  return requireFound(
-    await db.selectFrom('loans').selectAll().where('id', '=', loanId).executeTakeFirst(),
-  );
+  const [loan] = await selectLoan(db, { loanId });
+  return requireFound(loan);
 }
 
 /** Every change to a loan starts with this lock. */
 export async function lockLoan({ db }: TransactionContext, loanId: string): Promise<LoanRow> {
-  return requireFound(
-    await db
-      .selectFrom('loans')
-      .selectAll()
-      .where('id', '=', loanId)
-      .forNoKeyUpdate()
-      .executeTakeFirst(),
-  );
+  const [loan] = await selectLoanForUpdate(db, { loanId });
+  return requireFound(loan);
 }
 
 /** Refuses with 404 unless `userId` is the borrower. */
@@ -78,46 +79,6 @@ export function deriveLoanFields<Row extends LoanRow>(
   loan: Row,
 ): Row & LoanSummary {
   return { ...loan, daysLate: countDaysLate(loan.nextDueDate, getToday(clock)) };
-}
-
-export async function loadLoanDetail(context: DatabaseContext, loan: LoanRow): Promise<LoanDetail> {
-  const { db } = context;
-  const today = getToday(context.clock);
-  const links = await db
-    .selectFrom('loanDocuments')
-    .select('documentId')
-    .where('loanId', '=', loan.id)
-    .execute();
-  const installments = await db
-    .selectFrom('installments')
-    .selectAll()
-    .where('loanId', '=', loan.id)
-    .orderBy('no')
-    .execute();
-  return {
-    ...deriveLoanFields(context, loan),
-    documents: await getOwnedDocuments(
-      context,
-      loan.borrowerId,
-      links.map((link) => link.documentId),
-    ),
-    installments: installments.map((installment) => ({
-      ...installment,
-      status: getInstallmentStatus(installment, today),
-    })),
-    repayments: await db
-      .selectFrom('repayments')
-      .selectAll()
-      .where('loanId', '=', loan.id)
-      .orderBy('firstInstallmentNo')
-      .execute(),
-    events: await db
-      .selectFrom('loanEvents')
-      .select(['action', 'status', 'at'])
-      .where('loanId', '=', loan.id)
-      .orderBy('id')
-      .execute(),
-  };
 }
 
 export async function listBorrowerLoans(

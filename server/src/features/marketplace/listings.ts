@@ -12,6 +12,7 @@ import type { DatabaseContext } from '../../platform/context';
 import { matchSearch } from '../../platform/database/expressions';
 import { fetchPage, type PageOrder } from '../../platform/database/pagination';
 import type { Tables } from '../../platform/database/tables';
+import { matchSamePerson } from '../users/users';
 
 type ListingSelection = SelectQueryBuilder<Tables, 'loans' | 'businesses', Listing>;
 
@@ -54,9 +55,7 @@ export function matchOpenListing({ clock }: DatabaseContext): RawBuilder<boolean
 
 /** True for a row of `loans` whose borrower has the national ID number of `investorId`. */
 export function matchOwnBusiness(investorId: string | Expression<string>): RawBuilder<boolean> {
-  return sql`EXISTS (
-    SELECT FROM users borrower JOIN users investor USING (id_number_index)
-    WHERE borrower.id = loans.borrower_id AND investor.id = ${investorId})`;
+  return matchSamePerson(sql.ref('loans.borrowerId'), investorId);
 }
 
 /** True for a row of `loans` that `investorId` may fund now. */

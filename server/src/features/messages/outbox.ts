@@ -1,9 +1,11 @@
+import type { Instant } from '@bekal/core/dates/calendar';
 import { sql } from 'kysely';
 import type { ServerContext } from '../../feature';
 import type { Gateways } from '../../gateways/gateways';
 import type { Mail } from '../../gateways/mail';
 import type { Sms } from '../../gateways/sms';
 import type { TransactionContext } from '../../platform/context';
+import { prepareQuery, type Bind } from '../../platform/database/prepared-query';
 import { decryptJson, encryptJson } from '../../platform/encrypted-json';
 import { generateId } from '../../platform/ids';
 import { enqueueJobs, type JobPriority } from '../../platform/jobs/job';
@@ -59,6 +61,14 @@ export const messageDeliverySweep: Sweep<ServerContext> = {
   processItem: deliverMessage,
 };
 
+const insertMessages = prepareQuery(
+  (_db, bind: Bind<{ ids: string[]; encryptedPayloads: Buffer[]; now: Instant }>) => sql`
+    INSERT INTO outbound_messages (id, encrypted_payload, next_attempt_at)
+    SELECT *, ${bind('now')}::timestamptz
+    FROM unnest(${bind('ids')}::uuid[], ${bind('encryptedPayloads')}::bytea[])`,
+  { isDeferred: true },
+);
+
 /** Stores `messages` for delivery after the transaction commits. */
 export async function enqueueMessages(
   context: TransactionContext,
@@ -66,16 +76,8 @@ export async function enqueueMessages(
   priority: JobPriority,
 ): Promise<void> {
   if (messages.length === 0) return;
-  const rows = messages.map((message) => ({
-    id: generateId(),
-    encryptedPayload: encryptJson(context, message),
-    nextAttemptAt: context.clock.getNow(),
-  }));
-  await context.db.insertInto('outboundMessages').values(rows).execute();
-  await enqueueJobs(
-    context,
-    messageDeliverySweep.name,
-    rows.map((row) => row.id),
-    priority,
-  );
+  const ids = messages.map(() => generateId());
+  const encryptedPayloads = messages.map((message) => encryptJson(context, message));
+  await insertMessages(context.db, { ids, encryptedPayloads, now: context.clock.getNow() });
+  await enqueueJobs(context, messageDeliverySweep.name, ids, priority);
 }

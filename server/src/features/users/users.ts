@@ -1,7 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import type { Language } from '@bekal/core/i18n/language';
 import type { CustomerRole } from '@bekal/core/users/roles';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { DatabaseContext, TransactionContext } from '../../platform/context';
+import { prepareQuery, type Bind } from '../../platform/database/prepared-query';
 import { generateId } from '../../platform/ids';
 import { RefusalError } from '../../platform/refusal-error';
 import type { BusinessRow, UserRow } from './tables';
@@ -12,27 +14,37 @@ export interface Contact {
   address: string;
 }
 
-export function getUser({ db }: DatabaseContext, userId: string): Promise<UserRow> {
-  return db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow();
+const selectUser = prepareQuery((db, bind: Bind<{ userId: string }>) =>
+  db.selectFrom('users').selectAll().where('id', '=', bind('userId')),
+);
+
+const selectBusiness = prepareQuery((db, bind: Bind<{ ownerId: string }>) =>
+  db.selectFrom('businesses').selectAll().where('ownerId', '=', bind('ownerId')),
+);
+
+const selectBusinessForUpdate = prepareQuery((db, bind: Bind<{ ownerId: string }>) =>
+  db.selectFrom('businesses').select('id').where('ownerId', '=', bind('ownerId')).forNoKeyUpdate(),
+);
+
+export async function getUser({ db }: DatabaseContext, userId: string): Promise<UserRow> {
+  const [user] = await selectUser(db, { userId });
+  if (!user) throw new Error(`user ${userId} does not exist`);
+  return user;
 }
 
 /** `ownerId` must be a verified business user. */
-export function getBusinessByOwner({ db }: DatabaseContext, ownerId: string): Promise<BusinessRow> {
-  return db
-    .selectFrom('businesses')
-    .selectAll()
-    .where('ownerId', '=', ownerId)
-    .executeTakeFirstOrThrow();
+export async function getBusinessByOwner(
+  { db }: DatabaseContext,
+  ownerId: string,
+): Promise<BusinessRow> {
+  const [business] = await selectBusiness(db, { ownerId });
+  if (!business) throw new Error(`user ${ownerId} has no business`);
+  return business;
 }
 
 /** Serializes checks that span all of a business's records. Take it before any loan's lock. */
 export async function lockBusiness({ db }: TransactionContext, ownerId: string): Promise<void> {
-  await db
-    .selectFrom('businesses')
-    .select('id')
-    .where('ownerId', '=', ownerId)
-    .forNoKeyUpdate()
-    .execute();
+  await selectBusinessForUpdate(db, { ownerId });
 }
 
 export async function listReviewerIds({ db }: DatabaseContext): Promise<string[]> {
@@ -79,13 +91,23 @@ export async function assignRole(
   if (numUpdatedRows === 0n) throw new RefusalError('role_already_chosen');
 }
 
-/** Two users with the same national ID number are the same person. One of them must be verified. */
+/** Two users with the same national ID number are the same person. */
+export function matchSamePerson(
+  userId: string | Expression<string>,
+  otherUserId: string | Expression<string>,
+): RawBuilder<boolean> {
+  return sql`EXISTS (
+    SELECT FROM users person JOIN users other USING (id_number_index)
+    WHERE person.id = ${userId} AND other.id = ${otherUserId})`;
+}
+
 export async function isSamePerson(
-  context: DatabaseContext,
+  { db }: DatabaseContext,
   userId: string,
   otherUserId: string,
 ): Promise<boolean> {
-  const user = await getUser(context, userId);
-  const otherUser = await getUser(context, otherUserId);
-  return user.idNumberIndex === otherUser.idNumberIndex;
+  const { isMatch } = await db
+    .selectNoFrom(matchSamePerson(userId, otherUserId).as('isMatch'))
+    .executeTakeFirstOrThrow();
+  return isMatch;
 }
