@@ -12,6 +12,7 @@ import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { AppState, useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastHost } from '@/components/layout/ToastHost';
+import { TextFitContext, useWindowTextFit } from '@/components/ui/use-text-fit';
 import { FONT_FAMILIES } from '@/constants/theme';
 import { watchReducedMotion } from '@/hooks/use-motion';
 import { ColorSchemeContext } from '@/hooks/use-palette';
@@ -73,6 +74,7 @@ export function createApp({
     const appearance = usePreferences((state) => state.appearance);
     const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
     const colorScheme = appearance === 'system' ? systemScheme : appearance;
+    const textFit = useWindowTextFit();
 
     useEffect(() => watchDeviceState(device, healthUrl), []);
     useEffect(() => {
@@ -87,11 +89,13 @@ export function createApp({
       <ServicesContext value={services}>
         <QueryClientProvider client={services.queryClient}>
           <ColorSchemeContext value={colorScheme}>
-            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-              <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
-              <AppNavigator />
-              <ToastHost />
-            </SafeAreaProvider>
+            <TextFitContext value={textFit}>
+              <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+                <AppNavigator />
+                <ToastHost />
+              </SafeAreaProvider>
+            </TextFitContext>
           </ColorSchemeContext>
         </QueryClientProvider>
       </ServicesContext>

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { RowCardSegment } from '@/components/ui/Card';
 import { EmptyState, type EmptyStateProps } from '@/components/ui/EmptyState';
 import { LoadingBlocks } from '@/components/ui/LoadingBlocks';
@@ -22,6 +22,24 @@ interface ListScreenProps<Item> extends FrameProps {
 const SKELETON_HEIGHTS = [84, 84, 84, 84];
 const NEXT_PAGE_SKELETON_HEIGHTS = [60];
 
+interface CellProps<Item> extends Pick<ListScreenProps<Item>, 'variant' | 'renderItem'> {
+  item: Item;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+function Cell<Item>({ variant, renderItem, item, isFirst, isLast }: CellProps<Item>): ReactNode {
+  if (variant === 'cards') return <View style={!isFirst && styles.spaced}>{renderItem(item)}</View>;
+  return (
+    <RowCardSegment isFirst={isFirst} isLast={isLast}>
+      {renderItem(item)}
+    </RowCardSegment>
+  );
+}
+
+// The list renders every mounted cell again whenever its window moves. `memo` drops the type parameter.
+const MemoizedCell = memo(Cell) as typeof Cell;
+
 /** A virtualized list that loads the next page as it scrolls. */
 export function ListScreen<Item extends { id: string }>({
   variant,
@@ -34,23 +52,21 @@ export function ListScreen<Item extends { id: string }>({
   const contentStyle = useContentStyle(Boolean(footer));
   const refreshControl = useRefreshControl();
 
-  function renderCell({ item, index }: ListRenderItemInfo<Item>): ReactElement {
-    if (variant === 'cards')
-      return <View style={index > 0 && styles.spaced}>{renderItem(item)}</View>;
-    return (
-      <RowCardSegment isFirst={index === 0} isLast={index === query.items.length - 1}>
-        {renderItem(item)}
-      </RowCardSegment>
-    );
-  }
-
   return (
     <ScreenFrame {...frameProps}>
       <FlatList
         tabIndex={0}
         data={query.items}
         keyExtractor={(item) => item.id}
-        renderItem={renderCell}
+        renderItem={({ item, index }) => (
+          <MemoizedCell
+            variant={variant}
+            renderItem={renderItem}
+            item={item}
+            isFirst={index === 0}
+            isLast={index === query.items.length - 1}
+          />
+        )}
         onEndReached={query.loadMore}
         onEndReachedThreshold={2}
         windowSize={9}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING, type ColorName, type Tone } from '@/constants/theme';
 import { Disc, Icon, type IconName } from './Icon';
-import { Column, Row } from './Layout';
+import { Column } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useTextFit } from './use-text-fit';
@@ -29,23 +29,39 @@ function RowText({ title, subtitle, value, valueColor }: ListRowProps): ReactNod
       {subtitle}
     </Text>
   );
-  return (
-    <Column fills gap="none">
-      <View style={!isLargeText && styles.line}>
-        <View style={!isLargeText && styles.labels}>
-          <Text variant="strong" numberOfLines={isLargeText ? undefined : 3}>
-            {title}
-          </Text>
-          {!isNarrow && subtitleText}
+  const titleText = (
+    <Text
+      variant="strong"
+      numberOfLines={isLargeText ? undefined : 3}
+      style={isNarrow && !isLargeText && styles.labels}
+    >
+      {title}
+    </Text>
+  );
+  const valueText = value !== undefined && (
+    <Text variant="strong" color={valueColor} isTabular>
+      {value}
+    </Text>
+  );
+  if (isNarrow) {
+    return (
+      <Column fills gap="none">
+        <View style={!isLargeText && styles.line}>
+          {titleText}
+          {valueText}
         </View>
-        {value !== undefined && (
-          <Text variant="strong" color={valueColor} isTabular>
-            {value}
-          </Text>
-        )}
+        {subtitleText}
+      </Column>
+    );
+  }
+  return (
+    <View style={[styles.line, styles.fill]}>
+      <View style={styles.labels}>
+        {titleText}
+        {subtitleText}
       </View>
-      {isNarrow && subtitleText}
-    </Column>
+      {valueText}
+    </View>
   );
 }
 
@@ -53,19 +69,24 @@ function RowText({ title, subtitle, value, valueColor }: ListRowProps): ReactNod
 export function ListRow(props: ListRowProps): ReactNode {
   const { title, subtitle, icon, tone = 'neutral', leading, value, trailing, onPress } = props;
   const { isLargeText } = useTextFit();
+  const style = [styles.row, isLargeText && styles.wrap];
   const content = (
-    <Row style={styles.row}>
+    <>
       {leading ?? (icon && !isLargeText && <Disc icon={icon} tone={tone} />)}
       <RowText {...props} />
       {trailing ??
         (onPress && value === undefined && (
           <Icon name="chevron-forward" size={18} color="secondaryText" />
         ))}
-    </Row>
+    </>
   );
-  if (!onPress) return content;
+  if (!onPress) return <View style={style}>{content}</View>;
   return (
-    <Touchable label={[title, subtitle, value].filter(Boolean).join(', ')} onPress={onPress}>
+    <Touchable
+      label={[title, subtitle, value].filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={style}
+    >
       {content}
     </Touchable>
   );
@@ -73,9 +94,14 @@ export function ListRow(props: ListRowProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.medium,
     minHeight: 60,
     paddingVertical: 10,
   },
+  wrap: { flexWrap: 'wrap' },
+  fill: { flex: 1 },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',

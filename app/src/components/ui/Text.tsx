@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { TEXT_VARIANTS, type ColorName, type TextVariant } from '@/constants/theme';
-import { usePalette } from '@/hooks/use-palette';
+import { createStyles } from '@/hooks/use-palette';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -31,7 +31,7 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const palette = usePalette();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
@@ -40,7 +40,8 @@ export function Text({
         styles.base,
         styles[variant],
         isTabular && styles.tabular,
-        { color: palette[color], textAlign: align },
+        colorStyles[color],
+        align && styles[align],
         style,
       ]}
     />
@@ -51,4 +52,12 @@ const styles = StyleSheet.create({
   ...TEXT_VARIANTS,
   base: { flexShrink: 1 },
   tabular: { fontVariant: ['tabular-nums'] },
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
 });
+
+// In a browser an inline style is compiled on every render, and a style sheet only once.
+const useColorStyles = createStyles((palette) =>
+  Object.fromEntries(Object.entries(palette).map(([name, color]) => [name, { color }])),
+);

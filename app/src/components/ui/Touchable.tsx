@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import {
   Animated,
   Pressable,
@@ -24,8 +24,11 @@ const PRESSED_OPACITY = 0.7;
 export function Touchable({ label, onPress, style, ...props }: TouchableProps): ReactNode {
   const scale = useAnimatedValue(1);
   const isMotionReduced = useIsMotionReduced();
+  // An animated style is costly to mount, and most rows of a list are never pressed.
+  const [hasBeenPressed, setHasBeenPressed] = useState(false);
 
   function animateScale(toValue: number): void {
+    setHasBeenPressed(true);
     if (isMotionReduced) scale.setValue(toValue);
     else
       Animated.spring(scale, {
@@ -52,7 +55,7 @@ export function Touchable({ label, onPress, style, ...props }: TouchableProps): 
       onPress={() => onPress()}
       onPressIn={() => animateScale(PRESSED_SCALE)}
       onPressOut={() => animateScale(1)}
-      style={[style, feedback]}
+      style={[style, hasBeenPressed && feedback]}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { createContext, use, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { SIZES } from '@/constants/theme';
 
@@ -12,13 +13,22 @@ interface TextFit {
   isLargeText: boolean;
 }
 
+/** Every `Row` and `Column` reads this, so the window is subscribed to once, at the root. */
+export const TextFitContext = createContext<TextFit>({
+  fontScale: 1,
+  isNarrow: false,
+  isLargeText: false,
+});
+
 /** Classifies the width of the content, divided by the user's font scale. */
-export function useTextFit(): TextFit {
+export function useWindowTextFit(): TextFit {
   const { width, fontScale } = useWindowDimensions();
   const scaledWidth = Math.min(width, SIZES.contentWidth) / fontScale;
-  return {
-    fontScale,
-    isNarrow: scaledWidth < NARROW_WIDTH,
-    isLargeText: scaledWidth < LARGE_TEXT_WIDTH,
-  };
+  const isNarrow = scaledWidth < NARROW_WIDTH;
+  const isLargeText = scaledWidth < LARGE_TEXT_WIDTH;
+  return useMemo(() => ({ fontScale, isNarrow, isLargeText }), [fontScale, isNarrow, isLargeText]);
+}
+
+export function useTextFit(): TextFit {
+  return use(TextFitContext);
 }
