@@ -2,7 +2,7 @@ import { accountRoutes } from '@bekal/core/accounts/routes';
 import { homeRoutes } from '@bekal/core/home/routes';
 import { reportRoutes } from '@bekal/core/reports/routes';
 import { fakeRoute } from '@bekal/dev/fake-api/fake-route';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   advanceTime,
   createFixture,
@@ -10,23 +10,11 @@ import {
   restartApp,
   setOnline,
   showScreen,
+  signIn,
+  signOut,
   startApp,
   tapButton,
 } from './support/app';
-
-async function signOut() {
-  await showScreen('Profile');
-  await tapButton('Sign out');
-  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
-  await advanceTime();
-}
-
-async function signIn() {
-  await tapButton('Continue with email or phone');
-  await fillField('Email or phone number', 'second@bekal.test');
-  await tapButton('Send code');
-  await fillField('Code', '123456');
-}
 
 test("the next user gets none of the first user's data, drafts or reminders", async () => {
   const fixture = await startApp(createFixture({ balance: 7_654_321 }));

@@ -1,4 +1,4 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, getStateFromPath, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactNode } from 'react';
 import { SessionEffects } from '@/components/account/SessionEffects';
@@ -10,10 +10,17 @@ import { navigationRef, openScreen, TABS_ROUTE_NAME } from './actions';
 import { RoleTabs } from './RoleTabs';
 import { buildRouteLayout, type AppStage } from './route-layout';
 import { ScreenHost } from './ScreenHost';
+import { useDeferredPath } from './use-deferred-path';
 
 const Stack = createNativeStackNavigator();
 
-function StageNavigator({ stage }: { stage: AppStage }): ReactNode {
+function StageNavigator({
+  stage,
+  deferredPath,
+}: {
+  stage: AppStage;
+  deferredPath: string | null;
+}): ReactNode {
   const palette = usePalette();
   const [isReady, setIsReady] = useState(false);
   const { initialRouteName, stackScreenNames, linking } = useMemo(
@@ -25,6 +32,12 @@ function StageNavigator({ stage }: { stage: AppStage }): ReactNode {
     [palette],
   );
   const hasTabs = initialRouteName === TABS_ROUTE_NAME;
+  // `initialState` overrides the URL. A path that this role has no screen for opens its first tab.
+  const [initialState] = useState(() =>
+    hasTabs && deferredPath !== null
+      ? (getStateFromPath(deferredPath, linking.config) ?? { routes: [{ name: initialRouteName }] })
+      : undefined,
+  );
 
   function handleReady(): void {
     setIsReady(true);
@@ -46,6 +59,7 @@ function StageNavigator({ stage }: { stage: AppStage }): ReactNode {
       ref={navigationRef}
       theme={theme}
       linking={linking}
+      initialState={initialState}
       documentTitle={{ enabled: false }}
       onReady={handleReady}
     >
@@ -60,5 +74,6 @@ export function AppNavigator(): ReactNode {
   const stage = useSessionStore(({ session }): AppStage =>
     session ? (session.claims.role ?? 'registration') : 'signedOut',
   );
-  return <StageNavigator key={stage} stage={stage} />;
+  const deferredPath = useDeferredPath();
+  return <StageNavigator key={stage} stage={stage} deferredPath={deferredPath} />;
 }

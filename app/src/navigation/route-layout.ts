@@ -15,6 +15,8 @@ interface RouteLayout {
   linking: LinkingOptions<ParamListBase>;
 }
 
+export const ROOT_PATH = 'app';
+
 /** The first screen of each list is the initial one. */
 const ONBOARDING_SCREENS = {
   signedOut: ['Landing', 'SignIn'],
@@ -47,7 +49,7 @@ function createLayout(
   return {
     initialRouteName,
     stackScreenNames,
-    linking: { prefixes: ['bekal://'], config: { path: 'app', initialRouteName, screens } },
+    linking: { prefixes: ['bekal://'], config: { path: ROOT_PATH, initialRouteName, screens } },
   };
 }
 

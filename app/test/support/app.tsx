@@ -69,3 +69,17 @@ export async function enterPin(pin = FAKE_PIN) {
   for (const digit of pin) fireEvent.press(await screen.findByLabelText(digit));
   await advanceTime();
 }
+
+export async function signOut() {
+  await showScreen('Profile');
+  await tapButton('Sign out');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+  await advanceTime();
+}
+
+export async function signIn() {
+  await tapButton('Continue with email or phone');
+  await fillField('Email or phone number', 'user@bekal.test');
+  await tapButton('Send code');
+  await fillField('Code', '123456');
+}
