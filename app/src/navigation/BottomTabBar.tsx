@@ -20,7 +20,7 @@ export function BottomTabBar({
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {tabs.map(({ screen, labelKey, icon, activeIcon }) => {
+        {tabs.map(({ screen, labelKey, icon }) => {
           const isActive = state.routes[state.index]?.name === screen;
           const color = isActive ? 'text' : 'secondaryText';
           const label = t(`tabs.${labelKey}`);
@@ -33,7 +33,7 @@ export function BottomTabBar({
               onPress={() => navigation.navigate<string>(screen)}
               style={styles.tab}
             >
-              <Icon name={isActive ? activeIcon : icon} size={22} color={color} />
+              <Icon name={isActive ? icon : `${icon}-outline`} size={22} color={color} />
               <Text
                 variant={isActive ? 'label' : 'caption'}
                 color={color}

@@ -53,7 +53,7 @@ export const paymentLinksVisits: ScreenVisits = {
   'payment-links-new': ({ users, openPath }) => openPath(users.owner, 'payment-links/new'),
   async 'payment-links-new-errors'({ page, users, openPath, translate }) {
     await openPath(users.owner, 'payment-links/new');
-    await chooseOption(page, translate('paymentLinks:recurrences.monthly'));
+    await chooseOption(page, translate('common:recurrences.monthly'));
     await tapButton(page, translate('paymentLinks:form.confirm'));
   },
   'payment-links-open': (visit) => openSampleLink(visit, 'Hotel Puri Asri'),

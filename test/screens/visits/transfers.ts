@@ -32,7 +32,7 @@ async function fillAmount(visit, { mode, amount, balance = 48_250_000 }) {
 async function fillMonthlySeries(visit) {
   await fillAmount(visit, { mode: 'later', amount: 6_000_000 });
   await fillField(visit.page, visit.translate('transfers:fields.note'), 'Sewa ruko');
-  await chooseOption(visit.page, visit.translate('transfers:recurrences.monthly'));
+  await chooseOption(visit.page, visit.translate('common:recurrences.monthly'));
 }
 
 async function continueToReview({ page, translate }) {

@@ -3,9 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { Button, TextLink } from '@/components/ui/Button';
-import { Intro } from '@/components/ui/Intro';
 import { describeError } from '@/i18n/errors';
-import { CodeField } from './CodeField';
+import { CodeField, CodeIntro } from './CodeField';
 
 interface CodeEntryScreenProps {
   title: string;
@@ -53,7 +52,7 @@ export function CodeEntryScreen({
         />
       }
     >
-      <Intro heading={t('code.heading')} message={t('code.message', { sentTo })} />
+      <CodeIntro sentTo={sentTo} />
       <CodeField
         value={code}
         onChange={changeCode}

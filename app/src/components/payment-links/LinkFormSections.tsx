@@ -71,9 +71,9 @@ export function CustomerSection({ control }: SectionProps): ReactNode {
 }
 
 export function ScheduleSection({ control }: SectionProps): ReactNode {
-  const { t } = useTranslation('paymentLinks');
+  const { t } = useTranslation(['paymentLinks', 'common']);
   const [dueDate, recurrence] = useWatch({ control, name: ['dueDate', 'recurrence'] });
-  const options = RECURRENCES.map((value) => ({ value, label: t(`recurrences.${value}`) }));
+  const options = RECURRENCES.map((value) => ({ value, label: t(`common:recurrences.${value}`) }));
   return (
     <Card>
       <FormDateField

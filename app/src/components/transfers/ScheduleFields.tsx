@@ -21,7 +21,7 @@ export function ScheduleFields({
   form: TermsForm;
   canSendNow: boolean;
 }): ReactNode {
-  const { t } = useTranslation('transfers');
+  const { t } = useTranslation(['transfers', 'common']);
   const {
     field: { value: scheduledAt, onChange: setScheduledAt },
     fieldState,
@@ -76,7 +76,10 @@ export function ScheduleFields({
             <Chips
               label={t('fields.repeat')}
               layout="fill"
-              options={RECURRENCES.map((value) => ({ value, label: t(`recurrences.${value}`) }))}
+              options={RECURRENCES.map((value) => ({
+                value,
+                label: t(`common:recurrences.${value}`),
+              }))}
               value={recurrence}
               onChange={changeRecurrence}
             />

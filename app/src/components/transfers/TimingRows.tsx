@@ -24,12 +24,12 @@ export function RepeatRow({
   recurrence = 'none',
   endDate,
 }: Partial<Pick<Transfer, 'recurrence' | 'endDate'>>): ReactNode {
-  const { t } = useTranslation('transfers');
+  const { t } = useTranslation(['transfers', 'common']);
   if (recurrence === 'none' || !endDate) return null;
   return (
     <DetailRow
       label={t('fields.repeat')}
-      value={t('repeatsUntil', { recurrence: t(`recurrences.${recurrence}`), endDate })}
+      value={t('repeatsUntil', { recurrence: t(`common:recurrences.${recurrence}`), endDate })}
     />
   );
 }

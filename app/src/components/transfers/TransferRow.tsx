@@ -11,14 +11,14 @@ export const TransferRow = memo(function TransferRow({
 }: {
   transfer: Transfer;
 }): ReactNode {
-  const { t } = useTranslation('transfers');
+  const { t } = useTranslation(['transfers', 'common']);
   const { formatDate, formatRecentInstant, formatNumber } = useFormat();
   const { id, status, effectiveAt, amount } = transfer;
   const isDebited = status === 'processing' || status === 'done';
 
   function describeTransfer(): string[] {
     if (status === 'scheduled')
-      return [formatDate(effectiveAt), t(`recurrences.${transfer.recurrence}`)];
+      return [formatDate(effectiveAt), t(`common:recurrences.${transfer.recurrence}`)];
     const time = formatRecentInstant(effectiveAt);
     if (status === 'done') return [time, transfer.note];
     return [time, transfer.refundedAt ? t('history.refunded') : t(`statuses.${status}`)];

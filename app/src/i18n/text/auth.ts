@@ -18,7 +18,8 @@ export const authText = defineText({
     },
     code: {
       heading: 'Enter your code',
-      message: 'We sent 6 digits to {{sentTo}}. They work for 5 minutes.',
+      message:
+        'We sent a {{digitCount}}-digit code to {{sentTo}}. It works for {{minuteCount}} minutes.',
       field: 'Code',
       resend: 'Send a new code',
       resent: 'A new code is on its way',
@@ -50,7 +51,8 @@ export const authText = defineText({
     },
     code: {
       heading: 'Masukkan kode',
-      message: 'Kami mengirim 6 digit ke {{sentTo}}. Kode berlaku 5 menit.',
+      message:
+        'Kode {{digitCount}} digit telah dikirim ke {{sentTo}} dan berlaku {{minuteCount}} menit.',
       field: 'Kode',
       resend: 'Kirim kode baru',
       resent: 'Kode baru sedang dikirim',

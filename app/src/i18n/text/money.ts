@@ -34,7 +34,7 @@ export const moneyText = defineText({
       heading: 'Forgot your PIN?',
       message: 'We will send you a code. You will also need the ID number on your KTP.',
       warning:
-        'A reset signs out your other devices and pauses new outgoing payments for 24 hours. You can still repay loans.',
+        'A reset signs out your other devices and pauses new outgoing payments for {{hourCount}} hours. You can still repay loans.',
       sendCode: 'Send me a code',
       done: 'Your PIN was reset',
     },
@@ -72,7 +72,7 @@ export const moneyText = defineText({
       heading: 'Lupa PIN?',
       message: 'Kami akan mengirimkan kode. Siapkan juga NIK pada KTP Anda.',
       warning:
-        'Perangkat lain akan dikeluarkan dan pembayaran keluar baru ditunda 24 jam. Cicilan tetap dapat dibayar.',
+        'Perangkat lain akan dikeluarkan dan pembayaran keluar baru ditunda {{hourCount}} jam. Cicilan tetap dapat dibayar.',
       sendCode: 'Kirim kode',
       done: 'PIN Anda telah diatur ulang',
     },

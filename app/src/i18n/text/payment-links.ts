@@ -19,7 +19,6 @@ export const paymentLinksText = defineText({
       recurrence: 'Repeat',
       endDate: 'End date',
     },
-    recurrences: { none: 'Once', weekly: 'Weekly', monthly: 'Monthly' },
     rowStatuses: {
       open: 'Due {{date}}',
       paid: 'Paid {{date}}',
@@ -123,7 +122,6 @@ export const paymentLinksText = defineText({
       recurrence: 'Ulangi',
       endDate: 'Tanggal berakhir',
     },
-    recurrences: { none: 'Sekali', weekly: 'Mingguan', monthly: 'Bulanan' },
     rowStatuses: {
       open: 'Tempo {{date}}',
       paid: 'Lunas {{date}}',

@@ -86,12 +86,12 @@ export const settingsText = defineText({
         processing: {
           question: 'Why is my transfer still processing?',
           answer:
-            'The bank has not confirmed it yet, and we keep asking. It ends as done, or as failed with a full refund. Above Rp\u00a0250,000,000 it arrives on the next working day. Do not send it again.',
+            'The bank has not confirmed it yet, and we keep asking. It ends as done, or as failed with a full refund. Above {{instantLimit, rupiah}} it arrives on the next working day. Do not send it again.',
         },
         locked: {
           question: 'Why is my PIN locked?',
           answer:
-            'Three wrong PINs lock it for 30 minutes. Incoming money and transfers already scheduled go on. If you have forgotten it, reset it from Profile.',
+            'After {{attemptCount}} wrong tries it locks for {{lockMinutes}} minutes. Incoming money and transfers already scheduled go on. If you have forgotten it, reset it from Profile.',
         },
         yearlyCost: {
           question: 'Why is the yearly cost different from the rate?',
@@ -101,7 +101,7 @@ export const settingsText = defineText({
         late: {
           question: 'What happens when an installment is late?',
           answer:
-            'There is no late fee. The borrower’s score falls, new loans are blocked and investors are told. After 90 days the loan is in default, and anything recovered still goes to its investors.',
+            'There is no late fee. The borrower’s score falls, new loans are blocked and investors are told. After {{defaultDays}} days the loan is in default, and anything recovered still goes to its investors.',
         },
         fraud: {
           question: 'Someone asked for my code or PIN. What now?',
@@ -200,12 +200,12 @@ export const settingsText = defineText({
         processing: {
           question: 'Mengapa transfer saya masih diproses?',
           answer:
-            'Bank belum mengonfirmasi dan kami terus menanyakannya. Hasilnya berhasil, atau gagal dengan dana kembali penuh. Di atas Rp\u00a0250.000.000, dana tiba pada hari kerja berikutnya. Jangan kirim ulang.',
+            'Bank belum mengonfirmasi dan kami terus menanyakannya. Hasilnya berhasil, atau gagal dengan dana kembali penuh. Di atas {{instantLimit, rupiah}}, dana tiba pada hari kerja berikutnya. Jangan kirim ulang.',
         },
         locked: {
           question: 'Mengapa PIN saya terkunci?',
           answer:
-            'Tiga kali salah mengunci PIN selama 30 menit. Uang masuk dan transfer terjadwal tetap berjalan. Jika lupa, atur ulang lewat Profil.',
+            'Setelah {{attemptCount}} kali salah, PIN terkunci selama {{lockMinutes}} menit. Uang masuk dan transfer terjadwal tetap berjalan. Jika lupa, atur ulang lewat Profil.',
         },
         yearlyCost: {
           question: 'Mengapa beban tahunan berbeda dari bunga?',
@@ -215,7 +215,7 @@ export const settingsText = defineText({
         late: {
           question: 'Apa yang terjadi jika cicilan terlambat?',
           answer:
-            'Tidak ada denda. Skor peminjam turun, pinjaman baru ditahan, dan pendana diberi tahu. Setelah 90 hari pinjaman dinyatakan gagal bayar, dan dana yang tertagih tetap menjadi hak pendana.',
+            'Tidak ada denda. Skor peminjam turun, pinjaman baru ditahan, dan pendana diberi tahu. Setelah {{defaultDays}} hari pinjaman dinyatakan gagal bayar, dan dana yang tertagih tetap menjadi hak pendana.',
         },
         fraud: {
           question: 'Ada yang meminta kode atau PIN saya. Bagaimana?',

@@ -17,7 +17,6 @@ export const transfersText = defineText({
       failed: 'Failed',
       cancelled: 'Cancelled',
     },
-    recurrences: { none: 'Once', weekly: 'Weekly', monthly: 'Monthly' },
     arrival: { immediate: 'Within minutes', later: '{{date, date}}' },
     fields: {
       bank: 'Bank',
@@ -159,7 +158,6 @@ export const transfersText = defineText({
       failed: 'Gagal',
       cancelled: 'Dibatalkan',
     },
-    recurrences: { none: 'Sekali', weekly: 'Mingguan', monthly: 'Bulanan' },
     arrival: { immediate: 'Beberapa menit', later: '{{date, date}}' },
     fields: {
       bank: 'Bank',

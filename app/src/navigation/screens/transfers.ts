@@ -14,7 +14,7 @@ import type { ScreenDefinitions } from '../params';
 
 declare module '../params' {
   interface ScreenParams {
-    SendMoney: { payeeId?: string; mode?: FormMode } | undefined;
+    SendMoney: { mode?: FormMode } | undefined;
     NewPayee: { mode?: FormMode } | undefined;
     SendToPayee: { id: string; mode?: FormMode };
     Transfers: undefined;

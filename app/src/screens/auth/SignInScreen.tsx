@@ -2,6 +2,7 @@ import { authRoutes, type RecipientInput } from '@bekal/core/auth/routes';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CodeEntryScreen } from '@/components/account/CodeEntryScreen';
+import { useCodeRequest } from '@/components/account/use-code-request';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { Intro } from '@/components/ui/Intro';
@@ -9,7 +10,6 @@ import { TextField } from '@/components/ui/TextField';
 import { useApiAction } from '@/hooks/use-api-action';
 import { describeError } from '@/i18n/errors';
 import { useServices } from '@/services/services';
-import { showConfirmation, showError } from '@/services/toast';
 
 function parseRecipient(text: string): RecipientInput {
   return /[@a-z]/i.test(text) ? { email: text } : { phone: text };
@@ -19,12 +19,7 @@ export function SignInScreen(): ReactNode {
   const { session } = useServices();
   const { t } = useTranslation('auth');
   const [recipientText, setRecipientText] = useState('');
-  const [sentTo, setSentTo] = useState<string | null>(null);
-  const codeRequest = useApiAction(authRoutes.requestSignInCode, {
-    onSuccess: (response) =>
-      sentTo ? showConfirmation(t('code.resent')) : setSentTo(response.sentTo),
-    onError: sentTo ? showError : null,
-  });
+  const codeRequest = useCodeRequest(authRoutes.requestSignInCode, { onError: null });
   const verification = useApiAction(authRoutes.verifySignInCode, {
     onSuccess: ({ user, ...tokens }) => session.signIn(tokens, user),
     onError: null,
@@ -32,15 +27,15 @@ export function SignInScreen(): ReactNode {
   const recipient = parseRecipient(recipientText);
   const requestCode = (): void => codeRequest.run({ body: recipient });
 
-  if (sentTo) {
+  if (codeRequest.sentTo) {
     return (
       <CodeEntryScreen
         title={t('signIn.title')}
-        sentTo={sentTo}
+        sentTo={codeRequest.sentTo}
         submission={verification}
         onSubmit={(code) => verification.run({ body: { ...recipient, code } })}
         onResend={requestCode}
-        onBack={() => setSentTo(null)}
+        onBack={codeRequest.clearRecipient}
       />
     );
   }

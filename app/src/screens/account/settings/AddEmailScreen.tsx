@@ -1,7 +1,8 @@
 import { authRoutes } from '@bekal/core/auth/routes';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CodeEntryScreen } from '@/components/account/CodeEntryScreen';
+import { useCodeRequest } from '@/components/account/use-code-request';
 import { FormTextField } from '@/components/form/FormTextField';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
@@ -13,14 +14,14 @@ import { showConfirmation } from '@/services/toast';
 
 export function AddEmailScreen(): ReactNode {
   const { t } = useTranslation(['settings', 'auth']);
-  const [sentTo, setSentTo] = useState<string | null>(null);
-  const { control, handleSubmit } = useSchemaForm(authRoutes.requestEmailCode.body, {
-    defaultValues: { email: '' },
-  });
-  const codeRequest = useApiAction(authRoutes.requestEmailCode, {
-    onSuccess: (response) =>
-      sentTo ? showConfirmation(t('auth:code.resent')) : setSentTo(response.sentTo),
-  });
+  const { control, handleSubmit, showServerError } = useSchemaForm(
+    authRoutes.requestEmailCode.body,
+    {
+      defaultValues: { email: '' },
+    },
+  );
+  const codeRequest = useCodeRequest(authRoutes.requestEmailCode, { onError: showServerError });
+  const { sentTo } = codeRequest;
   const confirmation = useApiAction(authRoutes.addEmail, {
     onError: null,
     onSuccess() {
@@ -38,7 +39,7 @@ export function AddEmailScreen(): ReactNode {
         submission={confirmation}
         onSubmit={(code) => confirmation.run({ body: { email: sentTo, code } })}
         onResend={requestCode}
-        onBack={() => setSentTo(null)}
+        onBack={codeRequest.clearRecipient}
       />
     );
   }
@@ -63,6 +64,9 @@ export function AddEmailScreen(): ReactNode {
         autoCapitalize="none"
         autoComplete="email"
         autoCorrect={false}
+        autoFocus
+        enterKeyHint="send"
+        onSubmitEditing={requestCode}
       />
     </Screen>
   );

@@ -1,14 +1,16 @@
+import { HOUR_MS } from '@bekal/core/dates/calendar';
+import { PIN_RESET_BLOCK_DURATION_MS } from '@bekal/core/pin/limits';
 import { pinRoutes } from '@bekal/core/pin/routes';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { CodeField } from '@/components/account/CodeField';
+import { CodeField, CodeIntro } from '@/components/account/CodeField';
+import { useCodeRequest } from '@/components/account/use-code-request';
 import { FormTextField } from '@/components/form/FormTextField';
 import { Screen } from '@/components/layout/Screen';
 import { NewPinPad } from '@/components/money/NewPinPad';
 import { Button, TextLink } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Intro } from '@/components/ui/Intro';
 import { Notice } from '@/components/ui/Notice';
 import { useApiAction } from '@/hooks/use-api-action';
 import { useFormSteps } from '@/hooks/use-form-steps';
@@ -58,7 +60,7 @@ function ResetForm({ sentTo, pinSalt, onResend }: ResetFormProps): ReactNode {
       title={t('reset.title')}
       footer={<Button label={t('common:continue')} onPress={goToNextStep} />}
     >
-      <Intro heading={t('auth:code.heading')} message={t('auth:code.message', { sentTo })} />
+      <CodeIntro sentTo={sentTo} />
       <CodeField
         value={code.field.value}
         onChange={code.field.onChange}
@@ -77,13 +79,9 @@ function ResetForm({ sentTo, pinSalt, onResend }: ResetFormProps): ReactNode {
 }
 
 export function PinResetScreen(): ReactNode {
-  const { t } = useTranslation(['money', 'auth']);
+  const { t } = useTranslation('money');
   const query = useProfile();
-  const [sentTo, setSentTo] = useState<string | null>(null);
-  const codeRequest = useApiAction(pinRoutes.requestPinResetCode, {
-    onSuccess: (response) =>
-      sentTo ? showConfirmation(t('auth:code.resent')) : setSentTo(response.sentTo),
-  });
+  const { sentTo, ...codeRequest } = useCodeRequest(pinRoutes.requestPinResetCode);
   const requestCode = (): void => codeRequest.run({});
 
   if (sentTo && query.data)
@@ -102,7 +100,10 @@ export function PinResetScreen(): ReactNode {
       }
     >
       <EmptyState icon="key" title={t('reset.heading')} message={t('reset.message')} />
-      <Notice tone="waiting" message={t('reset.warning')} />
+      <Notice
+        tone="waiting"
+        message={t('reset.warning', { hourCount: PIN_RESET_BLOCK_DURATION_MS / HOUR_MS })}
+      />
     </Screen>
   );
 }

@@ -1,4 +1,8 @@
+import { MINUTE_MS } from '@bekal/core/dates/calendar';
+import { DEFAULT_AFTER_DAYS } from '@bekal/core/loans/limits';
 import { operatorRoutes } from '@bekal/core/operator/routes';
+import { MAX_PIN_ATTEMPTS, PIN_LOCK_DURATION_MS } from '@bekal/core/pin/limits';
+import { MAX_INSTANT_AMOUNT } from '@bekal/core/transfers/limits';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
@@ -14,6 +18,12 @@ import { useApiQuery } from '@/hooks/use-api-query';
 import { showError } from '@/services/toast';
 
 const ANSWER_NAMES = ['processing', 'locked', 'yearlyCost', 'late', 'fraud'] as const;
+const ANSWER_FIGURES = {
+  instantLimit: MAX_INSTANT_AMOUNT,
+  attemptCount: MAX_PIN_ATTEMPTS,
+  lockMinutes: PIN_LOCK_DURATION_MS / MINUTE_MS,
+  defaultDays: DEFAULT_AFTER_DAYS,
+};
 
 function openExternalUrl(url: string): void {
   Linking.openURL(url).catch(showError);
@@ -55,7 +65,7 @@ export function SupportScreen(): ReactNode {
           <Card key={name}>
             <Column gap="tiny">
               <Text variant="strong">{t(`answers.${name}.question`)}</Text>
-              <Text color="secondaryText">{t(`answers.${name}.answer`)}</Text>
+              <Text color="secondaryText">{t(`answers.${name}.answer`, ANSWER_FIGURES)}</Text>
             </Column>
           </Card>
         ))}

@@ -3,7 +3,8 @@ import type { Payee } from '@bekal/core/transfers/schemas';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListScreen } from '@/components/layout/ListScreen';
-import { PayeeOptionsSheet, PayeeRow } from '@/components/transfers/PayeeRow';
+import { PayeeOptionsSheet } from '@/components/transfers/PayeeOptionsSheet';
+import { PayeeRow } from '@/components/transfers/PayeeRow';
 import { SendSteps } from '@/components/transfers/SendSteps';
 import { saveTermsDraft, useTransferDraft } from '@/components/transfers/transfer-draft';
 import { Button, IconButton } from '@/components/ui/Button';
@@ -17,7 +18,6 @@ import { useFormat } from '@/hooks/use-format';
 import { openScreen } from '@/navigation/actions';
 import type { ScreenProps } from '@/navigation/params';
 import { useIsOnline } from '@/store/connection';
-import { SendToPayeeScreen } from './SendToPayeeScreen';
 
 function DraftSection(): ReactNode {
   const { t } = useTranslation('transfers');
@@ -45,7 +45,7 @@ function DraftSection(): ReactNode {
   );
 }
 
-function PayeeChoice({ params }: ScreenProps<'NewPayee'>): ReactNode {
+export function SendMoneyScreen({ params }: ScreenProps<'SendMoney'>): ReactNode {
   const { t } = useTranslation('transfers');
   const isOnline = useIsOnline();
   const [searchText, setSearchText] = useState('');
@@ -120,13 +120,5 @@ function PayeeChoice({ params }: ScreenProps<'NewPayee'>): ReactNode {
         />
       )}
     </>
-  );
-}
-
-export function SendMoneyScreen({ params }: ScreenProps<'SendMoney'>): ReactNode {
-  return params?.payeeId ? (
-    <SendToPayeeScreen params={{ id: params.payeeId, mode: params.mode }} />
-  ) : (
-    <PayeeChoice params={params} />
   );
 }

@@ -65,7 +65,7 @@ function LinkHero({ link }: { link: PaymentLink }): ReactNode {
 }
 
 function LinkDetails({ link }: { link: PaymentLink }): ReactNode {
-  const { t } = useTranslation('paymentLinks');
+  const { t } = useTranslation(['paymentLinks', 'common']);
   const language = useLanguage();
   const { formatDate, formatDateTime } = useFormat();
   const methodsText =
@@ -89,7 +89,10 @@ function LinkDetails({ link }: { link: PaymentLink }): ReactNode {
       <DetailRow label={t('fields.methods')} value={methodsText} />
       {link.endDate !== null && (
         <>
-          <DetailRow label={t('fields.recurrence')} value={t(`recurrences.${link.recurrence}`)} />
+          <DetailRow
+            label={t('fields.recurrence')}
+            value={t(`common:recurrences.${link.recurrence}`)}
+          />
           <DetailRow label={t('fields.endDate')} value={formatDate(link.endDate)} />
         </>
       )}
