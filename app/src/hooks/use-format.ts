@@ -1,4 +1,9 @@
-import { countDaysBetween, getJakartaDate, type Instant } from '@bekal/core/dates/calendar';
+import {
+  countDaysBetween,
+  getJakartaDate,
+  type CalendarDate,
+  type Instant,
+} from '@bekal/core/dates/calendar';
 import * as dateFormats from '@bekal/core/dates/format';
 import type { Language } from '@bekal/core/i18n/language';
 import * as numberFormats from '@bekal/core/money/format';
@@ -6,6 +11,14 @@ import { formatRefusal } from '@bekal/core/refusals/refusal';
 import { i18n } from '@/i18n/i18n';
 import { getServerToday } from '@/store/connection';
 import { usePreferences } from '@/store/preferences';
+
+function preventWrapping(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}
+
+function formatShortDate(value: Instant | CalendarDate, language: Language): string {
+  return preventWrapping(dateFormats.formatShortDate(value, language));
+}
 
 /** `09:12` for today, then `Yesterday`, then `5 Jan`, with the year once it differs. */
 function formatRecentInstant(instant: Instant, language: Language): string {
@@ -15,11 +28,17 @@ function formatRecentInstant(instant: Instant, language: Language): string {
   if (countDaysBetween(date, today) === 1) return i18n.t('yesterday', { lng: language });
   const isThisYear = date.slice(0, 4) === today.slice(0, 4);
   return isThisYear
-    ? dateFormats.formatShortDate(date, language)
-    : dateFormats.formatDate(date, language);
+    ? formatShortDate(date, language)
+    : preventWrapping(dateFormats.formatDate(date, language));
 }
 
-const FORMAT_FUNCTIONS = { ...numberFormats, ...dateFormats, formatRefusal, formatRecentInstant };
+const FORMAT_FUNCTIONS = {
+  ...numberFormats,
+  ...dateFormats,
+  formatShortDate,
+  formatRecentInstant,
+  formatRefusal,
+};
 
 export type Formatters = {
   [Name in keyof typeof FORMAT_FUNCTIONS]: (

@@ -60,7 +60,9 @@ const useStyles = createStyles((palette) => ({
   tabs: { flexDirection: 'row', width: '100%', maxWidth: SIZES.contentWidth },
   tab: {
     flexGrow: 1,
-    minWidth: 52,
+    flexShrink: 1,
+    // Tabs are equally wide unless a label needs more.
+    minWidth: '18%',
     minHeight: 62,
     alignItems: 'center',
     justifyContent: 'center',

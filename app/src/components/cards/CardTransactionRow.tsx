@@ -37,7 +37,7 @@ export const CardTransactionRow = memo(function CardTransactionRow({
   const { formatNumber, formatRecentInstant, formatRupiah, formatSignedNumber } = useFormat();
   const { kind, amount, overflowAmount, foreignAmount, declineReason } = transaction;
   const title = transaction.merchant ?? t(`kinds.${kind}`);
-  const time = formatRecentInstant(transaction.at).replaceAll(' ', '\u00a0');
+  const time = formatRecentInstant(transaction.at);
 
   if (declineReason) {
     return (

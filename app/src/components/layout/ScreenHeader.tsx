@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.small,
   },
   stackHeader: { minHeight: 60, paddingHorizontal: SPACING.small, paddingTop: SPACING.small },
-  stackTitle: { flex: 1 },
+  stackTitle: { flex: 1, marginVertical: SPACING.small },
   action: { minWidth: SIZES.touchTarget },
 });

@@ -45,5 +45,5 @@ export function EmptyState({
 const styles = StyleSheet.create({
   container: { paddingVertical: 28 },
   text: { width: '100%', maxWidth: 320 },
-  action: { minWidth: 200, maxWidth: '100%', marginTop: SPACING.tiny },
+  action: { minWidth: 224, maxWidth: '100%', marginTop: SPACING.tiny },
 });

@@ -1,6 +1,6 @@
 import { useEffect, useId, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
 import { ReactNativeModal } from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
@@ -66,7 +66,9 @@ export function Sheet({
   const id = useId();
   const styles = useStyles();
   const palette = usePalette();
+  // Android's window can exclude the system bars, and a browser's frame does not follow a resize.
   const frame = useSafeAreaFrame();
+  const windowSize = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const { t } = useTranslation();
   const isVisible = useIsSheetVisible(id, useIsScreenFocused() && isOpen);
@@ -92,8 +94,8 @@ export function Sheet({
       backdropTransitionOutTiming={durationMs}
       backdropColor={palette.backdrop}
       backdropOpacity={0.6}
-      deviceWidth={frame.width}
-      deviceHeight={frame.height}
+      deviceWidth={Math.max(frame.width, windowSize.width)}
+      deviceHeight={Math.max(frame.height, windowSize.height)}
       statusBarTranslucent
       style={styles.modal}
     >

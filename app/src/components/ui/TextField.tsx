@@ -89,7 +89,7 @@ export function TextField({
         <TextInput
           ref={inputRef}
           aria-label={label}
-          placeholderTextColor={palette.inputBorder}
+          placeholderTextColor={palette.placeholder}
           maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
           {...inputProps}
           onFocus={() => setIsFocused(true)}
@@ -133,7 +133,7 @@ export function PickerField({
         onPress={onPress}
         style={[styles.box, styles.picker, Boolean(labels.errorMessage) && styles.invalid]}
       >
-        <Text color={valueText ? 'text' : 'secondaryText'} style={styles.pickerText}>
+        <Text color={valueText ? 'text' : 'placeholder'} style={styles.pickerText}>
           {valueText ?? placeholder}
         </Text>
         <Icon name={icon} color="secondaryText" />
