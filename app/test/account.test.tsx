@@ -93,3 +93,11 @@ test('marking the inbox as read is disabled offline', async () => {
   await setOnline(fixture, false);
   expect(screen.getByRole('button', { name: 'Mark all as read' })).toBeDisabled();
 });
+
+test('a balance hidden on Home is hidden on Payments too', async () => {
+  await startApp();
+  await tapButton('Hide balances');
+  await showScreen('PaymentsHub');
+  expect(await screen.findByText('Get paid')).toBeOnTheScreen();
+  expect(screen.queryByText('Rp 1,000,000')).toBeNull();
+});

@@ -2,37 +2,23 @@ import type { Home } from '@bekal/core/home/routes';
 import type { Rupiah } from '@bekal/core/money/rupiah';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Button } from '@/components/ui/Button';
-import { Hero } from '@/components/ui/Hero';
-import { Icon } from '@/components/ui/Icon';
-import { Row } from '@/components/ui/Layout';
+import { AccountHero } from '@/components/account/AccountHero';
 import type { Stat } from '@/components/ui/Stats';
-import { Touchable } from '@/components/ui/Touchable';
-import { SIZES } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { openScreen } from '@/navigation/actions';
-import { updatePreferences, usePreferences } from '@/store/preferences';
 import { useRole } from '@/store/session';
-
-const HIDDEN_AMOUNT = 'Rp\u00a0••••••';
 
 export function BalanceHero({ home }: { home: Home }): ReactNode {
   const { t } = useTranslation(['home', 'account']);
-  const { formatCompactRupiah, formatRupiah } = useFormat();
+  const { formatCompactRupiah } = useFormat();
   const role = useRole();
-  const isHidden = usePreferences((state) => state.isBalanceHidden);
 
   function createStat(
     label: string,
     amount: Rupiah,
     screen: 'Cards' | 'Loans' | 'Portfolio' | 'Advances' | 'Outlook',
   ): Stat {
-    return {
-      label,
-      value: isHidden ? HIDDEN_AMOUNT : formatCompactRupiah(amount),
-      onPress: () => openScreen(screen),
-    };
+    return { label, value: formatCompactRupiah(amount), onPress: () => openScreen(screen) };
   }
 
   function listStats(): Stat[] {
@@ -55,50 +41,15 @@ export function BalanceHero({ home }: { home: Home }): ReactNode {
     ];
   }
 
-  const visibilityToggle = (
-    <Touchable
-      label={t(isHidden ? 'showBalances' : 'hideBalances')}
-      onPress={() => updatePreferences({ isBalanceHidden: !isHidden })}
-      style={styles.toggle}
-    >
-      <Icon name={isHidden ? 'eye-off-outline' : 'eye-outline'} color="heroLabel" />
-    </Touchable>
-  );
   return (
-    <Hero
-      label={t('account:balance')}
-      amount={isHidden ? HIDDEN_AMOUNT : formatRupiah(home.balance)}
-      accessory={visibilityToggle}
+    <AccountHero
+      balance={home.balance}
       stats={listStats()}
-    >
-      <Row>
-        <Button
-          fills
-          isCompact
-          variant="accent"
-          icon="paper-plane"
-          label={t('send')}
-          onPress={() => openScreen('SendMoney')}
-        />
-        <Button
-          fills
-          isCompact
-          variant="overlay"
-          icon="add"
-          label={t('account:addMoney.title')}
-          onPress={() => openScreen('AddMoney')}
-        />
-      </Row>
-    </Hero>
+      secondaryAction={{
+        label: t('account:addMoney.title'),
+        icon: 'add',
+        onPress: () => openScreen('AddMoney'),
+      }}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  toggle: {
-    width: SIZES.touchTarget,
-    height: SIZES.touchTarget,
-    margin: -12,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});

@@ -3,6 +3,9 @@ import { defineText } from '../define-text';
 export const accountText = defineText({
   en: {
     balance: 'Account balance',
+    send: 'Send',
+    hideBalances: 'Hide balances',
+    showBalances: 'Show balances',
     addMoney: {
       title: 'Add money',
       virtualAccount: '{{bankName}} virtual account',
@@ -66,6 +69,9 @@ export const accountText = defineText({
   },
   id: {
     balance: 'Saldo akun',
+    send: 'Kirim',
+    hideBalances: 'Sembunyikan saldo',
+    showBalances: 'Tampilkan saldo',
     addMoney: {
       title: 'Isi saldo',
       virtualAccount: 'Virtual account {{bankName}}',

@@ -9,9 +9,6 @@ export const homeText = defineText({
       afternoon: 'Good afternoon',
       evening: 'Good evening',
     },
-    send: 'Send',
-    hideBalances: 'Hide balances',
-    showBalances: 'Show balances',
     stats: {
       cards: 'Cards',
       loans: 'Loans',
@@ -89,9 +86,6 @@ export const homeText = defineText({
       afternoon: 'Selamat sore',
       evening: 'Selamat malam',
     },
-    send: 'Kirim',
-    hideBalances: 'Sembunyikan saldo',
-    showBalances: 'Tampilkan saldo',
     stats: {
       cards: 'Kartu',
       loans: 'Pinjaman',

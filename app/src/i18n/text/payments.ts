@@ -4,8 +4,6 @@ export const paymentsText = defineText({
   en: {
     title: 'Payments',
     subtitle: 'Send, spend and get paid',
-    balance: 'Account balance',
-    send: 'Send money',
     request: 'Get paid',
     awaitingPayment: 'Awaiting payment',
     transfers: {
@@ -34,8 +32,6 @@ export const paymentsText = defineText({
   id: {
     title: 'Pembayaran',
     subtitle: 'Kirim, belanja, dan terima pembayaran',
-    balance: 'Saldo akun',
-    send: 'Kirim uang',
     request: 'Tagih',
     awaitingPayment: 'Belum dibayar',
     transfers: {

@@ -3,12 +3,10 @@ import { paymentLinkRoutes } from '@bekal/core/payment-links/routes';
 import { transferRoutes } from '@bekal/core/transfers/routes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccountHero } from '@/components/account/AccountHero';
 import { Screen } from '@/components/layout/Screen';
 import { LinkRow } from '@/components/payment-links/LinkRow';
-import { Button } from '@/components/ui/Button';
 import { RowCard } from '@/components/ui/Card';
-import { Hero } from '@/components/ui/Hero';
-import { Row } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
 import { FeatureTiles, type FeatureTile } from '@/components/ui/Tiles';
 import { useAccount } from '@/hooks/use-account';
@@ -124,34 +122,20 @@ function OpenLinks(): ReactNode {
 
 export function PaymentsHubScreen(): ReactNode {
   const { t } = useTranslation('payments');
-  const { formatRupiah } = useFormat();
   const accountQuery = useAccount();
   const tiles = [useTransfersTile(), useScheduledTile(), useCardsTile(), useLinksTile()];
   return (
     <Screen title={t('title')} subtitle={t('subtitle')} query={accountQuery}>
-      <Hero
-        label={t('balance')}
-        amount={accountQuery.data && formatRupiah(accountQuery.data.balance)}
-      >
-        <Row gap="small" wraps>
-          <Button
-            variant="accent"
-            icon="paper-plane"
-            label={t('send')}
-            isCompact
-            fills
-            onPress={() => openScreen('SendMoney')}
-          />
-          <Button
-            variant="overlay"
-            icon="link"
-            label={t('request')}
-            isCompact
-            fills
-            onPress={() => openScreen('NewPaymentLink')}
-          />
-        </Row>
-      </Hero>
+      {accountQuery.data && (
+        <AccountHero
+          balance={accountQuery.data.balance}
+          secondaryAction={{
+            label: t('request'),
+            icon: 'link',
+            onPress: () => openScreen('NewPaymentLink'),
+          }}
+        />
+      )}
       <FeatureTiles tiles={tiles} />
       <OpenLinks />
     </Screen>
