@@ -1,4 +1,5 @@
 import { cardRoutes } from '@bekal/core/cards/routes';
+import { getRemainingCapacity } from '@bekal/core/cards/rules';
 import type { CardCredentials, VirtualCard } from '@bekal/core/cards/schemas';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +25,7 @@ export function CardActions({ card }: { card: VirtualCard }): ReactNode {
       label: t('actions.topUp'),
       icon: 'add',
       tone: 'good',
-      isDisabled: isOffline || card.isExpired,
+      isDisabled: isOffline || card.isExpired || getRemainingCapacity(card) === 0,
       onPress: () => openScreen('CardTopUp', params),
     },
     {

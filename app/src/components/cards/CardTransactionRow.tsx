@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
+import { useTextFit } from '@/components/ui/use-text-fit';
 import type { Tone } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 
@@ -35,19 +36,22 @@ export const CardTransactionRow = memo(function CardTransactionRow({
 }): ReactNode {
   const { t } = useTranslation('cards');
   const { formatNumber, formatRecentInstant, formatRupiah, formatSignedNumber } = useFormat();
+  const { isNarrow } = useTextFit();
   const { kind, amount, overflowAmount, foreignAmount, declineReason } = transaction;
   const title = transaction.merchant ?? t(`kinds.${kind}`);
   const time = formatRecentInstant(transaction.at);
 
   if (declineReason) {
+    const reason = t(`declineReasons.${declineReason}`);
+    // Beside the pill, a narrow screen has no room for a large amount.
+    const details = isNarrow
+      ? { subtitle: `${t('declined')} · ${time}\n${reason}`, value: formatNumber(amount) }
+      : {
+          subtitle: `${reason}\n${formatRupiah(amount)} · ${time}`,
+          trailing: <Pill label={t('declined')} tone="waiting" />,
+        };
     return (
-      <ListRow
-        icon="close"
-        tone="waiting"
-        title={title}
-        subtitle={`${t(`declineReasons.${declineReason}`)}\n${formatRupiah(amount)} · ${time}`}
-        trailing={<Pill label={t('declined')} tone="waiting" />}
-      />
+      <ListRow icon="close" tone="waiting" title={title} valueColor="secondaryText" {...details} />
     );
   }
   const origin = {

@@ -46,6 +46,7 @@ export const cardsText = defineText({
       count: 'Virtual cards',
       cap: 'Each holds up to',
       empty: {
+        previewLabel: 'Your first card',
         title: 'A card for each kind of spending',
         message:
           'Create a virtual card in a minute, and pay online merchants in Indonesia and abroad.',
@@ -118,7 +119,7 @@ export const cardsText = defineText({
       marketing: { name: 'Pemasaran', description: 'Iklan online dan alat desain' },
       employee_benefit: {
         name: 'Tunjangan karyawan',
-        description: 'Makan, transpor, dan kesehatan',
+        description: 'Makan, transportasi, dan kesehatan',
       },
       other: { name: 'Lainnya', description: 'Belanja online lainnya' },
     },
@@ -156,6 +157,7 @@ export const cardsText = defineText({
       count: 'Kartu virtual',
       cap: 'Batas per kartu',
       empty: {
+        previewLabel: 'Kartu pertama Anda',
         title: 'Satu kartu untuk tiap kebutuhan',
         message:
           'Buat kartu virtual dalam semenit, lalu bayar merchant online di dalam dan luar negeri.',

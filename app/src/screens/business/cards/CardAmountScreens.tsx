@@ -5,7 +5,7 @@ import type { Rupiah } from '@bekal/core/money/rupiah';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { CardThumbnail } from '@/components/cards/CardFace';
+import { CardFace, CardThumbnail } from '@/components/cards/CardFace';
 import { FormAmountField } from '@/components/form/FormAmountField';
 import { Screen } from '@/components/layout/Screen';
 import { BalanceAfter } from '@/components/money/BalanceAfter';
@@ -97,8 +97,8 @@ function MovementResult({ kind, card, amount }: MovementProps & { amount: Rupiah
         <Button label={t('common:done')} onPress={() => returnToScreen('Card', { id: card.id })} />
       }
     >
-      <ResultHeader title={t(`${kind}.done`)} amount={formatRupiah(amount)} />
-      <CardBalanceRow card={card} />
+      <ResultHeader title={t(`${kind}.done`)} amount={formatRupiah(amount)} caption={card.label} />
+      <CardFace card={card} />
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import type { VirtualCard } from '@bekal/core/cards/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CARD_STATUS_TONES, getDisplayStatus } from '@/components/cards/appearance';
-import { CardThumbnail } from '@/components/cards/CardFace';
+import { CardPreview, CardThumbnail } from '@/components/cards/CardFace';
 import { ListScreen } from '@/components/layout/ListScreen';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { CardButton } from '@/components/ui/Card';
@@ -82,12 +82,15 @@ export function CardListScreen(): ReactNode {
       {!isAvailable && <Notice tone="waiting" {...unavailableText} />}
     </>
   );
+  const preview = query.data?.isAvailable && (
+    <CardPreview label={t('list.empty.previewLabel')} purpose="operations" />
+  );
   return (
     <ListScreen
       title={t('list.title')}
       query={query}
       variant="cards"
-      listHeader={cardCount > 0 && header}
+      listHeader={cardCount > 0 ? header : preview}
       renderItem={(card) => <CardSummary card={card} />}
       emptyState={{ icon: 'card', tone: 'waiting', ...(isAvailable ? emptyText : unavailableText) }}
       footer={cardCount > 0 && isAvailable && <Button {...newCardButton} />}
