@@ -5,7 +5,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { formatBankAccount } from './appearance';
 
-const MIN_LABELS_WIDTH = 125;
+const MIN_LABELS_WIDTH = 150;
 
 interface BeneficiaryHeaderProps {
   beneficiary: Beneficiary;

@@ -24,10 +24,13 @@ export function TransferAmountField({
   const { t } = useTranslation(['transfers', 'common']);
   const { formatNumber, formatCompactNumber } = useFormat();
   const amounts = new Set([...payeeTransfers.map(({ amount }) => amount), ...DEFAULT_PRESETS]);
-  const presets = [...amounts].slice(0, DEFAULT_PRESETS.length).map((value) => ({
-    value,
-    label: value % EXACT_COMPACT_UNIT === 0 ? formatCompactNumber(value) : formatNumber(value),
-  }));
+  const presets = [...amounts]
+    .slice(0, DEFAULT_PRESETS.length)
+    .sort((first, second) => first - second)
+    .map((value) => ({
+      value,
+      label: value % EXACT_COMPACT_UNIT === 0 ? formatCompactNumber(value) : formatNumber(value),
+    }));
   return (
     <FormAmountField
       control={form.control}

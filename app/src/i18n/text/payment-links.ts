@@ -173,7 +173,7 @@ export const paymentLinksText = defineText({
       share: 'Bagikan tautan',
       copy: 'Salin',
       qr: 'Kode QR',
-      invoice: 'Invoice',
+      invoice: 'PDF invoice',
       qrTitle: 'Pindai untuk bayar',
       qrHint: 'Pelanggan memindainya dengan kamera ponsel untuk membuka tautan.',
       message:

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ListScreen } from '@/components/layout/ListScreen';
 import { DateRangeSheet } from '@/components/transfers/DateRangeSheet';
 import { TransferRow } from '@/components/transfers/TransferRow';
-import { IconButton } from '@/components/ui/Button';
+import { Button, IconButton, type ButtonProps } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chips';
 import { Column, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
@@ -95,6 +95,11 @@ export function TransferHistoryScreen(): ReactNode {
         items.some((transfer) => transfer.status === 'processing') && POLL_INTERVAL_MS,
     },
   );
+  const hasNoTransfers = !isFiltered && query.data?.items.length === 0;
+  const sendButton: ButtonProps = {
+    label: t('send.title'),
+    onPress: () => openScreen('SendMoney'),
+  };
   return (
     <ListScreen
       title={t('history.title')}
@@ -108,10 +113,12 @@ export function TransferHistoryScreen(): ReactNode {
       query={query}
       variant="rows"
       listHeader={
-        <FilterControls
-          filters={filters}
-          onChange={(changes) => setFilters({ ...filters, ...changes })}
-        />
+        !hasNoTransfers && (
+          <FilterControls
+            filters={filters}
+            onChange={(changes) => setFilters({ ...filters, ...changes })}
+          />
+        )
       }
       renderItem={(transfer) => <TransferRow transfer={transfer} />}
       emptyState={
@@ -130,9 +137,10 @@ export function TransferHistoryScreen(): ReactNode {
               icon: 'paper-plane',
               title: t('history.empty.title'),
               message: t('history.empty.message'),
-              action: { label: t('send.title'), onPress: () => openScreen('SendMoney') },
+              action: sendButton,
             }
       }
+      footer={!isFiltered && query.items.length > 0 && <Button {...sendButton} />}
     />
   );
 }

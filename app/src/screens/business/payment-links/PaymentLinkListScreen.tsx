@@ -9,7 +9,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListScreen } from '@/components/layout/ListScreen';
 import { LinkRow } from '@/components/payment-links/LinkRow';
-import { Button } from '@/components/ui/Button';
+import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chips';
 import { Hero } from '@/components/ui/Hero';
 import { useApiQuery, usePagedQuery } from '@/hooks/use-api-query';
@@ -35,6 +35,11 @@ export function PaymentLinkListScreen(): ReactNode {
   const unfilteredEmptyKey = isAvailable ? 'list.empty' : 'list.unavailable';
   const emptyKey = status ? 'list.noMatch' : unfilteredEmptyKey;
   const hasNoLinks = !status && query.data !== undefined && query.items.length === 0;
+  const newLinkButton: ButtonProps = {
+    label: t('form.title'),
+    icon: 'add',
+    onPress: () => openScreen('NewPaymentLink'),
+  };
   const statusOptions = [
     { value: undefined, label: t('common:all') },
     ...LINK_STATUSES.map((value) => ({ value, label: LINK_STATUS_NAMES[value][language] })),
@@ -74,12 +79,9 @@ export function PaymentLinkListScreen(): ReactNode {
         icon: 'link',
         title: t(`${emptyKey}.title`),
         message: t(`${emptyKey}.message`),
+        action: isAvailable && hasNoLinks ? newLinkButton : undefined,
       }}
-      footer={
-        isAvailable && (
-          <Button label={t('form.title')} icon="add" onPress={() => openScreen('NewPaymentLink')} />
-        )
-      }
+      footer={isAvailable && !hasNoLinks && <Button {...newLinkButton} />}
     />
   );
 }
