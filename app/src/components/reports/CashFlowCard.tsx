@@ -50,15 +50,14 @@ export function CashFlowCard({
           </Column>
         ))}
       </Row>
-      {groups ? (
+      {!groups && <QueryFallback query={query} skeletonHeights={[157]} />}
+      {groups?.some(({ values }) => values.some((value) => value > 0)) && (
         <ColumnChart
           series={series}
           groups={groups}
           selectedKey={report.month}
           onSelect={onSelectMonth}
         />
-      ) : (
-        <QueryFallback query={query} skeletonHeights={[157]} />
       )}
     </Card>
   );

@@ -16,6 +16,8 @@ import { SPACING, type Tone } from '@/constants/theme';
 import { useFormat, useLanguage } from '@/hooks/use-format';
 import { openScreen } from '@/navigation/actions';
 
+const MIN_LABEL_WIDTH = 100;
+
 const CATEGORY_APPEARANCE: Record<ReportCategory, { icon: IconName; tone: Tone }> = {
   deposits: { icon: 'wallet', tone: 'good' },
   payment_links: { icon: 'link', tone: 'info' },
@@ -62,10 +64,10 @@ export function CategoryBreakdown({
           >
             <Disc {...CATEGORY_APPEARANCE[category]} />
             <Column fills gap="tiny">
-              <Row wraps gap="none" justify="space-between">
-                <Text variant="strong" style={styles.label}>
-                  {label}
-                </Text>
+              <Row wraps gap="tiny" align="flex-end">
+                <Column basis={MIN_LABEL_WIDTH}>
+                  <Text variant="strong">{label}</Text>
+                </Column>
                 <Text variant="strong" isTabular>
                   {formatNumber(amount)}
                 </Text>
@@ -81,5 +83,4 @@ export function CategoryBreakdown({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.medium, paddingVertical: 10 },
-  label: { marginRight: SPACING.small },
 });

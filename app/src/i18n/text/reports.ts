@@ -12,6 +12,7 @@ export const reportsText = defineText({
       message: 'Choose another month, or add money to get started.',
     },
     balances: {
+      title: 'Your money over the month',
       opening: 'At the start',
       closing: 'At the end',
       current: 'Now',
@@ -32,7 +33,7 @@ export const reportsText = defineText({
     },
     outlook: {
       title: 'Next 30 days',
-      lowest: 'Left on {{endDate, date}}',
+      remaining: 'Left on {{endDate, date}}',
       balance: 'Balance now',
       due: 'Going out',
       payments: 'Coming up',
@@ -61,6 +62,7 @@ export const reportsText = defineText({
       message: 'Pilih bulan lain, atau isi saldo untuk memulai.',
     },
     balances: {
+      title: 'Ringkasan saldo',
       opening: 'Saldo awal',
       closing: 'Saldo akhir',
       current: 'Saat ini',
@@ -81,7 +83,7 @@ export const reportsText = defineText({
     },
     outlook: {
       title: '30 hari ke depan',
-      lowest: 'Sisa pada {{endDate, date}}',
+      remaining: 'Sisa pada {{endDate, date}}',
       balance: 'Saldo saat ini',
       due: 'Akan keluar',
       payments: 'Akan datang',

@@ -28,7 +28,7 @@ export function OutlookScreen(): ReactNode {
   return (
     <Screen title={t('outlook.title')} query={query}>
       <Hero
-        label={t('outlook.lowest', { endDate })}
+        label={t('outlook.remaining', { endDate })}
         amount={formatRupiah(finalBalance)}
         stats={stats}
       />
@@ -57,7 +57,10 @@ export function OutlookScreen(): ReactNode {
           icon="calendar"
           title={t('outlook.empty.title')}
           message={t('outlook.empty.message')}
-          action={{ label: t('outlook.empty.action'), onPress: () => openScreen('SendMoney') }}
+          action={{
+            label: t('outlook.empty.action'),
+            onPress: () => openScreen('SendMoney', { mode: 'later' }),
+          }}
         />
       ) : (
         <Section title={t('outlook.payments')}>

@@ -1,5 +1,6 @@
 import { getJakartaMonth, type CalendarMonth } from '@bekal/core/dates/calendar';
 import { reportRoutes } from '@bekal/core/reports/routes';
+import type { Role } from '@bekal/core/users/roles';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -14,18 +15,27 @@ import { Chips } from '@/components/ui/Chips';
 import { Column } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { MonthStepper } from '@/components/ui/MonthStepper';
+import { Section } from '@/components/ui/Section';
 import { SPACING } from '@/constants/theme';
 import { useFileShare } from '@/hooks/use-api-action';
 import { useApiQuery } from '@/hooks/use-api-query';
 import { openScreen } from '@/navigation/actions';
 import { getServerToday } from '@/store/connection';
+import { useRole } from '@/store/session';
 
-const VIEWS = ['in', 'out', 'loanCosts', 'returns'] as const;
+type ReportView = 'in' | 'out' | 'loanCosts' | 'returns';
+
+/** Only a business borrows, and an employee cannot invest. */
+function listViews(role: Role | null): ReportView[] {
+  if (role === 'business') return ['in', 'out', 'loanCosts', 'returns'];
+  return role === 'investor' ? ['in', 'out', 'returns'] : ['in', 'out'];
+}
 
 function OutlookRow(): ReactNode {
   const { t } = useTranslation('reports', { keyPrefix: 'outlook' });
   const outlook = useApiQuery(reportRoutes.getOutlook, {}, { savesOffline: true }).data;
-  const summary = outlook?.shortfall ? t('short', outlook.shortfall) : t('covered');
+  const coveredText = t(outlook?.payments.length ? 'covered' : 'empty.title');
+  const summary = outlook?.shortfall ? t('short', outlook.shortfall) : coveredText;
   return (
     <RowCard>
       <ListRow
@@ -42,7 +52,8 @@ function OutlookRow(): ReactNode {
 export function ReportsScreen(): ReactNode {
   const { t } = useTranslation(['reports', 'common']);
   const [selectedMonth, setSelectedMonth] = useState<CalendarMonth>();
-  const [view, setView] = useState<(typeof VIEWS)[number]>('in');
+  const [view, setView] = useState<ReportView>('in');
+  const views = listViews(useRole());
   const currentMonth = getJakartaMonth(getServerToday());
   const month = selectedMonth ?? currentMonth;
   const query = useApiQuery(reportRoutes.getReport, { params: { month } }, { savesOffline: true });
@@ -74,7 +85,8 @@ export function ReportsScreen(): ReactNode {
           <CashFlowCard report={report} onSelectMonth={setSelectedMonth} />
           <Chips
             label={t('common:filter')}
-            options={VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
+            layout="fill"
+            options={views.map((value) => ({ value, label: t(`views.${value}`) }))}
             value={view}
             onChange={setView}
           />
@@ -83,7 +95,9 @@ export function ReportsScreen(): ReactNode {
           {view === 'loanCosts' && <LoanCostsCard report={report} />}
           {view === 'returns' && <ReturnsCard report={report} />}
           <OutlookRow />
-          <BalancesCard report={report} />
+          <Section title={t('balances.title')}>
+            <BalancesCard report={report} />
+          </Section>
         </>
       )}
     </Screen>
