@@ -7,7 +7,7 @@ const NEW_PIN = '902817';
 const ID_NUMBER = '9101010101900042';
 
 async function chooseNewPin(page, pin) {
-  await expect(findText(page, 'Create a 6-digit PIN')).toBeVisible();
+  await expect(findText(page, 'Create a new 6-digit PIN')).toBeVisible();
   await enterPin(page, pin);
   await expect(findText(page, 'Enter it once more')).toBeVisible();
   await enterPin(page, pin);

@@ -21,7 +21,7 @@ export const accountText = defineText({
         },
         send: {
           title: 'Send any amount',
-          body: 'It appears here as soon as the bank confirms it.',
+          body: 'It appears once the bank confirms it.',
         },
       },
       unavailable: {

@@ -27,6 +27,7 @@ export const authText = defineText({
     role: {
       title: 'Create your account',
       heading: 'How will you use Bekal?',
+      message: 'You cannot change this later. A business account can invest too.',
       required: 'Choose one to continue.',
       business: { label: 'For my business', description: 'Borrow, pay and get paid' },
       investor: { label: 'To invest', description: 'Fund businesses, buy gold and bonds' },
@@ -60,6 +61,7 @@ export const authText = defineText({
     role: {
       title: 'Buat akun',
       heading: 'Untuk apa Anda memakai Bekal?',
+      message: 'Pilihan ini tidak dapat diubah. Akun usaha juga bisa berinvestasi.',
       required: 'Pilih salah satu untuk melanjutkan.',
       business: { label: 'Untuk usaha', description: 'Pinjam, bayar, dan terima pembayaran' },
       investor: { label: 'Untuk investasi', description: 'Danai usaha, beli emas dan SBN' },

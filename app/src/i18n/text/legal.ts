@@ -4,7 +4,7 @@ export const legalText = defineText({
   en: {
     title: 'Disclosures',
     supervision: 'Registered with and supervised by OJK',
-    banner: 'Registered with and supervised by OJK. Bekal is not a bank.',
+    banner: 'Registered with and supervised by OJK. Bekal\u00a0is\u00a0not a bank.',
     operator: 'Operator',
     registration: 'Registration',
     complaints: 'Complaints',
@@ -57,7 +57,7 @@ export const legalText = defineText({
   id: {
     title: 'Keterbukaan informasi',
     supervision: 'Terdaftar dan diawasi oleh OJK',
-    banner: 'Terdaftar dan diawasi oleh OJK. Bekal bukan bank.',
+    banner: 'Terdaftar dan diawasi oleh OJK. Bekal\u00a0bukan\u00a0bank.',
     operator: 'Penyelenggara',
     registration: 'Pendaftaran',
     complaints: 'Pengaduan',

@@ -23,7 +23,10 @@ export const moneyText = defineText({
       screenTitle: 'Your PIN',
       saved: 'Your PIN is ready',
       mismatch: 'The two PINs were different. Start again.',
-      choose: { title: 'Create a 6-digit PIN', message: 'You will enter it whenever money moves.' },
+      choose: {
+        title: 'Create a new 6-digit PIN',
+        message: 'You will enter it whenever money moves.',
+      },
       repeat: {
         title: 'Enter it once more',
         message: 'Never share it, not even with Bekal staff.',
@@ -61,7 +64,10 @@ export const moneyText = defineText({
       screenTitle: 'PIN Anda',
       saved: 'PIN Anda sudah siap',
       mismatch: 'Kedua PIN berbeda. Silakan ulangi.',
-      choose: { title: 'Buat PIN 6 digit', message: 'PIN diminta setiap kali Anda bertransaksi.' },
+      choose: {
+        title: 'Buat PIN baru 6 digit',
+        message: 'PIN diminta setiap kali Anda bertransaksi.',
+      },
       repeat: {
         title: 'Masukkan sekali lagi',
         message: 'Jangan berikan kepada siapa pun, termasuk staf Bekal.',

@@ -24,8 +24,8 @@ export const settingsText = defineText({
       memberSince: 'With Bekal since',
       monthlyRevenue: 'Monthly revenue',
       noRevenue: 'Not known yet',
-      changeNote:
-        'These details were checked against your documents, so they cannot be edited here. To correct one, contact us through Help.',
+      changeNote: 'These were checked against your documents, so only we can correct them.',
+      contact: 'Contact us',
     },
     addEmail: {
       title: 'Add an email address',
@@ -137,15 +137,15 @@ export const settingsText = defineText({
       memberSince: 'Bergabung sejak',
       monthlyRevenue: 'Omzet per bulan',
       noRevenue: 'Belum diketahui',
-      changeNote:
-        'Data ini sudah dicocokkan dengan dokumen Anda sehingga tidak dapat diubah di sini. Untuk koreksi, hubungi kami lewat Bantuan.',
+      changeNote: 'Data ini sudah dicocokkan dengan dokumen Anda, jadi koreksi harus melalui kami.',
+      contact: 'Hubungi',
     },
     addEmail: {
       title: 'Tambah alamat email',
       detail: 'Untuk bukti, pengingat, dan undangan',
-      heading: 'Apa email Anda?',
+      heading: 'Masukkan email Anda',
       message:
-        'Bukti, pengingat, dan undangan dikirim ke sana. Kami kirim kode untuk memastikannya.',
+        'Bukti transaksi, pengingat, dan undangan dikirim ke alamat ini. Kami akan mengirim kode verifikasi.',
       added: 'Alamat email Anda sudah ditambahkan',
     },
     pin: {

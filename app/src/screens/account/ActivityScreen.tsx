@@ -18,6 +18,7 @@ export function ActivityScreen(): ReactNode {
   const filters = (
     <Chips<typeof direction>
       label={t('common:filter')}
+      layout="fill"
       value={direction}
       onChange={setDirection}
       options={[

@@ -101,7 +101,7 @@ export function RoleChoiceScreen(): ReactNode {
         />
       }
     >
-      <Intro heading={t('role.heading')} />
+      <Intro heading={t('role.heading')} message={t('role.message')} />
       <ChoiceCards
         label={t('role.heading')}
         value={choice.field.value}

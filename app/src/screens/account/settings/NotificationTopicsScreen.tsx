@@ -1,4 +1,5 @@
 import { OPTIONAL_TOPICS, type OptionalTopic } from '@bekal/core/notifications/topics';
+import type { Role } from '@bekal/core/users/roles';
 import { userRoutes } from '@bekal/core/users/routes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,8 +17,13 @@ import { useReminderPermission } from '@/hooks/use-reminder-permission';
 import { storeResponse } from '@/services/api/query-cache';
 import { useServices } from '@/services/services';
 import { useIsOnline } from '@/store/connection';
+import { useRole } from '@/store/session';
 
-const PERSONAL_TOPICS: readonly OptionalTopic[] = ['loans', 'transfers', 'investments'];
+/** `loans` includes salary advances, which any customer with an employer can get. */
+function listTopics(role: Role | null): readonly OptionalTopic[] {
+  if (role === 'business') return OPTIONAL_TOPICS;
+  return role === 'investor' ? ['loans', 'transfers', 'investments'] : ['loans', 'transfers'];
+}
 
 function PermissionNotice(): ReactNode {
   const { t } = useTranslation('settings', { keyPrefix: 'notifications.permission' });
@@ -55,7 +61,7 @@ export function NotificationTopicsScreen(): ReactNode {
     onSuccess: (profile) => storeResponse(queryClient, userRoutes.getProfile, {}, profile),
   });
   const mutedTopics = query.data?.mutedTopics ?? [];
-  const isBusiness = query.data?.role === 'business';
+  const role = useRole();
 
   function setTopicEnabled(topic: OptionalTopic, isEnabled: boolean): void {
     update.run({
@@ -70,9 +76,9 @@ export function NotificationTopicsScreen(): ReactNode {
   return (
     <Screen title={t('title')} query={query}>
       <Text color="secondaryText">{t('explanation')}</Text>
-      {isBusiness && <PermissionNotice />}
+      {role === 'business' && <PermissionNotice />}
       <RowCard>
-        {(isBusiness ? OPTIONAL_TOPICS : PERSONAL_TOPICS).map((topic) => (
+        {listTopics(role).map((topic) => (
           <SwitchRow
             key={topic}
             {...TOPIC_APPEARANCE[topic]}

@@ -7,6 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { useFormat } from '@/hooks/use-format';
 import { useProfile } from '@/hooks/use-profile';
+import { openScreen } from '@/navigation/actions';
 
 export function ProfileDetailsScreen(): ReactNode {
   const { t } = useTranslation(['settings', 'verification', 'common']);
@@ -51,7 +52,12 @@ export function ProfileDetailsScreen(): ReactNode {
           </Card>
         </Section>
       )}
-      {verifyStatus === 'verified' && <Notice message={t('details.changeNote')} />}
+      {verifyStatus === 'verified' && (
+        <Notice
+          message={t('details.changeNote')}
+          action={{ label: t('details.contact'), onPress: () => openScreen('Support') }}
+        />
+      )}
     </Screen>
   );
 }
