@@ -60,9 +60,7 @@ const useStyles = createStyles((palette) => ({
   tabs: { flexDirection: 'row', width: '100%', maxWidth: SIZES.contentWidth },
   tab: {
     flexGrow: 1,
-    flexShrink: 1,
-    // Tabs are equally wide unless a label needs more.
-    minWidth: '18%',
+    minWidth: 52,
     minHeight: 62,
     alignItems: 'center',
     justifyContent: 'center',

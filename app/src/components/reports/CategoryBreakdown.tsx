@@ -16,7 +16,7 @@ import { SPACING, type Tone } from '@/constants/theme';
 import { useFormat, useLanguage } from '@/hooks/use-format';
 import { openScreen } from '@/navigation/actions';
 
-const MIN_LABEL_WIDTH = 100;
+const MIN_LABEL_WIDTH = 90;
 
 const CATEGORY_APPEARANCE: Record<ReportCategory, { icon: IconName; tone: Tone }> = {
   deposits: { icon: 'wallet', tone: 'good' },
@@ -64,7 +64,7 @@ export function CategoryBreakdown({
           >
             <Disc {...CATEGORY_APPEARANCE[category]} />
             <Column fills gap="tiny">
-              <Row wraps gap="tiny" align="flex-end">
+              <Row wraps gap="small" align="flex-end">
                 <Column basis={MIN_LABEL_WIDTH}>
                   <Text variant="strong">{label}</Text>
                 </Column>

@@ -56,7 +56,7 @@ export const reportsText = defineText({
     cashIn: 'Kas masuk',
     cashOut: 'Kas keluar',
     export: 'Ekspor CSV',
-    views: { in: 'Masuk', out: 'Keluar', loanCosts: 'Biaya pinjaman', returns: 'Imbal hasil' },
+    views: { in: 'Masuk', out: 'Keluar', loanCosts: 'Pinjaman', returns: 'Hasil' },
     empty: {
       title: 'Tidak ada transaksi bulan ini',
       message: 'Pilih bulan lain, atau isi saldo untuk memulai.',
