@@ -66,3 +66,12 @@ test('signing out leaves nothing in the tab', async ({ environment, openApp }) =
   await expect(findText(page, 'Continue with email or phone')).toBeVisible();
   await expect.poll(() => page.evaluate(() => Object.keys(sessionStorage))).toEqual([]);
 });
+
+test("a sheet's backdrop covers a window that has grown", async ({ environment, openApp }) => {
+  const page = await openApp(await createUser(environment, { role: 'investor' }), 'profile');
+  await tapButton(page, 'Sign out');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.setViewportSize({ width: 1200, height: 900 });
+  await page.getByRole('dialog').click({ position: { x: 1100, y: 100 } });
+  await expect(page.getByRole('dialog')).toBeHidden();
+});

@@ -12,7 +12,6 @@ import { NewPinPad } from '@/components/money/NewPinPad';
 import { Button, TextLink } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
-import { useApiAction } from '@/hooks/use-api-action';
 import { useFormSteps } from '@/hooks/use-form-steps';
 import { useProfile } from '@/hooks/use-profile';
 import { useSchemaForm } from '@/hooks/use-schema-form';
