@@ -30,7 +30,6 @@ export function FormTenorField<Values extends FieldValues, Output>({
           </Text>
         </Column>
         <Row wraps={false}>
-          {' '}
           <IconButton
             label={t('shorterTenor')}
             icon="remove"
