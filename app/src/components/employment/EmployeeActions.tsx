@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormAmountField } from '@/components/form/FormAmountField';
+import { CancellationSheet } from '@/components/loans/CancellationSheet';
 import { Button } from '@/components/ui/Button';
 import { RowCard } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
@@ -12,7 +13,6 @@ import type { SheetProps } from '@/components/ui/Sheet';
 import { useApiAction } from '@/hooks/use-api-action';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { showConfirmation } from '@/services/toast';
-import { CancellationSheet } from './CancellationSheet';
 import { useSalaryHint } from './use-salary-hint';
 
 interface EmployeeProps {

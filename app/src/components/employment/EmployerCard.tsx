@@ -2,10 +2,10 @@ import { employmentRoutes } from '@bekal/core/employment/routes';
 import type { Invitation } from '@bekal/core/employment/schemas';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CancellationSheet } from '@/components/loans/CancellationSheet';
 import { TextLink } from '@/components/ui/Button';
 import { RowCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
-import { CancellationSheet } from './CancellationSheet';
 
 /** The user's employer and salary, with the way to leave. */
 export function EmployerCard({ employment }: { employment: Invitation }): ReactNode {

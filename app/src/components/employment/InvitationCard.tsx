@@ -3,6 +3,7 @@ import { calculateAllowance } from '@bekal/core/employment/rules';
 import type { Invitation } from '@bekal/core/employment/schemas';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CancellationSheet } from '@/components/loans/CancellationSheet';
 import { Button } from '@/components/ui/Button';
 import { Card, Inset } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
@@ -11,7 +12,6 @@ import { Stats } from '@/components/ui/Stats';
 import { useApiAction } from '@/hooks/use-api-action';
 import { useFormat } from '@/hooks/use-format';
 import { showConfirmation } from '@/services/toast';
-import { CancellationSheet } from './CancellationSheet';
 
 export function InvitationCard({ invitation }: { invitation: Invitation }): ReactNode {
   const { t } = useTranslation(['advances', 'employment']);

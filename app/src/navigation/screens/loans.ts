@@ -1,10 +1,10 @@
 import { ACCESS } from '@bekal/core/api/access';
 import { LoanApplicationScreen } from '@/screens/business/loans/application/LoanApplicationScreen';
 import { LoanListScreen } from '@/screens/business/loans/LoanListScreen';
-import { LoanScreen } from '@/screens/business/loans/loan/LoanScreen';
+import { LoanScreen } from '@/screens/business/loans/LoanScreen';
 import { LoansHubScreen } from '@/screens/business/loans/LoansHubScreen';
-import { ReceiptScreen } from '@/screens/business/loans/repayment/ReceiptScreen';
-import { PayoffScreen, RepaymentScreen } from '@/screens/business/loans/repayment/RepaymentScreen';
+import { ReceiptScreen } from '@/screens/business/loans/ReceiptScreen';
+import { PayoffScreen, RepaymentScreen } from '@/screens/business/loans/RepaymentScreen';
 import { SimulatorScreen } from '@/screens/business/loans/SimulatorScreen';
 import type { ScreenDefinitions } from '../params';
 

@@ -10,7 +10,7 @@ import { AdvanceResult } from '@/components/employment/AdvanceResult';
 import { AdvanceStatusPill } from '@/components/employment/AdvanceRows';
 import { RequestDecisionButtons, RequestLimitCard } from '@/components/employment/RequestDecision';
 import { ADVANCE_POLL_INTERVAL_MS } from '@/components/employment/use-employment-overview';
-import { WithdrawButton } from '@/components/employment/WithdrawButton';
+import { WithdrawAdvanceButton } from '@/components/employment/WithdrawAdvanceButton';
 import { Screen } from '@/components/layout/Screen';
 import { LoanStatusPill } from '@/components/loans/LoanStatusPill';
 import { Button } from '@/components/ui/Button';
@@ -138,7 +138,7 @@ export function AdvanceScreen({ params }: ScreenProps<'Advance'>): ReactNode {
       {isPendingOrDisbursed(advance) && <AdvanceFigures quote={advance} viewer={viewer} />}
       {request && <AdvanceProgress advance={advance} viewer={viewer} />}
       {!employerView && PENDING_ADVANCE_STATUSES.includes(status) && (
-        <WithdrawButton advance={advance} />
+        <WithdrawAdvanceButton advance={advance} />
       )}
     </Screen>
   );

@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { PayButton } from '@/components/account/PayButton';
 import { Screen } from '@/components/layout/Screen';
 import { DuePill } from '@/components/loans/DuePill';
+import { PaymentSubject } from '@/components/loans/PaymentSubject';
+import { useLoan } from '@/components/loans/use-loan';
 import { BalanceAfter } from '@/components/money/BalanceAfter';
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
@@ -16,8 +18,6 @@ import { useFormat } from '@/hooks/use-format';
 import { useMoneyAction } from '@/hooks/use-money-action';
 import { returnToScreen } from '@/navigation/actions';
 import type { ScreenProps } from '@/navigation/params';
-import { useLoan } from '../use-loan';
-import { PaymentSubject } from './PaymentSubject';
 import { Receipt } from './ReceiptScreen';
 
 interface PaymentReviewProps {

@@ -6,11 +6,23 @@ import { PENDING_LOAN_STATUSES } from '@bekal/core/loans/status';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
+import { AutoPayCard } from '@/components/loans/detail/AutoPayCard';
+import {
+  AgreementButton,
+  DraftAgreementCard,
+  LoanDocuments,
+} from '@/components/loans/detail/LoanDocuments';
+import { LoanHero } from '@/components/loans/detail/LoanHero';
+import { LoanMilestones } from '@/components/loans/detail/LoanMilestones';
+import { NextInstallmentCard } from '@/components/loans/detail/NextInstallmentCard';
+import { OfferComparison } from '@/components/loans/detail/OfferComparison';
+import { StatusNotices } from '@/components/loans/detail/StatusNotices';
+import { WithdrawLoanButton } from '@/components/loans/detail/WithdrawLoanButton';
 import { LoanAnswers } from '@/components/loans/LoanAnswers';
-import { LoanMilestones } from '@/components/loans/LoanMilestones';
 import { PlannedSchedule } from '@/components/loans/PlannedSchedule';
 import { ScheduleSection } from '@/components/loans/ScheduleSection';
 import { FeeBreakdown } from '@/components/loans/SimulationFigures';
+import { useLoan } from '@/components/loans/use-loan';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
@@ -22,14 +34,6 @@ import { openScreen } from '@/navigation/actions';
 import type { ScreenProps } from '@/navigation/params';
 import { restartApplication } from '@/services/loan-application';
 import { showConfirmation } from '@/services/toast';
-import { useLoan } from '../use-loan';
-import { AutoPayCard } from './AutoPayCard';
-import { AgreementButton, DraftAgreementCard, LoanDocuments } from './LoanDocuments';
-import { LoanHero } from './LoanHero';
-import { NextInstallmentCard } from './NextInstallmentCard';
-import { OfferComparison } from './OfferComparison';
-import { StatusNotices } from './StatusNotices';
-import { WithdrawButton } from './WithdrawButton';
 
 function isRejectedOrCancelled({ status }: LoanDetail): boolean {
   return status === 'rejected' || status === 'cancelled';
@@ -44,7 +48,7 @@ function OfferButtons({ loan }: { loan: LoanDetail }): ReactNode {
   });
   return (
     <Row wraps gap="small">
-      <WithdrawButton loan={loan} />
+      <WithdrawLoanButton loan={loan} />
       <Button
         label={t('offer.accept')}
         fills
@@ -103,7 +107,9 @@ function LoanContent({ loan }: { loan: LoanDetail }): ReactNode {
       </Section>
       {showsProgress && <TermsSection loan={loan} />}
       <LoanDocuments loan={loan} />
-      {PENDING_LOAN_STATUSES.includes(loan.status) && !isOffer && <WithdrawButton loan={loan} />}
+      {PENDING_LOAN_STATUSES.includes(loan.status) && !isOffer && (
+        <WithdrawLoanButton loan={loan} />
+      )}
     </>
   );
 }

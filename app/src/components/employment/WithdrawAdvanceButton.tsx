@@ -2,10 +2,14 @@ import { employmentRoutes } from '@bekal/core/employment/routes';
 import type { Advance } from '@bekal/core/employment/schemas';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CancellationSheet } from '@/components/loans/CancellationSheet';
 import { Button } from '@/components/ui/Button';
-import { CancellationSheet } from './CancellationSheet';
 
-export function WithdrawButton({ advance: { id, amount } }: { advance: Advance }): ReactNode {
+export function WithdrawAdvanceButton({
+  advance: { id, amount },
+}: {
+  advance: Advance;
+}): ReactNode {
   const { t } = useTranslation('advances');
   const [isConfirming, setIsConfirming] = useState(false);
   return (

@@ -4,6 +4,8 @@ import type { LoanDetail, LoanPayment } from '@bekal/core/loans/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
+import { PaymentSubject } from '@/components/loans/PaymentSubject';
+import { useLoan } from '@/components/loans/use-loan';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
@@ -14,8 +16,6 @@ import { useFileShare } from '@/hooks/use-api-action';
 import { useFormat } from '@/hooks/use-format';
 import { returnToScreen } from '@/navigation/actions';
 import type { ScreenProps } from '@/navigation/params';
-import { useLoan } from '../use-loan';
-import { PaymentSubject } from './PaymentSubject';
 
 interface ReceiptProps {
   loan: LoanDetail;
