@@ -3,7 +3,14 @@ import { loanReviewRoutes } from '@bekal/core/loans/review-routes';
 import { createLoanAtStage } from '@bekal/dev/scenarios/loans';
 import { createUser, getDefaultReviewer } from '@bekal/dev/scenarios/users';
 import { getToday } from '@bekal/server/platform/clock';
-import { fillField, findButton, findDetail, findText, tapButton } from './support/actions';
+import {
+  enterPin,
+  fillField,
+  findButton,
+  findDetail,
+  findText,
+  tapButton,
+} from './support/actions';
 import { enterInvoice } from './support/borrowing';
 import { expect, test } from './support/fixtures';
 import { disburseLoan } from './support/reviewing';
@@ -124,4 +131,16 @@ test('acceptance 12: disbursing credits the net amount and creates the installme
   const loanPage = await openApp(owner, `loans/${loan.id}`);
   await expect(findText(loanPage, '0 of 12 paid')).toBeVisible();
   await expect(findText(loanPage, 'Rp 839,587')).toBeVisible();
+});
+
+test('reloading after a repayment shows its receipt', async ({ environment, openApp }) => {
+  const owner = await createUser(environment, { role: 'business', businessName: 'Es Teler Ayu' });
+  const { id } = await createLoanAtStage(environment, 'disbursed', { owner });
+  const page = await openApp(owner, `loans/${id}/repay`);
+  await tapButton(page, /^Pay Rp/);
+  await enterPin(page);
+  await expect(findText(page, 'Installment paid')).toBeVisible();
+
+  await page.reload();
+  await expect(findText(page, 'Installment paid')).toBeVisible();
 });

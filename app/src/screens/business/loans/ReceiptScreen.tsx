@@ -43,7 +43,7 @@ function ReceiptButtons({ loan: { id }, payment }: ReceiptProps): ReactNode {
   );
 }
 
-export function Receipt({ loan, payment }: ReceiptProps): ReactNode {
+function Receipt({ loan, payment }: ReceiptProps): ReactNode {
   const { t } = useTranslation(['loanPage', 'loans']);
   const { formatDateTime, formatRupiah } = useFormat();
   return (
@@ -83,10 +83,11 @@ export function ReceiptScreen({
   const { t } = useTranslation('loanPage');
   const query = useLoan(id);
   const loan = query.data;
-  const repaymentId = loan?.installments.find(
-    ({ no }) => String(no) === installmentNo,
-  )?.repaymentId;
-  const payment = loan?.repayments.find((repayment) => repayment.id === repaymentId);
+  const no = Number(installmentNo);
+  const payment = loan?.repayments.find(
+    ({ firstInstallmentNo, lastInstallmentNo }) =>
+      firstInstallmentNo <= no && no <= lastInstallmentNo,
+  );
   if (loan && payment) return <Receipt loan={loan} payment={payment} />;
   return (
     <Screen title={t('receipt.title')} query={query}>

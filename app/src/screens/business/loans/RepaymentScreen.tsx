@@ -1,6 +1,6 @@
 import { loanRoutes } from '@bekal/core/loans/routes';
 import type { Installment, LoanDetail, LoanPayment } from '@bekal/core/loans/schemas';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PayButton } from '@/components/account/PayButton';
 import { Screen } from '@/components/layout/Screen';
@@ -16,9 +16,10 @@ import { useAccount } from '@/hooks/use-account';
 import type { ApiQuery } from '@/hooks/use-api-query';
 import { useFormat } from '@/hooks/use-format';
 import { useMoneyAction } from '@/hooks/use-money-action';
-import { returnToScreen } from '@/navigation/actions';
+import { replaceScreen, returnToScreen } from '@/navigation/actions';
 import type { ScreenProps } from '@/navigation/params';
-import { Receipt } from './ReceiptScreen';
+import { storeResponse } from '@/services/api/query-cache';
+import { useServices } from '@/services/services';
 
 interface PaymentReviewProps {
   query: ApiQuery<LoanDetail>;
@@ -26,16 +27,21 @@ interface PaymentReviewProps {
   /** The oldest unpaid one. */
   installment: Installment;
   isPayoff: boolean;
-  onPaid: (payment: LoanPayment) => void;
 }
 
-function PaymentReview({
-  query,
-  loan,
-  installment,
-  isPayoff,
-  onPaid,
-}: PaymentReviewProps): ReactNode {
+/** The receipt takes the review's place, so that a reload cannot offer the next installment. */
+function useReceiptOpener(loan: LoanDetail): (payment: LoanPayment) => void {
+  const { queryClient } = useServices();
+  const params = { id: loan.id };
+  return (payment) => {
+    // The receipt must show even if the loan cannot be fetched again.
+    const repayments = [...loan.repayments, payment];
+    storeResponse(queryClient, loanRoutes.getLoan, { params }, { ...loan, repayments });
+    replaceScreen('LoanReceipt', { ...params, installmentNo: String(payment.firstInstallmentNo) });
+  };
+}
+
+function PaymentReview({ query, loan, installment, isPayoff }: PaymentReviewProps): ReactNode {
   const { t } = useTranslation('loanPage');
   const { formatDate, formatRupiah } = useFormat();
   const account = useAccount().data;
@@ -44,11 +50,12 @@ function PaymentReview({
   const remainingAmount = loan.totalAmount - loan.repaidAmount;
   const amount = isPayoff ? remainingAmount : installment.amount;
   const kind = isPayoff ? 'payoff' : 'installment';
+  const openReceipt = useReceiptOpener(loan);
   const sendPayment = useMoneyAction(
     isPayoff ? loanRoutes.payOffLoan : loanRoutes.repayInstallment,
     {
       target: { type: 'loan', id },
-      onSuccess: onPaid,
+      onSuccess: openReceipt,
     },
   );
   return (
@@ -94,20 +101,12 @@ function PaymentReview({
 
 function PaymentFlow({ id, isPayoff }: { id: string; isPayoff: boolean }): ReactNode {
   const { t } = useTranslation('loanPage');
-  const [payment, setPayment] = useState<LoanPayment | null>(null);
   const query = useLoan(id);
   const loan = query.data;
   const installment = loan?.installments[loan.paidInstallmentCount];
-  if (loan && payment) return <Receipt loan={loan} payment={payment} />;
   if (loan && installment)
     return (
-      <PaymentReview
-        query={query}
-        loan={loan}
-        installment={installment}
-        isPayoff={isPayoff}
-        onPaid={setPayment}
-      />
+      <PaymentReview query={query} loan={loan} installment={installment} isPayoff={isPayoff} />
     );
   return (
     <Screen title={t('repay')} query={query}>
