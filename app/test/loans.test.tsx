@@ -1,4 +1,5 @@
 import { loanRoutes } from '@bekal/core/loans/routes';
+import { statementRoutes } from '@bekal/core/statements/routes';
 import { SAMPLE_ID } from '@bekal/dev/fake-api/fake-route';
 import { screen, within } from '@testing-library/react-native';
 import {
@@ -19,17 +20,24 @@ async function confirmAutoPay() {
   await tapButton('Turn on');
 }
 
-async function fillApplication() {
+async function openDocumentsStep() {
   await showScreen('LoanApplication');
   await fillField('Amount', '25000000');
   await fillField('Purpose', 'A second oven');
   await tapButton('Continue');
+}
+
+async function fillApplication() {
+  await openDocumentsStep();
   await tapButton('Add bank statements');
 }
 
 function listApplications(api) {
   return api.listRequests(loanRoutes.applyForLoan).map(({ body }) => body);
 }
+
+// The fake API's statement ends on 31 December 2026, and only a recent one is offered again.
+beforeAll(() => jest.setSystemTime(new Date('2027-01-07T03:00:00Z')));
 
 test('the confirmation closes, the PIN prompt opens, and a wrong PIN shows inside it', async () => {
   await startApp();
@@ -60,6 +68,24 @@ test('the application draft and its upload survive a restart', async () => {
   expect(listApplications(fixture.api)).toMatchObject([
     { amount: 25_000_000, purpose: 'A second oven', docs: [expect.any(String)] },
   ]);
+});
+
+test('a statement that was uploaded earlier is attached without a new upload', async () => {
+  const { api } = await startApp();
+  await openDocumentsStep();
+  await tapButton(/^Use your saved statement/);
+  await tapButton('Continue');
+  await tapButton('Submit application');
+  expect(listApplications(api)).toMatchObject([{ docs: [SAMPLE_ID] }]);
+});
+
+test('taking an earlier statement out of an application keeps the file', async () => {
+  const { api } = await startApp();
+  await openDocumentsStep();
+  await tapButton(/^Use your saved statement/);
+  await tapButton('Remove statement.csv');
+  expect(screen.getByText('Use your saved statement')).toBeOnTheScreen();
+  expect(api.listRequests(statementRoutes.removeStatement)).toEqual([]);
 });
 
 test('a retry after a timeout resends the same requestId', async () => {

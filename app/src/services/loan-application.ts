@@ -11,19 +11,27 @@ export const APPLICATION_DRAFT_KEY = 'loanApplication';
 /** The form holds document ids. Their names and kinds are kept under this key. */
 const DOCUMENTS_KEY = 'loanApplicationDocuments';
 
+/** Uploaded before this application, so taking it out must not delete the file. */
+interface ReusedStatement extends Pick<DocumentSummary, 'id' | 'fileName'> {
+  kind: 'statement';
+  isReused: true;
+}
+
+export type ApplicationDocument = DocumentSummary | ReusedStatement;
+
 function getApplicationDraft(): Partial<ApplicationInput> {
   return getDraft(APPLICATION_DRAFT_KEY) ?? {};
 }
 
-function getDocumentsById(): Record<string, DocumentSummary> {
+function getDocumentsById(): Record<string, ApplicationDocument> {
   return getDraft(DOCUMENTS_KEY) ?? {};
 }
 
-export function listApplicationDocuments(documentIds: string[]): DocumentSummary[] {
+export function listApplicationDocuments(documentIds: string[]): ApplicationDocument[] {
   return documentIds.flatMap((id) => getDocumentsById()[id] ?? []);
 }
 
-export function addApplicationDocument(document: DocumentSummary): void {
+export function addApplicationDocument(document: ApplicationDocument): void {
   saveDraft(DOCUMENTS_KEY, { ...getDocumentsById(), [document.id]: document });
 }
 
@@ -41,7 +49,7 @@ export function resumeApplication(product: ApplicationInput['product']): void {
 /** Opens the application form with `values` and `documents` filled in. A drafted purpose and statements are kept. */
 export function startApplication(
   values: Partial<ApplicationInput>,
-  documents: DocumentSummary[] = [],
+  documents: ApplicationDocument[] = [],
 ): void {
   const { purpose = '', docs = [] } = getApplicationDraft();
   const draftedStatements = listApplicationDocuments(docs).filter(

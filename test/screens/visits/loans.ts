@@ -75,6 +75,13 @@ export const loansVisits: ScreenVisits = {
     await fillField(visit.page, visit.translate('common:amount'), '2000000001');
   },
   'loans-application-documents': (visit) => openInvoiceApplication(visit, 3),
+  async 'loans-application-saved-statements'({ users, openPath, page, translate }) {
+    await openPath(users.owner, 'apply');
+    await fillField(page, translate('common:amount'), '20000000');
+    await fillField(page, translate('loans:purpose'), 'A delivery motorbike');
+    await tapButton(page, translate('common:continue'));
+    await findText(page, /\.csv/).waitFor();
+  },
   'loans-application-review': (visit) => openInvoiceApplication(visit, 4),
   async 'loans-withdraw'(visit) {
     await openLoan(visit, 'listed');

@@ -5,10 +5,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Card, Inset } from '@/components/ui/Card';
+import { DetailRow } from '@/components/ui/DetailRow';
 import { Disc } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
-import { Stats } from '@/components/ui/Stats';
 import { Text } from '@/components/ui/Text';
 import { useApiAction } from '@/hooks/use-api-action';
 import { useFormat } from '@/hooks/use-format';
@@ -21,12 +21,12 @@ function StatementTotals({ summary }: { summary: StatementSummary }): ReactNode 
   return (
     <>
       <Inset>
-        <Stats
-          stats={[
-            { label: t('moneyIn'), value: formatRupiah(roundToRupiah(totalIn)), color: 'good' },
-            { label: t('moneyOut'), value: formatRupiah(roundToRupiah(totalOut)) },
-          ]}
+        <DetailRow
+          label={t('moneyIn')}
+          value={formatRupiah(roundToRupiah(totalIn))}
+          valueColor="good"
         />
+        <DetailRow label={t('moneyOut')} value={formatRupiah(roundToRupiah(totalOut))} />
       </Inset>
       {balanceBreak && (
         <Notice
@@ -54,14 +54,14 @@ function ReadButton({ id }: { id: string }): ReactNode {
   );
 }
 
-/** For the owner: what was read from one file, or why nothing was and what to do about it. */
-export function StatementCard({
-  statement,
-  onRemove,
-}: {
-  statement: Statement;
+interface StatementCardProps {
+  /** Without `summary` and `problem` while its result has not been fetched. */
+  statement: Pick<Statement, 'id' | 'fileName'> & Partial<Statement>;
   onRemove?: () => void;
-}): ReactNode {
+}
+
+/** For the owner: what was read from one file, or why nothing was and what to do about it. */
+export function StatementCard({ statement, onRemove }: StatementCardProps): ReactNode {
   const { t } = useTranslation(['statements', 'documents']);
   const { formatRefusal } = useFormat();
   const [isPasswordOpen, setIsPasswordOpen] = useState(false);
@@ -69,21 +69,23 @@ export function StatementCard({
   const isLocked =
     problem?.code === 'statement_password_required' ||
     problem?.code === 'statement_password_incorrect';
-  const isRetryable = !summary && (!problem || problem.code === 'statement_too_complex');
+  const isUnread = summary === null;
+  const isRetryable = isUnread && (!problem || problem.code === 'statement_too_complex');
   const unreadCaption = t(problem ? 'keptForReviewer' : 'unread');
+  const readCaption = summary ? t('period', summary) : t('documents:uploaded');
   return (
     <Card>
       <Row>
         <Disc
           icon={isLocked ? 'lock-closed' : 'document-text'}
-          tone={summary ? 'good' : 'waiting'}
+          tone={isUnread ? 'waiting' : 'good'}
         />
         <Column fills gap="none">
           <Text variant="strong" numberOfLines={2}>
             {fileName}
           </Text>
           <Text variant="caption" color="secondaryText">
-            {summary ? t('period', summary) : unreadCaption}
+            {isUnread ? unreadCaption : readCaption}
           </Text>
         </Column>
         {onRemove && (

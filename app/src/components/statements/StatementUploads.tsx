@@ -1,19 +1,22 @@
-import type { DocumentSummary } from '@bekal/core/documents/routes';
 import { statementRoutes } from '@bekal/core/statements/routes';
 import type { ReactNode } from 'react';
-import { UploadedDocumentRow } from '@/components/documents/UploadedDocumentRow';
+import { useTranslation } from 'react-i18next';
 import { RowCard } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
+import { ListRow } from '@/components/ui/ListRow';
 import { useApiAction } from '@/hooks/use-api-action';
 import { useApiQuery } from '@/hooks/use-api-query';
 import { findRefusal } from '@/services/api/problem';
+import type { ApplicationDocument } from '@/services/loan-application';
 import { showError } from '@/services/toast';
 import { StatementCard } from './StatementCard';
 import { StatementUploader } from './StatementUploader';
+import { useRecentStatements } from './use-recent-statements';
 
 interface StatementUploadsProps {
-  documents: DocumentSummary[];
-  onAdd: (document: DocumentSummary) => void;
+  documents: ApplicationDocument[];
+  onAdd: (document: ApplicationDocument) => void;
   onRemove: (documentId: string) => void;
 }
 
@@ -21,7 +24,7 @@ function AttachedStatement({
   document,
   onRemoved,
 }: {
-  document: DocumentSummary;
+  document: ApplicationDocument;
   onRemoved: () => void;
 }): ReactNode {
   const params = { id: document.id };
@@ -35,12 +38,40 @@ function AttachedStatement({
     // A file that is already gone, or that an earlier application keeps, still leaves this one.
     onError: (error) => (findRefusal(error) ? onRemoved() : showError(error)),
   });
-  const removeStatement = (): void => removal.run({ params });
+  return (
+    <StatementCard
+      statement={statement ?? document}
+      onRemove={() => ('isReused' in document ? onRemoved() : removal.run({ params }))}
+    />
+  );
+}
 
-  if (statement) return <StatementCard statement={statement} onRemove={removeStatement} />;
+/** Offers the statements that were uploaded for the score or for another application. */
+function EarlierStatementsCard({
+  documents,
+  onAdd,
+}: Omit<StatementUploadsProps, 'onRemove'>): ReactNode {
+  const { t } = useTranslation('statements');
+  const statements = useRecentStatements().filter(
+    ({ id }) => !documents.some((document) => document.id === id),
+  );
+  if (statements.length === 0) return null;
+
+  function addStatements(): void {
+    for (const { id, fileName } of statements)
+      onAdd({ id, fileName, kind: 'statement', isReused: true });
+  }
+
   return (
     <RowCard>
-      <UploadedDocumentRow document={document} onRemove={removeStatement} />
+      <ListRow
+        icon="documents"
+        tone="good"
+        title={t('reuse', { count: statements.length })}
+        subtitle={statements.map(({ fileName }) => fileName).join(', ')}
+        trailing={<Icon name="add-circle" size={24} color="good" />}
+        onPress={addStatements}
+      />
     </RowCard>
   );
 }
@@ -56,6 +87,7 @@ export function StatementUploads({ documents, onAdd, onRemove }: StatementUpload
           onRemoved={() => onRemove(document.id)}
         />
       ))}
+      <EarlierStatementsCard documents={documents} onAdd={onAdd} />
       <StatementUploader onAdded={onAdd} />
     </Column>
   );

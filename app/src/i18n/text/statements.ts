@@ -10,6 +10,8 @@ export const statementsText = defineText({
     unread: 'Not read yet',
     keptForReviewer: 'Not read. You can still apply.',
     readAgain: 'Read it now',
+    reuse_one: 'Use your saved statement',
+    reuse_other: 'Use your {{count}} saved statements',
     balanceBreak:
       'Row {{line}}, {{date, date}}, shows {{printedAmount, rupiah}}, but the balance moves by {{impliedAmount, rupiah}}.',
     password: {
@@ -73,8 +75,9 @@ export const statementsText = defineText({
     moneyOut: 'Uang keluar',
     reading: 'Membaca…',
     unread: 'Belum dibaca',
-    keptForReviewer: 'Tidak terbaca. Pengajuan tetap bisa.',
+    keptForReviewer: 'Tidak terbaca, tetapi bisa dilampirkan.',
     readAgain: 'Baca sekarang',
+    reuse_other: 'Pakai {{count}} berkas tersimpan',
     balanceBreak:
       'Baris {{line}}, {{date, date}}, tertulis {{printedAmount, rupiah}}, tetapi saldo berubah {{impliedAmount, rupiah}}.',
     password: {
