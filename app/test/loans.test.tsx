@@ -136,6 +136,15 @@ test('the simulator calculates offline', async () => {
   expect(screen.getByText('Rp 419,791.67')).toBeOnTheScreen();
 });
 
+test('the simulator keeps its figures over a restart', async () => {
+  const fixture = await startApp();
+  await showScreen('Simulator');
+  await tapControl('radio', 'Invoice');
+  await restartApp(fixture);
+  await showScreen('Simulator');
+  expect(screen.getByDisplayValue('40,000,000')).toBeOnTheScreen();
+});
+
 test('the simulator says when an adjusted fee leaves nothing to receive', async () => {
   await startApp();
   await showScreen('Simulator');

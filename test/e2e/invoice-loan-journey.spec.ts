@@ -33,8 +33,8 @@ test('an invoice loan goes from application to paid', async ({ environment, open
   const page = await openApp(owner);
   await enterInvoice(page, { invoiceValue: 'Rp50.000.000', invoiceDue: addDays(today, 45) });
   await expect(findText(page, 'You can borrow up to Rp 40,000,000')).toBeVisible();
-  await fillField(page, 'Amount', '40000000');
-  await tapButton(page, 'Use it');
+  await expect(findText(page, /^2 months$/)).toBeVisible();
+  await tapButton(page, 'Use Rp 40,000,000');
   await fillField(page, 'Purpose', 'Fabric for the next order');
   await tapButton(page, 'Continue');
   await uploadFile(page, 'Add the invoice', await createSampleInvoice());

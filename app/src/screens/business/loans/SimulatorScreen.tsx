@@ -21,6 +21,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Chips } from '@/components/ui/Chips';
 import { Hero } from '@/components/ui/Hero';
+import { Divider } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -70,6 +71,7 @@ function ReceivedCard({
         }}
       />
       {isAdjustingTerms && <TermsFields control={control} />}
+      {isAdjustingTerms && simulation && <Divider />}
       {simulation && <FeeBreakdown simulation={simulation} />}
     </Card>
   );
@@ -92,6 +94,7 @@ export function SimulatorScreen(): ReactNode {
   const { t } = useTranslation(['borrowing', 'loans', 'common']);
   const form = useSchemaForm(simulationInputSchema, {
     defaultValues: DEFAULT_REQUESTS.cash,
+    draftKey: 'loanSimulation',
     validatesWhileTyping: true,
   });
   const { control } = form;

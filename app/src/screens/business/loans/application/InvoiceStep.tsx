@@ -1,7 +1,7 @@
 import { addDays } from '@bekal/core/dates/calendar';
 import { MAX_INVOICE_ADVANCE_RATE } from '@bekal/core/loans/limits';
-import { getMaxAmount } from '@bekal/core/loans/rules';
-import type { ReactNode } from 'react';
+import { getMaxAmount, suggestInvoiceTenor } from '@bekal/core/loans/rules';
+import { useEffect, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormAmountField } from '@/components/form/FormAmountField';
@@ -19,10 +19,20 @@ export function useMaxAdvanceHint({ control }: StepProps['form']): string {
     : t('application.maxAdvanceRate', { maxRate: MAX_INVOICE_ADVANCE_RATE });
 }
 
+/** The tenor follows the due date until there is an amount, since the two are chosen together. */
+function useSuggestedTenor({ control, getValues, setValue }: StepProps['form']): void {
+  const invoiceDue = useWatch({ control, name: 'invoiceDue' });
+  useEffect(() => {
+    if (invoiceDue && !getValues('amount'))
+      setValue('tenor', suggestInvoiceTenor(invoiceDue, getServerToday()));
+  }, [invoiceDue, getValues, setValue]);
+}
+
 export function InvoiceStep({ form }: StepProps): ReactNode {
   const { t } = useTranslation('loans');
   const { control } = form;
   const maxAdvanceHint = useMaxAdvanceHint(form);
+  useSuggestedTenor(form);
   return (
     <>
       <FormAmountField

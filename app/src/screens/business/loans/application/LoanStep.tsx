@@ -40,6 +40,10 @@ function AmountField({ form }: StepProps): ReactNode {
     request && amount > getMaxAmount(request) ? checkAmountLimits(request) : null;
   const nearestAmount =
     request && (excessRefusal ?? errors.amount) ? findNearestValidAmount(request) : null;
+  const suggestedAmount =
+    product === 'invoice' && !amount
+      ? findNearestValidAmount({ product, invoiceValue, amount: MAX_LOAN_AMOUNT })
+      : nearestAmount;
   return (
     <>
       <FormAmountField
@@ -57,12 +61,12 @@ function AmountField({ form }: StepProps): ReactNode {
         errorMessage={excessRefusal ? formatRefusal(excessRefusal) : undefined}
         isLarge
       />
-      {nearestAmount !== null && nearestAmount !== amount && (
+      {suggestedAmount !== null && suggestedAmount !== amount && (
         <Button
           variant="outline"
           isCompact
-          label={t('application.useAmount', { amount: nearestAmount })}
-          onPress={() => form.setValue('amount', nearestAmount, { shouldValidate: true })}
+          label={t('application.useAmount', { amount: suggestedAmount })}
+          onPress={() => form.setValue('amount', suggestedAmount, { shouldValidate: true })}
         />
       )}
     </>
