@@ -92,6 +92,14 @@ test('a rejection shows its reason and starts again from the old answers', async
   await expect(findDetail(page, 'Amount')).toContainText('Rp 6,000,000');
 });
 
+test('the Loans tab leads to an application under way', async ({ environment, openApp }) => {
+  const owner = await createUser(environment, { role: 'business', businessName: 'Jamu Sehat' });
+  await createLoanAtStage(environment, 'review', { owner });
+  const page = await openApp(owner, 'borrow');
+  await tapButton(page, 'In review, Cash loan, Rp 10,000,000');
+  await expect(findText(page, 'A reviewer is on it')).toBeVisible();
+});
+
 test('an offer is compared with the simulation and can be declined', async ({
   environment,
   openApp,

@@ -1,11 +1,16 @@
-import type { BorrowerSummary, UpcomingInstallment } from '@bekal/core/loans/schemas';
+import { loanRoutes } from '@bekal/core/loans/routes';
+import type { BorrowerSummary, LoanSummary, UpcomingInstallment } from '@bekal/core/loans/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
+import { useApiQuery } from '@/hooks/use-api-query';
 import { useFormat } from '@/hooks/use-format';
 import { openScreen } from '@/navigation/actions';
+import { LOAN_STATUS_TONES } from './appearance';
 import { useDueStatus } from './DuePill';
+
+const PREVIEW_APPLICATION_COUNT = 2;
 
 function NextInstallmentRow({ installment }: { installment: UpcomingInstallment }): ReactNode {
   const { t } = useTranslation('loans');
@@ -16,20 +21,49 @@ function NextInstallmentRow({ installment }: { installment: UpcomingInstallment 
     <ListRow
       icon="calendar"
       tone={tone}
-      title={`${formatRupiah(amount)} · ${label}`}
+      title={label}
+      value={formatRupiah(amount)}
       subtitle={`${t(`products.${product}`)} · ${t('installmentPosition', { no, tenor })}`}
       onPress={() => openScreen('Loan', { id: loanId })}
     />
   );
 }
 
-/** What waits for the borrower: an offer to answer and the next installment. */
+function ApplicationRow({
+  loan: { id, product, status, amount },
+}: {
+  loan: LoanSummary;
+}): ReactNode {
+  const { t } = useTranslation('loans');
+  const { formatRupiah } = useFormat();
+  return (
+    <ListRow
+      icon="time"
+      tone={LOAN_STATUS_TONES[status]}
+      title={t(`statuses.${status}`)}
+      value={formatRupiah(amount)}
+      subtitle={t(`products.${product}`)}
+      onPress={() => openScreen('Loan', { id })}
+    />
+  );
+}
+
+/** What the borrower has in hand: an offer to answer, the next installment and the newest applications. */
 export function BorrowerTasks({
   offer,
   nextInstallment,
-}: Pick<BorrowerSummary, 'offer' | 'nextInstallment'>): ReactNode {
+  pendingLoanCount,
+}: BorrowerSummary): ReactNode {
   const { t } = useTranslation('borrowing');
-  if (!offer && !nextInstallment) return null;
+  const { data: page } = useApiQuery(
+    loanRoutes.listLoans,
+    { query: { group: 'pending', limit: PREVIEW_APPLICATION_COUNT } },
+    { savesOffline: true, isEnabled: pendingLoanCount > 0 },
+  );
+  // A disabled query keeps its last page.
+  const applications =
+    page && pendingLoanCount > 0 ? page.items.filter(({ id }) => id !== offer?.loanId) : [];
+  if (!offer && !nextInstallment && applications.length === 0) return null;
   return (
     <RowCard>
       {offer && (
@@ -42,6 +76,9 @@ export function BorrowerTasks({
         />
       )}
       {nextInstallment && <NextInstallmentRow installment={nextInstallment} />}
+      {applications.map((loan) => (
+        <ApplicationRow key={loan.id} loan={loan} />
+      ))}
     </RowCard>
   );
 }

@@ -27,7 +27,8 @@ function useDateStat({ nextDueDate, daysLate, expiresAt, submittedAt }: LoanSumm
 export function LoanCard({ loan }: { loan: LoanSummary }): ReactNode {
   const { t } = useTranslation(['loans', 'borrowing', 'common']);
   const { formatCompactRupiah, formatRupiah } = useFormat();
-  const formatAmount = useTextFit().isNarrow ? formatCompactRupiah : formatRupiah;
+  const { isNarrow } = useTextFit();
+  const formatAmount = isNarrow ? formatCompactRupiah : formatRupiah;
   const { id, product, amount, status } = loan;
   const productName = t(`products.${product}`);
   const stats = [
@@ -44,7 +45,7 @@ export function LoanCard({ loan }: { loan: LoanSummary }): ReactNode {
         <Disc {...PRODUCT_APPEARANCE[product]} shape="square" />
         <Column fills gap="none">
           <Row wraps gap="tiny" justify="space-between">
-            <Text variant="button">{productName}</Text>
+            <Text variant="button">{isNarrow ? t(`shortProducts.${product}`) : productName}</Text>
             <LoanStatusPill status={status} />
           </Row>
           <Text variant="caption" color="secondaryText" numberOfLines={2}>

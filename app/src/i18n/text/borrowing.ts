@@ -7,7 +7,7 @@ export const borrowingText = defineText({
       heroLabel: 'Borrow up to',
       simulate: 'Simulate',
       rateLabel: 'Rate from',
-      feeLabel: 'Origination from',
+      feeLabel: 'Fees from',
       tenorLabel: 'Tenor up to',
       nextDue: 'Next due',
       offerTitle: 'Your {{amount, rupiah}} offer is ready',
@@ -152,7 +152,7 @@ export const borrowingText = defineText({
       steps: { invoice: 'Invoice', loan: 'Pinjaman', documents: 'Dokumen', review: 'Periksa' },
       products: {
         cash: 'Untuk segala kebutuhan usaha',
-        invoice: 'Hingga {{maxRate, percent}} dari invoice yang belum dibayar',
+        invoice: 'Hingga {{maxRate, percent}} dari nilai invoice',
       },
       amountRange: 'Mulai {{minAmount, rupiah}} hingga {{maxAmount, rupiah}}',
       maxAdvanceRate: 'Anda dapat meminjam hingga {{maxRate, percent}} dari nilainya.',

@@ -23,6 +23,7 @@ import { Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { FeatureTiles, type FeatureTile } from '@/components/ui/Tiles';
+import { useTextFit } from '@/components/ui/use-text-fit';
 import { useFormat } from '@/hooks/use-format';
 import { openScreen } from '@/navigation/actions';
 import { resumeApplication } from '@/services/loan-application';
@@ -34,11 +35,12 @@ const PITCH_FIGURES = { minAmount: MIN_LOAN_AMOUNTS.cash, maxRate: MAX_INVOICE_A
 function HubHero({ summary }: { summary: BorrowerSummary }): ReactNode {
   const { t } = useTranslation(['borrowing', 'common']);
   const { formatPercent, formatRupiah } = useFormat();
+  const { isNarrow } = useTextFit();
   const actions = (
     <Row wraps gap="small">
       <Button
         variant="accent"
-        icon="calculator"
+        icon={isNarrow ? undefined : 'calculator'}
         isCompact
         fills
         label={t('hub.simulate')}
@@ -46,7 +48,7 @@ function HubHero({ summary }: { summary: BorrowerSummary }): ReactNode {
       />
       <Button
         variant="overlay"
-        icon="albums"
+        icon={isNarrow ? undefined : 'albums'}
         isCompact
         fills
         label={t('list.title')}
