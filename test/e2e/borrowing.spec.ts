@@ -100,7 +100,7 @@ test('the Loans tab leads to an application under way', async ({ environment, op
   await expect(findText(page, 'A reviewer is on it')).toBeVisible();
 });
 
-test('an offer is compared with the simulation and can be declined', async ({
+test('an offer is compared with the estimate and can be declined', async ({
   environment,
   openApp,
 }) => {
@@ -114,7 +114,7 @@ test('an offer is compared with the simulation and can be declined', async ({
 
   const page = await openApp(owner, `loans/${id}`);
   await expect(findDetail(page, 'Annual rate')).toContainText(/9%.*12%/);
-  await expect(findText(page, 'It costs Rp 25,000 more than you simulated.')).toBeVisible();
+  await expect(findText(page, 'It costs Rp 25,000 more than the estimate.')).toBeVisible();
   await tapButton(page, 'Decline');
   await tapButton(page, 'Decline offer');
   await expect(findText(page, 'You declined the offer. You owe nothing.')).toBeVisible();

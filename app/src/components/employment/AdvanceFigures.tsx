@@ -1,12 +1,11 @@
 import type { AdvanceQuote } from '@bekal/core/employment/schemas';
+import { SALARY_ADVANCE_TENOR } from '@bekal/core/loans/limits';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CostBreakdown } from '@/components/loans/CostBreakdown';
 import { Card } from '@/components/ui/Card';
-import { DetailRow } from '@/components/ui/DetailRow';
-import { Divider } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
-import { useFormat } from '@/hooks/use-format';
 
 export type AdvanceViewer = 'employee' | 'employer';
 
@@ -17,34 +16,15 @@ interface AdvanceFiguresProps {
 
 /** The fees, what arrives, what is repaid and the true yearly cost. */
 export function AdvanceFigures({ quote, viewer }: AdvanceFiguresProps): ReactNode {
-  const { t } = useTranslation(['advances', 'loans']);
-  const { formatRupiah, formatSignedNumber } = useFormat();
-  const { amount, originationFee, netAmount, totalAmount, yearlyCost } = quote;
-  const { annualRate, originationRate, adminFee, insurance } = quote.terms;
+  const { t } = useTranslation('advances');
+  const { amount, terms, totalAmount, yearlyCost } = quote;
   return (
     <Card>
       <Section title={t('figures.title')}>
-        <DetailRow
-          label={t('loans:figures.origination', { originationRate })}
-          value={formatSignedNumber(-originationFee)}
-        />
-        <DetailRow label={t('loans:terms.adminFee')} value={formatSignedNumber(-adminFee)} />
-        <DetailRow label={t('loans:terms.insurance')} value={formatSignedNumber(-insurance)} />
-        <DetailRow
-          isTotal
-          label={t(`figures.${viewer}.netAmount`)}
-          value={formatRupiah(netAmount)}
-          valueColor="good"
-        />
-        <Divider />
-        <DetailRow
-          label={t('loans:figures.interest', { annualRate })}
-          value={formatSignedNumber(totalAmount - amount)}
-        />
-        <DetailRow
-          isTotal
-          label={t(`figures.${viewer}.totalAmount`)}
-          value={formatRupiah(totalAmount)}
+        <CostBreakdown
+          loan={{ ...terms, amount, totalAmount, tenor: SALARY_ADVANCE_TENOR }}
+          netLabel={t(`figures.${viewer}.netAmount`)}
+          totalLabel={t(`figures.${viewer}.totalAmount`)}
         />
         <Notice message={t('figures.yearlyCost', { yearlyCost })} />
       </Section>

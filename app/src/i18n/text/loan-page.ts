@@ -14,9 +14,10 @@ export const loanPageText = defineText({
     fastTrack: 'This loan goes to the front of the queue.',
     startAgain: 'Start again with these answers',
     openLoan: 'Open the loan',
-    nextInstallment: 'Installment {{no}} · {{dueDate, date}}',
+    nextInstallment: 'Installment {{no}} · {{date}}',
     repay: 'Repay',
     payOff: 'Pay off early',
+    payInFull: 'Pay in full',
     hero: {
       paidCount: '{{paidCount}} of {{tenor}} paid',
       ends: 'Ends {{endDate, date}}',
@@ -32,7 +33,7 @@ export const loanPageText = defineText({
       review: {
         title: 'A reviewer is on it',
         message:
-          'You will get the decision in your inbox. You owe nothing until you accept an offer and receive the money.',
+          'You will get the decision in your inbox. You owe nothing until the loan is disbursed.',
       },
       approved: {
         title: 'Answer by {{expiresAt, datetime}}',
@@ -86,11 +87,11 @@ export const loanPageText = defineText({
     offer: {
       title: 'Your offer',
       unit: 'In rupiah',
-      simulated: 'Simulated',
+      simulated: 'Estimate',
       offered: 'Offer',
-      costsSame: 'It costs the same as you simulated.',
-      costsMore: 'It costs {{amount, rupiah}} more than you simulated.',
-      costsLess: 'It costs {{amount, rupiah}} less than you simulated.',
+      costsSame: 'It costs the same as the estimate.',
+      costsMore: 'It costs {{amount, rupiah}} more than the estimate.',
+      costsLess: 'It costs {{amount, rupiah}} less than the estimate.',
       accept: 'Accept offer',
       summary: 'Borrow {{amount, rupiah}} and repay {{totalAmount, rupiah}}',
       accepted: 'Your loan is now open to investors',
@@ -99,7 +100,7 @@ export const loanPageText = defineText({
     withdraw: {
       label: 'Withdraw application',
       question: 'Withdraw this application?',
-      confirm: 'Withdraw',
+      confirm: 'Yes, withdraw',
       explanation: 'The loan is cancelled and you owe nothing. You can apply again later.',
       refund: 'The {{amount, rupiah}} funded so far goes back to the investors.',
     },
@@ -156,9 +157,10 @@ export const loanPageText = defineText({
     fastTrack: 'Pinjaman ini didahulukan dalam antrean.',
     startAgain: 'Ajukan ulang dengan data ini',
     openLoan: 'Buka pinjaman',
-    nextInstallment: 'Cicilan ke-{{no}} · {{dueDate, date}}',
+    nextInstallment: 'Cicilan ke-{{no}} · {{date}}',
     repay: 'Bayar',
     payOff: 'Lunasi semua',
+    payInFull: 'Lunasi semua',
     hero: {
       paidCount: '{{paidCount}} dari {{tenor}} lunas',
       ends: 'Hingga {{endDate, date}}',
@@ -168,13 +170,12 @@ export const loanPageText = defineText({
     },
     status: {
       submitted: {
-        title: 'Pengajuan Anda kami terima',
+        title: 'Pengajuan Anda sudah masuk',
         message: 'Selanjutnya peninjau akan memeriksanya. Kami kabari di setiap tahap.',
       },
       review: {
         title: 'Sedang diperiksa peninjau',
-        message:
-          'Keputusannya kami kirim ke kotak masuk. Belum ada kewajiban sampai Anda menerima penawaran dan dananya cair.',
+        message: 'Keputusannya kami kirim ke kotak masuk. Belum ada kewajiban sampai dananya cair.',
       },
       approved: {
         title: 'Jawab sebelum {{expiresAt, datetime}}',
@@ -217,7 +218,7 @@ export const loanPageText = defineText({
       cancelled: { title: 'Dibatalkan pada {{statusChangedAt, date}}' },
     },
     cancelCauses: {
-      withdrawn: 'Pengajuan ditarik. Tidak ada kewajiban apa pun.',
+      withdrawn: 'Pengajuan tidak diteruskan. Tidak ada kewajiban apa pun.',
       offer_declined: 'Anda menolak penawaran. Tidak ada kewajiban apa pun.',
       offer_expired: 'Penawaran tidak dijawab tepat waktu. Tidak ada kewajiban apa pun.',
       listing_expired: 'Pendanaan tidak terpenuhi tepat waktu. Tidak ada kewajiban apa pun.',
@@ -228,27 +229,27 @@ export const loanPageText = defineText({
     offer: {
       title: 'Penawaran untuk Anda',
       unit: 'Dalam rupiah',
-      simulated: 'Simulasi',
+      simulated: 'Perkiraan',
       offered: 'Penawaran',
-      costsSame: 'Biayanya sama dengan simulasi Anda.',
-      costsMore: 'Biayanya {{amount, rupiah}} lebih besar dari simulasi Anda.',
-      costsLess: 'Biayanya {{amount, rupiah}} lebih kecil dari simulasi Anda.',
+      costsSame: 'Biayanya sama dengan perkiraan.',
+      costsMore: 'Biayanya {{amount, rupiah}} lebih besar dari perkiraan.',
+      costsLess: 'Biayanya {{amount, rupiah}} lebih kecil dari perkiraan.',
       accept: 'Terima penawaran',
       summary: 'Pinjam {{amount, rupiah}} dan bayar kembali {{totalAmount, rupiah}}',
       accepted: 'Pinjaman Anda kini dibuka untuk pendana',
     },
     decline: { label: 'Tolak', question: 'Tolak penawaran ini?', confirm: 'Tolak penawaran' },
     withdraw: {
-      label: 'Tarik pengajuan',
-      question: 'Tarik pengajuan ini?',
-      confirm: 'Ya, tarik',
+      label: 'Batalkan pengajuan',
+      question: 'Batalkan pengajuan ini?',
+      confirm: 'Ya, batalkan',
       explanation: 'Pinjaman dibatalkan tanpa kewajiban apa pun. Anda dapat mengajukan lagi nanti.',
       refund: 'Dana {{amount, rupiah}} yang sudah terkumpul dikembalikan kepada pendana.',
     },
     autoPay: {
       title: 'Bayar otomatis',
       onDetail: 'Aktif. Dipotong dari saldo saat jatuh tempo.',
-      offDetail: 'Agar cicilan tidak terlewat',
+      offDetail: 'Agar tidak telat',
       question: 'Aktifkan bayar otomatis?',
       explanation:
         'Setiap cicilan kami bayarkan dari saldo Anda saat jatuh tempo. Jika saldo kurang, kami kabari dan coba lagi setiap hari.',
@@ -259,7 +260,7 @@ export const loanPageText = defineText({
       disabled: 'Bayar otomatis dinonaktifkan',
     },
     repayment: {
-      installment: { label: 'Cicilan yang dibayar', summary: 'Bayar cicilan {{amount, rupiah}}' },
+      installment: { label: 'Jumlah cicilan', summary: 'Bayar cicilan {{amount, rupiah}}' },
       payoff: {
         label: 'Seluruh sisa pinjaman',
         summary: 'Lunasi pinjaman sebesar {{amount, rupiah}}',

@@ -93,7 +93,7 @@ export const loansText = defineText({
       defaulted: 'Gagal bayar',
       cancelled: 'Dibatalkan',
     },
-    installmentStatuses: { due: 'Belum lunas', paid: 'Lunas', late: 'Terlambat' },
+    installmentStatuses: { due: 'Belum', paid: 'Lunas', late: 'Terlambat' },
     milestones: {
       applied: 'Diajukan',
       approve: 'Disetujui',
@@ -130,7 +130,7 @@ export const loansText = defineText({
       invoiceDue: 'Jatuh tempo invoice',
     },
     terms: {
-      annualRate: 'Bunga per tahun',
+      annualRate: 'Bunga tahunan',
       originationRate: 'Provisi',
       adminFee: 'Biaya admin',
       insurance: 'Asuransi',
@@ -140,7 +140,7 @@ export const loansText = defineText({
       shortInstallment: 'Cicilan',
       shortYearlyCost: 'Beban tahunan',
       interest: 'Bunga {{annualRate, percent}}',
-      total: 'Total pembayaran',
+      total: 'Total bayar',
       origination: 'Provisi, {{originationRate, percent}}',
       netReceived: 'Dana diterima',
       yearlyCost: 'Dengan semua biaya, beban pinjaman ini {{yearlyCost, percent}} per tahun.',

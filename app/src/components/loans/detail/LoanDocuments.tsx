@@ -71,7 +71,7 @@ export function LoanDocuments({ loan }: { loan: LoanDetail }): ReactNode {
             icon={kind === 'agreement' ? 'ribbon' : 'document-text'}
             tone={kind === 'agreement' ? 'good' : 'info'}
             title={t(`documents:kinds.${kind}`)}
-            subtitle={fileName}
+            subtitle={kind === 'agreement' ? getLoanReference(loan.id) : fileName}
             trailing={<Icon name="download-outline" color="secondaryText" />}
             onPress={() => download.run({ params: { id }, fileName })}
           />

@@ -8,34 +8,37 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/use-format';
 import { openScreen } from '@/navigation/actions';
+import { usePayoffLabel } from '../use-payoff-label';
 
 export function NextInstallmentCard({
-  loan: { id, tenor },
+  loan,
   installment: { no, dueDate, amount },
 }: {
   loan: LoanDetail;
   installment: Installment;
 }): ReactNode {
   const { t } = useTranslation('loanPage');
-  const { formatRupiah } = useFormat();
+  const { formatRupiah, formatShortDate } = useFormat();
+  const payoffLabel = usePayoffLabel(loan);
+  const { id, tenor } = loan;
   return (
     <Card>
-      <Row wraps gap="small" justify="space-between">
-        <Column gap="none">
+      <Column gap="none">
+        <Row wraps gap="tiny" justify="space-between">
           <Text variant="caption" color="secondaryText">
-            {t('nextInstallment', { no, dueDate })}
+            {t('nextInstallment', { no, date: formatShortDate(dueDate) })}
           </Text>
-          <Text variant="title">{formatRupiah(amount)}</Text>
-        </Column>
-        <DuePill dueDate={dueDate} />
-      </Row>
+          <DuePill dueDate={dueDate} />
+        </Row>
+        <Text variant="title">{formatRupiah(amount)}</Text>
+      </Column>
       <Row wraps>
         {no < tenor && (
           <Button
             variant="outline"
             fills
             needsConnection
-            label={t('payOff')}
+            label={payoffLabel}
             onPress={() => openScreen('LoanPayoff', { id })}
           />
         )}

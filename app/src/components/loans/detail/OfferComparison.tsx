@@ -87,7 +87,7 @@ function ComparisonRow({
   );
 }
 
-/** The reviewer's terms beside the ones that the borrower simulated. */
+/** The reviewer's terms beside the estimate that the borrower applied with. */
 export function OfferComparison({ loan }: { loan: LoanDetail }): ReactNode {
   const { t } = useTranslation(['loanPage', 'loans']);
   const { formatNumber, formatPercent } = useFormat();

@@ -2,10 +2,11 @@ import { getLoanReference } from '@bekal/core/loans/reference';
 import { loanRoutes } from '@bekal/core/loans/routes';
 import type { LoanDetail } from '@bekal/core/loans/schemas';
 import { simulateLoan } from '@bekal/core/loans/simulation';
-import { PENDING_LOAN_STATUSES } from '@bekal/core/loans/status';
+import { OVERDUE_LOAN_STATUSES, PENDING_LOAN_STATUSES } from '@bekal/core/loans/status';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
+import { CostBreakdown } from '@/components/loans/CostBreakdown';
 import { AutoPayCard } from '@/components/loans/detail/AutoPayCard';
 import {
   AgreementButton,
@@ -21,14 +22,13 @@ import { WithdrawLoanButton } from '@/components/loans/detail/WithdrawLoanButton
 import { LoanAnswers } from '@/components/loans/LoanAnswers';
 import { PlannedSchedule } from '@/components/loans/PlannedSchedule';
 import { ScheduleSection } from '@/components/loans/ScheduleSection';
-import { FeeBreakdown } from '@/components/loans/SimulationFigures';
 import { useLoan } from '@/components/loans/use-loan';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
-import { Divider, Row } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
-import { useFormat } from '@/hooks/use-format';
 import { useMoneyAction } from '@/hooks/use-money-action';
 import { openScreen } from '@/navigation/actions';
 import type { ScreenProps } from '@/navigation/params';
@@ -61,18 +61,16 @@ function OfferButtons({ loan }: { loan: LoanDetail }): ReactNode {
 
 function TermsSection({ loan }: { loan: LoanDetail }): ReactNode {
   const { t } = useTranslation(['loanPage', 'loans']);
-  const { formatRupiah } = useFormat();
-  const simulation = simulateLoan(loan);
+  const { yearlyCost } = simulateLoan(loan);
   return (
     <Section title={t(loan.agreementId ? 'agreedTerms' : 'estimatedTerms')}>
       <Card>
-        <DetailRow
-          label={t('loans:figures.interest', { annualRate: loan.annualRate })}
-          value={formatRupiah(simulation.interest)}
+        <CostBreakdown
+          loan={loan}
+          netLabel={t('loans:figures.netReceived')}
+          totalLabel={t('loans:figures.total')}
         />
-        <DetailRow label={t('loans:figures.total')} value={formatRupiah(simulation.total)} />
-        <Divider />
-        <FeeBreakdown simulation={simulation} />
+        <Notice message={t('loans:figures.yearlyCost', { yearlyCost })} />
       </Card>
     </Section>
   );
@@ -82,6 +80,8 @@ function LoanContent({ loan }: { loan: LoanDetail }): ReactNode {
   const { t } = useTranslation('loanPage');
   const isOffer = loan.status === 'approved';
   const showsProgress = !isOffer && !isRejectedOrCancelled(loan);
+  // Under an overdue loan's warning, the milestones would push Repay off a small screen.
+  const showsMilestones = showsProgress && !OVERDUE_LOAN_STATUSES.includes(loan.status);
   const nextInstallment = loan.installments[loan.paidInstallmentCount];
   return (
     <>
@@ -90,7 +90,7 @@ function LoanContent({ loan }: { loan: LoanDetail }): ReactNode {
       {isOffer && <OfferComparison loan={loan} />}
       {isOffer && <PlannedSchedule schedule={simulateLoan(loan).schedule} />}
       {isOffer && <DraftAgreementCard loan={loan} />}
-      {showsProgress && <LoanMilestones loan={loan} />}
+      {showsMilestones && <LoanMilestones loan={loan} />}
       {nextInstallment && <NextInstallmentCard loan={loan} installment={nextInstallment} />}
       {nextInstallment && <AutoPayCard loan={loan} />}
       <ScheduleSection

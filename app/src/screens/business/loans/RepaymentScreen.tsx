@@ -7,6 +7,7 @@ import { Screen } from '@/components/layout/Screen';
 import { DuePill } from '@/components/loans/DuePill';
 import { PaymentSubject } from '@/components/loans/PaymentSubject';
 import { useLoan } from '@/components/loans/use-loan';
+import { usePayoffLabel } from '@/components/loans/use-payoff-label';
 import { BalanceAfter } from '@/components/money/BalanceAfter';
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
@@ -44,6 +45,7 @@ function useReceiptOpener(loan: LoanDetail): (payment: LoanPayment) => void {
 function PaymentReview({ query, loan, installment, isPayoff }: PaymentReviewProps): ReactNode {
   const { t } = useTranslation('loanPage');
   const { formatDate, formatRupiah } = useFormat();
+  const payoffLabel = usePayoffLabel(loan);
   const account = useAccount().data;
   const { id } = loan;
   const { no, dueDate } = installment;
@@ -60,7 +62,7 @@ function PaymentReview({ query, loan, installment, isPayoff }: PaymentReviewProp
   );
   return (
     <Screen
-      title={t(isPayoff ? 'payOff' : 'repay')}
+      title={isPayoff ? payoffLabel : t('repay')}
       query={query}
       footer={
         <PayButton
