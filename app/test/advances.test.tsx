@@ -53,3 +53,13 @@ test('an employer cannot approve offline', async () => {
   await setOnline(fixture, false);
   expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
 });
+
+test('the payroll list names the month that it shows', async () => {
+  jest.setSystemTime(new Date('2027-01-07T03:00:00Z'));
+  await startApp();
+  await showScreen('Payroll');
+  await tapButton('Next month');
+  expect(
+    screen.getByText(/^Deduct these when you pay the February 2027 salaries/),
+  ).toBeOnTheScreen();
+});

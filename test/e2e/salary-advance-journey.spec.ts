@@ -39,7 +39,7 @@ async function requestAdvance(page) {
 
 async function exportNextPayroll(page) {
   await tapButton(page, 'Payroll deductions');
-  await tapButton(page, 'Next month');
+  await tapButton(page, /^See \w+ 20\d\d$/);
   const download = page.waitForEvent('download');
   await tapButton(page, 'Export CSV');
   return text(await (await download).createReadStream());
@@ -87,7 +87,7 @@ test('a salary advance goes from the invitation to paid', async ({ environment, 
   expect(await owner.getBalance()).toBe(0);
 });
 
-test("an existing account's employment is accepted, changed and ended", async ({
+test("an existing account's employment is accepted, changed, ended and offered again", async ({
   environment,
   openApp,
 }) => {
@@ -110,4 +110,8 @@ test("an existing account's employment is accepted, changed and ended", async ({
 
   await investorPage.reload();
   await expect(findText(investorPage, 'Advances start with an invitation')).toBeVisible();
+
+  await tapButton(ownerPage, 'Invite again');
+  await tapButton(ownerPage, 'Send invitation');
+  await expect(findText(ownerPage, 'Waiting for them to join')).toBeVisible();
 });

@@ -24,7 +24,7 @@ export function AllowanceHero({ allowance, children }: AllowanceHeroProps): Reac
   ];
   return (
     <Hero label={t('allowance.available')} amount={formatRupiah(availableAmount)} stats={stats}>
-      <Meter label={t('allowance.available')} fraction={availableAmount / limitAmount} isOnHero />
+      <Meter label={t('allowance.available')} fraction={1 - openAmount / limitAmount} isOnHero />
       {children}
     </Hero>
   );

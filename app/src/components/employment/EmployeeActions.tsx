@@ -5,7 +5,6 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormAmountField } from '@/components/form/FormAmountField';
 import { CancellationSheet } from '@/components/loans/CancellationSheet';
-import { Button } from '@/components/ui/Button';
 import { RowCard } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ListRow } from '@/components/ui/ListRow';
@@ -92,21 +91,5 @@ export function EmployeeActions({ employee }: EmployeeProps): ReactNode {
         onClose={closeSheet}
       />
     </>
-  );
-}
-
-export function ResendButton({ employee: { id, email } }: EmployeeProps): ReactNode {
-  const { t } = useTranslation('employment');
-  const resending = useApiAction(employmentRoutes.resendInvitation, {
-    onSuccess: () => showConfirmation(t('invite.sent', { email })),
-  });
-  return (
-    <Button
-      icon="mail"
-      label={t('employee.resend')}
-      needsConnection
-      isLoading={resending.isPending}
-      onPress={() => resending.run({ params: { id } })}
-    />
   );
 }

@@ -59,7 +59,7 @@ export const advancesText = defineText({
         funding: 'We pay it out once investors have funded all of it.',
         funded: 'We will pay {{netAmount, rupiah}} to {{employeeName}} next.',
         disbursed:
-          '{{employeeName}} received {{netAmount, rupiah}}. Your due date for {{totalAmount, rupiah}} is {{dueDate, date}}.',
+          '{{employeeName}} received {{netAmount, rupiah}}. You repay {{totalAmount, rupiah}} by {{dueDate, date}}.',
         settled: 'It is on your payroll deductions for {{dueDate, month}}.',
         declined: 'You wrote: “{{declineReason}}”',
         rejected: 'You owe nothing. The reason is on the loan’s page.',
@@ -80,7 +80,7 @@ export const advancesText = defineText({
     figures: {
       title: 'Fees and interest',
       employee: { netAmount: 'You receive', totalAmount: 'From your salary' },
-      employer: { netAmount: 'Employee receives', totalAmount: 'You repay' },
+      employer: { netAmount: 'Employee gets', totalAmount: 'You repay' },
       yearlyCost: 'With every fee, this one-month advance costs {{yearlyCost, percent}} a year.',
     },
     allowance: {
@@ -105,7 +105,7 @@ export const advancesText = defineText({
     },
     signUp: {
       label: 'Join as an employee',
-      description: '{{businessName}} invited you to salary advances',
+      description: '{{businessName}} invited you to use salary advances',
     },
     invitation: {
       title: '{{businessName}} invited you',
@@ -130,12 +130,12 @@ export const advancesText = defineText({
     },
     request: {
       title: 'Request an advance',
-      available: '{{availableAmount, rupiah}} available',
+      available: 'Up to {{availableAmount, rupiah}}, in steps of {{unitAmount, rupiah}}',
       maximum: 'Max',
       note: 'Note to your employer (optional)',
       notePlaceholder: 'School fees, for example',
       explanation:
-        '{{businessName}} approves first. Then Bekal checks it and investors fund it. You can withdraw until the money is paid out.',
+        '{{businessName}} approves first. Then Bekal checks it and investors fund it. You can withdraw the request until the money is paid out.',
       submit: 'Send request',
       summary:
         'Request {{amount, rupiah}}. {{totalAmount, rupiah}} will be deducted from your salary.',
@@ -156,6 +156,7 @@ export const advancesText = defineText({
       loan: 'Your loan for this advance',
       loanHint: 'Agreement, auto-pay and receipts',
       repay: 'Repay',
+      send: 'Send money to my bank',
     },
   },
   id: {
@@ -168,7 +169,7 @@ export const advancesText = defineText({
       settled: 'Lunas',
       declined: 'Ditolak',
       rejected: 'Ditolak',
-      withdrawn: 'Ditarik',
+      withdrawn: 'Batal',
       lapsed: 'Hangus',
       cancelled: 'Batal',
     },
@@ -188,7 +189,7 @@ export const advancesText = defineText({
       settled: 'Sudah lunas',
       declined: 'Pengajuan ditolak',
       rejected: 'Bekal belum dapat menyetujui',
-      withdrawn: 'Pengajuan ditarik',
+      withdrawn: 'Pengajuan dibatalkan',
       lapsed: 'Pengajuan kedaluwarsa',
       cancelled: 'Kasbon dibatalkan',
     },
@@ -205,7 +206,7 @@ export const advancesText = defineText({
           '{{businessName}} sudah melunasinya ke Bekal. Potongannya masuk ke gaji {{dueDate, month}} Anda.',
         declined: 'Alasan dari {{businessName}}: “{{declineReason}}”',
         rejected: 'Gaji Anda tidak dipotong. Rinciannya ada pada {{businessName}}.',
-        withdrawn: 'Anda menarik pengajuan ini. Gaji Anda tidak dipotong.',
+        withdrawn: 'Anda membatalkan pengajuan ini. Gaji Anda tidak dipotong.',
         lapsed: '{{businessName}} tidak menjawab tepat waktu. Gaji Anda tidak dipotong.',
         cancelled: '{{cause}} Gaji Anda tidak dipotong.',
       },
@@ -216,11 +217,11 @@ export const advancesText = defineText({
         funding: 'Kami cairkan setelah terdanai penuh.',
         funded: 'Selanjutnya {{netAmount, rupiah}} kami kirim ke {{employeeName}}.',
         disbursed:
-          '{{employeeName}} menerima {{netAmount, rupiah}}. Tagihan {{totalAmount, rupiah}} Anda jatuh tempo {{dueDate, date}}.',
+          '{{employeeName}} menerima {{netAmount, rupiah}}. Lunasi {{totalAmount, rupiah}} paling lambat {{dueDate, date}}.',
         settled: 'Tercantum di potongan gaji {{dueDate, month}}.',
         declined: 'Alasan Anda: “{{declineReason}}”',
         rejected: 'Tidak ada kewajiban apa pun. Alasannya ada di halaman pinjaman.',
-        withdrawn: '{{employeeName}} menarik pengajuan ini. Tidak ada kewajiban apa pun.',
+        withdrawn: '{{employeeName}} membatalkan pengajuan ini. Tidak ada kewajiban apa pun.',
         lapsed: 'Pengajuan tidak dijawab tepat waktu. Tidak ada kewajiban apa pun.',
         cancelled: '{{cause}} Tidak ada kewajiban apa pun.',
       },
@@ -268,7 +269,7 @@ export const advancesText = defineText({
     invitation: {
       title: '{{businessName}} mengundang Anda',
       message:
-        'Jika diterima, mereka melihat nama dan kasbon Anda di sana, tetapi tidak saldo Anda.',
+        'Jika Anda terima, mereka dapat melihat nama dan kasbon Anda, tetapi bukan saldo Anda.',
       limit: 'Kasbon hingga',
       accept: 'Terima',
       decline: 'Tolak',
@@ -288,12 +289,12 @@ export const advancesText = defineText({
     },
     request: {
       title: 'Ajukan kasbon',
-      available: 'Tersedia {{availableAmount, rupiah}}',
+      available: 'Hingga {{availableAmount, rupiah}}, kelipatan {{unitAmount, rupiah}}',
       maximum: 'Maks',
       note: 'Catatan (opsional)',
       notePlaceholder: 'Misalnya biaya sekolah',
       explanation:
-        '{{businessName}} menyetujui lebih dulu. Lalu Bekal memeriksa dan pendana mendanainya. Anda dapat menarik pengajuan selama dana belum cair.',
+        '{{businessName}} menyetujui lebih dulu. Lalu Bekal memeriksa dan pendana mendanainya. Anda dapat membatalkan pengajuan selama dana belum cair.',
       submit: 'Kirim pengajuan',
       summary: 'Ajukan {{amount, rupiah}}. Gaji Anda akan dipotong {{totalAmount, rupiah}}.',
     },
@@ -302,10 +303,10 @@ export const advancesText = defineText({
       employer: { title: 'Kasbon disetujui', continue: 'Selesai' },
     },
     withdraw: {
-      open: 'Tarik pengajuan',
-      title: 'Tarik pengajuan ini?',
+      open: 'Batalkan pengajuan',
+      title: 'Batalkan pengajuan ini?',
       message: '{{amount, rupiah}} tidak jadi dicairkan dan gaji Anda tidak dipotong.',
-      confirm: 'Ya, tarik pengajuan',
+      confirm: 'Ya, batalkan',
     },
     detail: {
       employer: 'Pemberi kerja',
@@ -313,6 +314,7 @@ export const advancesText = defineText({
       loan: 'Pinjaman untuk kasbon ini',
       loanHint: 'Perjanjian, bayar otomatis, dan bukti bayar',
       repay: 'Bayar',
+      send: 'Kirim uang ke rekening saya',
     },
   },
 });

@@ -31,6 +31,7 @@ export const employmentText = defineText({
     },
     invite: {
       title: 'Invite an employee',
+      again: 'Invite again',
       email: 'Email',
       emailHint: 'They sign in with this address, and will see the salary.',
       submit: 'Send invitation',
@@ -86,8 +87,9 @@ export const employmentText = defineText({
       },
     },
     decision: {
-      alreadyOwes: 'Already owed or pending',
-      usage: 'With this request, {{usedAmount, rupiah}} of the {{limitAmount, rupiah}} limit.',
+      alreadyOwes: 'Other advances',
+      usage:
+        'With this request they use {{usedAmount, rupiah}} of their {{limitAmount, rupiah}} limit.',
       approve: 'Approve',
       summary: 'Advance {{amount, rupiah}} to {{employeeName}}. You repay {{totalAmount, rupiah}}.',
       reject: 'Reject',
@@ -99,15 +101,17 @@ export const employmentText = defineText({
       title: 'Payroll deductions',
       total: 'To deduct from salaries',
       unpaid: 'Left to repay to Bekal',
-      explanation: 'Deduct these when you pay this month’s salaries. They include interest.',
+      explanation:
+        'Deduct these when you pay the {{month, month}} salaries. They include interest.',
       due_one: 'Due {{date}}',
       due_other: '{{count}} advances from {{date}}',
       export: 'Export CSV',
       fileName: 'payroll-deductions-{{month}}.csv',
       empty: {
-        title: 'Nothing to deduct this month',
+        title: 'No deductions in {{month, month}}',
         message:
           'An advance is listed in the month that it falls due, one month after it is paid out.',
+        action: 'See {{month, month}}',
       },
     },
   },
@@ -140,6 +144,7 @@ export const employmentText = defineText({
     },
     invite: {
       title: 'Undang karyawan',
+      again: 'Undang lagi',
       email: 'Email',
       emailHint: 'Karyawan masuk dengan alamat ini dan akan melihat gajinya.',
       submit: 'Kirim undangan',
@@ -199,7 +204,8 @@ export const employmentText = defineText({
     },
     decision: {
       alreadyOwes: 'Kasbon berjalan',
-      usage: 'Dengan pengajuan ini, {{usedAmount, rupiah}} dari batas {{limitAmount, rupiah}}.',
+      usage:
+        'Dengan pengajuan ini, terpakai {{usedAmount, rupiah}} dari batas {{limitAmount, rupiah}}.',
       approve: 'Setujui',
       summary:
         'Kasbon {{amount, rupiah}} untuk {{employeeName}}. Anda melunasi {{totalAmount, rupiah}}.',
@@ -212,13 +218,14 @@ export const employmentText = defineText({
       title: 'Potongan gaji',
       total: 'Total potongan gaji',
       unpaid: 'Belum dibayar ke Bekal',
-      explanation: 'Potong jumlah ini saat membayar gaji bulan ini. Sudah termasuk bunga.',
-      due_other: 'Tempo {{date}}',
+      explanation: 'Potong jumlah ini saat membayar gaji {{month, month}}. Sudah termasuk bunga.',
+      due_other: 'Jatuh tempo {{date}}',
       export: 'Ekspor CSV',
       fileName: 'potongan-gaji-{{month}}.csv',
       empty: {
-        title: 'Tidak ada potongan bulan ini',
+        title: 'Tidak ada potongan pada {{month, month}}',
         message: 'Kasbon dicantumkan pada bulan jatuh temponya, sebulan setelah cair.',
+        action: 'Lihat {{month, month}}',
       },
     },
   },

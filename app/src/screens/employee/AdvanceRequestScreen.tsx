@@ -1,6 +1,7 @@
 import { employmentRoutes } from '@bekal/core/employment/routes';
 import { checkAdvanceAmount, quoteAdvance } from '@bekal/core/employment/rules';
 import type { AdvanceDetail } from '@bekal/core/employment/schemas';
+import { FUNDING_UNIT } from '@bekal/core/loans/limits';
 import type { Rupiah } from '@bekal/core/money/rupiah';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -71,7 +72,7 @@ function RequestForm({ businessName, availableAmount, onRequested }: RequestForm
           control={control}
           name="amount"
           label={t('common:amount')}
-          hint={t('request.available', { availableAmount })}
+          hint={t('request.available', { availableAmount, unitAmount: FUNDING_UNIT })}
           presets={presets}
           isLarge
         />

@@ -17,6 +17,7 @@ import { Button } from '@/components/ui/Button';
 import { RowCard } from '@/components/ui/Card';
 import { Hero } from '@/components/ui/Hero';
 import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
 import { useApiQuery } from '@/hooks/use-api-query';
 import { useFormat } from '@/hooks/use-format';
 import { goBack, openScreen } from '@/navigation/actions';
@@ -90,6 +91,24 @@ function RelatedRecords({ advance }: { advance: AdvanceDetail }): ReactNode {
   );
 }
 
+/** The employer repays next, and the employee moves the money on. */
+function DisbursedAdvanceButton({
+  advance: { id, employerView },
+}: {
+  advance: AdvanceDetail;
+}): ReactNode {
+  const { t } = useTranslation('advances');
+  return employerView ? (
+    <Button
+      label={t('detail.repay')}
+      needsConnection
+      onPress={() => openScreen('Repayment', { id })}
+    />
+  ) : (
+    <Button label={t('detail.send')} onPress={() => openScreen('SendMoney')} />
+  );
+}
+
 export function AdvanceScreen({ params }: ScreenProps<'Advance'>): ReactNode {
   const { t } = useTranslation(['advances', 'loans']);
   const [approvedAdvance, setApprovedAdvance] = useState<AdvanceDetail | null>(null);
@@ -112,13 +131,6 @@ export function AdvanceScreen({ params }: ScreenProps<'Advance'>): ReactNode {
   const viewer = employerView ? 'employer' : 'employee';
   const request = status === 'requested' &&
     employerView && { advance, allowance: employerView.allowance };
-  const repayButton = employerView && status === 'disbursed' && (
-    <Button
-      label={t('detail.repay')}
-      needsConnection
-      onPress={() => openScreen('Repayment', params)}
-    />
-  );
   return (
     <Screen
       title={title}
@@ -127,16 +139,19 @@ export function AdvanceScreen({ params }: ScreenProps<'Advance'>): ReactNode {
         request ? (
           <RequestDecisionButtons {...request} onApproved={setApprovedAdvance} />
         ) : (
-          repayButton
+          status === 'disbursed' && <DisbursedAdvanceButton advance={advance} />
         )
       }
     >
       <AdvanceHero advance={advance} />
-      {!request && <AdvanceProgress advance={advance} viewer={viewer} />}
+      {request ? (
+        <Notice tone="info" icon="time" message={t('explanations.employer.requested', advance)} />
+      ) : (
+        <AdvanceProgress advance={advance} viewer={viewer} />
+      )}
       <RelatedRecords advance={advance} />
       {request && <RequestLimitCard {...request} />}
       {isPendingOrDisbursed(advance) && <AdvanceFigures quote={advance} viewer={viewer} />}
-      {request && <AdvanceProgress advance={advance} viewer={viewer} />}
       {!employerView && PENDING_ADVANCE_STATUSES.includes(status) && (
         <WithdrawAdvanceButton advance={advance} />
       )}

@@ -3,17 +3,20 @@ import type { EmployerSummary } from '@bekal/core/employment/schemas';
 import { EMPLOYMENT_STATUSES, type EmploymentStatus } from '@bekal/core/employment/status';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AdvanceExplanation } from '@/components/employment/AdvanceExplanation';
 import { WaitingRequestRow } from '@/components/employment/AdvanceRows';
 import { EmployeeRow } from '@/components/employment/EmployeeRow';
+import { InviteButton } from '@/components/employment/InviteButtons';
 import { ListScreen } from '@/components/layout/ListScreen';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { RowCard } from '@/components/ui/Card';
 import { Chips } from '@/components/ui/Chips';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Hero } from '@/components/ui/Hero';
 import { Section } from '@/components/ui/Section';
 import { SearchField } from '@/components/ui/TextField';
-import { useApiQuery, usePagedQuery } from '@/hooks/use-api-query';
+import { useApiQuery, usePagedQuery, type ApiQuery } from '@/hooks/use-api-query';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useFormat } from '@/hooks/use-format';
 import { openScreen } from '@/navigation/actions';
@@ -67,6 +70,21 @@ function WaitingRequestsSection(): ReactNode {
   );
 }
 
+function NoEmployeesScreen({ query }: { query: ApiQuery<unknown> }): ReactNode {
+  const { t } = useTranslation('employment');
+  return (
+    <Screen title={t('list.title')} query={query} footer={<InviteButton />}>
+      <EmptyState
+        icon="people"
+        tone="purple"
+        title={t('list.empty.title')}
+        message={t('list.empty.message')}
+      />
+      <AdvanceExplanation />
+    </Screen>
+  );
+}
+
 export function EmployeeListScreen(): ReactNode {
   const { t } = useTranslation(['employment', 'common']);
   const [status, setStatus] = useState<EmploymentStatus>();
@@ -80,48 +98,40 @@ export function EmployeeListScreen(): ReactNode {
   );
   const summary = summaryQuery.data;
   if (!summary) return <Screen title={t('list.title')} query={summaryQuery} />;
+  if (!status && !search && query.data?.items.length === 0)
+    return <NoEmployeesScreen query={query} />;
 
   const options = [
     { value: undefined, label: t('common:all') },
     ...EMPLOYMENT_STATUSES.map((value) => ({ value, label: t(`statuses.${value}`) })),
   ];
   const employeeCount = summary.activeCount + summary.invitedCount;
-  const emptyKey = status || search ? 'noMatch' : 'empty';
-  const hasNoTeam = emptyKey === 'empty' && query.data !== undefined && query.items.length === 0;
   return (
     <ListScreen
       title={t('list.title')}
       query={query}
       variant="rows"
-      footer={
-        <Button
-          icon="person-add"
-          label={t('invite.title')}
-          onPress={() => openScreen('EmployeeInvite')}
-        />
-      }
+      footer={<InviteButton />}
       listHeader={
-        !hasNoTeam && (
-          <>
-            <SummaryHero summary={summary} />
-            <WaitingRequestsSection />
-            <Section title={t('list.team')}>
-              {(employeeCount >= MIN_SEARCHABLE_COUNT || searchText !== '') && (
-                <SearchField
-                  label={t('list.search')}
-                  value={searchText}
-                  onChangeText={setSearchText}
-                />
-              )}
-              <Chips<typeof status>
-                label={t('common:filter')}
-                options={options}
-                value={status}
-                onChange={setStatus}
+        <>
+          <SummaryHero summary={summary} />
+          <WaitingRequestsSection />
+          <Section title={t('list.team')}>
+            {(employeeCount >= MIN_SEARCHABLE_COUNT || searchText !== '') && (
+              <SearchField
+                label={t('list.search')}
+                value={searchText}
+                onChangeText={setSearchText}
               />
-            </Section>
-          </>
-        )
+            )}
+            <Chips<typeof status>
+              label={t('common:filter')}
+              options={options}
+              value={status}
+              onChange={setStatus}
+            />
+          </Section>
+        </>
       }
       renderItem={(employee) => (
         <EmployeeRow
@@ -133,8 +143,8 @@ export function EmployeeListScreen(): ReactNode {
       emptyState={{
         icon: 'people',
         tone: 'purple',
-        title: t(`list.${emptyKey}.title`),
-        message: t(`list.${emptyKey}.message`),
+        title: t('list.noMatch.title'),
+        message: t('list.noMatch.message'),
       }}
     />
   );

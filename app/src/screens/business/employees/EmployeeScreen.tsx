@@ -4,8 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AdvanceHistoryRow } from '@/components/employment/AdvanceRows';
 import { AllowanceHero } from '@/components/employment/AllowanceHero';
-import { EmployeeActions, ResendButton } from '@/components/employment/EmployeeActions';
+import { EmployeeActions } from '@/components/employment/EmployeeActions';
 import { EmployeeRow } from '@/components/employment/EmployeeRow';
+import { InviteButton, ResendButton } from '@/components/employment/InviteButtons';
 import { ListScreen } from '@/components/layout/ListScreen';
 import { Screen } from '@/components/layout/Screen';
 import { Card } from '@/components/ui/Card';
@@ -52,12 +53,17 @@ export function EmployeeScreen({ params }: ScreenProps<'Employee'>): ReactNode {
   if (!employee) return <Screen title={t('employee.title')} query={employeeQuery} />;
 
   const { status } = employee;
+  const footers = {
+    invited: <ResendButton employee={employee} />,
+    active: null,
+    ended: <InviteButton formerEmployee={employee} />,
+  };
   return (
     <ListScreen
       title={t('employee.title')}
       query={query}
       variant="rows"
-      footer={status === 'invited' && <ResendButton employee={employee} />}
+      footer={footers[status]}
       listHeader={
         <>
           <EmployeeCard employee={employee} />

@@ -34,6 +34,7 @@ export function PayrollScreen(): ReactNode {
   const { formatRupiah, formatShortDate } = useFormat();
   const currentMonth = getJakartaMonth(getServerToday());
   const [month, setMonth] = useState(currentMonth);
+  const maxMonth = shiftMonth(currentMonth, SALARY_ADVANCE_TENOR);
   const params = { month };
   const query = usePagedQuery(
     employmentRoutes.listPayrollDeductions,
@@ -60,13 +61,9 @@ export function PayrollScreen(): ReactNode {
       }
       listHeader={
         <>
-          <MonthStepper
-            month={month}
-            maxMonth={shiftMonth(currentMonth, SALARY_ADVANCE_TENOR)}
-            onChange={setMonth}
-          />
+          <MonthStepper month={month} maxMonth={maxMonth} onChange={setMonth} />
           {query.data && <PayrollHero page={query.data} />}
-          {hasDeductions && <Notice message={t('payroll.explanation')} />}
+          {hasDeductions && <Notice message={t('payroll.explanation', params)} />}
         </>
       }
       renderItem={({ id, name, advanceCount, firstDueDate, deductionAmount }) => (
@@ -81,8 +78,15 @@ export function PayrollScreen(): ReactNode {
       emptyState={{
         icon: 'receipt',
         tone: 'purple',
-        title: t('payroll.empty.title'),
+        title: t('payroll.empty.title', params),
         message: t('payroll.empty.message'),
+        action:
+          month === currentMonth
+            ? {
+                label: t('payroll.empty.action', { month: maxMonth }),
+                onPress: () => setMonth(maxMonth),
+              }
+            : undefined,
       }}
     />
   );
