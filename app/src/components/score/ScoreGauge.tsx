@@ -18,15 +18,34 @@ const HEIGHT = CENTER + MARGIN;
 /** In points of score: room for a band's round end, and half the gap to the next band. */
 const BAND_INSET = 14;
 
-function getPoint(score: number): { x: number; y: number } {
+interface Point {
+  x: number;
+  y: number;
+}
+
+function getPoint(score: number): Point {
   const angle = (Math.PI * (score - MIN_SCORE)) / (MAX_SCORE - MIN_SCORE);
   return { x: CENTER - RADIUS * Math.cos(angle), y: CENTER - RADIUS * Math.sin(angle) };
 }
 
-function buildBandPath(band: Band): string {
+function getArcLimits(band: Band): [start: number, end: number] {
   const betterBand = BANDS[BANDS.indexOf(band) - 1];
-  const start = getPoint(band === 'E' ? MIN_SCORE : BAND_MIN_SCORES[band] + BAND_INSET);
-  const end = getPoint(betterBand ? BAND_MIN_SCORES[betterBand] - BAND_INSET : MAX_SCORE);
+  return [
+    band === 'E' ? MIN_SCORE : BAND_MIN_SCORES[band] + BAND_INSET,
+    betterBand ? BAND_MIN_SCORES[betterBand] - BAND_INSET : MAX_SCORE,
+  ];
+}
+
+/** A score at the edge of its band would otherwise be drawn in the gap, touching the next band. */
+function getMarkerPoint({ score, band }: CreditScore): Point {
+  const [start, end] = getArcLimits(band);
+  return getPoint(Math.min(Math.max(score, start), end));
+}
+
+function buildBandPath(band: Band): string {
+  const [startScore, endScore] = getArcLimits(band);
+  const start = getPoint(startScore);
+  const end = getPoint(endScore);
   return `M${start.x} ${start.y}A${RADIUS} ${RADIUS} 0 0 1 ${end.x} ${end.y}`;
 }
 
@@ -35,7 +54,7 @@ export function ScoreGauge({ creditScore }: { creditScore: CreditScore | null })
   const { t } = useTranslation('score');
   const palette = usePalette();
   const { score, band } = creditScore ?? {};
-  const marker = creditScore && getPoint(creditScore.score);
+  const marker = creditScore && getMarkerPoint(creditScore);
   const bandLabel = band ? t(`bands.${band}`) : t('unchecked');
   return (
     <View

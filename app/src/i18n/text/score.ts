@@ -23,13 +23,14 @@ export const scoreText = defineText({
     bestAdviceTitle: 'What would raise it most',
     factorHint: 'Tap a factor to see how to raise it.',
     fullPoints: 'This factor already earns all of its points. Keep it up.',
-    littleHistoryTitle: 'We know little about your business yet',
+    littleHistoryTitle: 'Little history so far',
     littleHistory: 'This is an early estimate. Six months of bank statements give a fairer score.',
     newStatements: 'Your statements have changed. Refresh to count them.',
     newStatementsLater:
       'Your statements have changed. They count in your next application or refresh.',
     addStatements: 'Add or manage statements',
     addStatementsHint: 'Six recent months give the fairest score',
+    statementsRead: 'Read up to {{lastDate, date}}',
     add: 'Add',
     backToScore: 'Back to my score',
     unchecked: 'Not checked yet',
@@ -44,6 +45,7 @@ export const scoreText = defineText({
     introTitle: 'See where your business stands',
     introMessage:
       'Add your bank statements, then check. It is free, and a check never counts against you.',
+    readyMessage: 'Your statements are ready. A check is free, and never counts against you.',
     history: {
       title: 'Earlier scores',
       allTitle: 'Score history',
@@ -66,9 +68,9 @@ export const scoreText = defineText({
       E: 'Kelas E · Rendah',
     },
     gauge: 'Skor {{score}}, pada skala {{minScore}} sampai {{maxScore}}. {{band}}',
-    fastTrack: 'Pengajuan pinjaman tunai Anda didahulukan dalam antrean',
+    fastTrack: 'Pinjaman tunai Anda didahulukan',
     pointsToFastTrack_other: '{{count}} poin lagi agar pinjaman tunai Anda didahulukan',
-    factors: 'Yang memengaruhinya',
+    factors: 'Faktor penentu',
     basis:
       'Dicek pada {{checkedAt, date}}. Setiap skor berawal dari {{baseScore}}, lalu tiap faktor menambah atau mengurangi poin.',
     points: 'Poin saat ini',
@@ -78,12 +80,13 @@ export const scoreText = defineText({
     factorHint: 'Ketuk sebuah faktor untuk melihat cara menaikkannya.',
     fullPoints: 'Faktor ini sudah mendapat poin penuh. Pertahankan.',
     littleHistoryTitle: 'Riwayat usaha Anda masih sedikit',
-    littleHistory: 'Ini perkiraan awal. Rekening koran enam bulan memberi skor yang lebih adil.',
+    littleHistory: 'Ini perkiraan awal. Rekening koran enam bulan memberi skor yang lebih akurat.',
     newStatements: 'Rekening koran Anda berubah. Perbarui skor agar ikut dihitung.',
     newStatementsLater:
       'Rekening koran Anda berubah, dan dihitung pada pengajuan atau pembaruan berikutnya.',
     addStatements: 'Kelola rekening koran',
-    addStatementsHint: 'Enam bulan terakhir memberi skor paling adil',
+    addStatementsHint: 'Sebaiknya enam bulan terakhir',
+    statementsRead: 'Terbaca hingga {{lastDate, date}}',
     add: 'Tambah',
     backToScore: 'Kembali ke skor saya',
     unchecked: 'Belum dicek',
@@ -98,6 +101,7 @@ export const scoreText = defineText({
     introTitle: 'Lihat posisi usaha Anda',
     introMessage:
       'Tambahkan rekening koran, lalu cek. Gratis, dan pengecekan tidak mengurangi poin.',
+    readyMessage: 'Rekening koran Anda sudah siap. Pengecekan gratis dan tidak mengurangi poin.',
     history: {
       title: 'Skor sebelumnya',
       allTitle: 'Riwayat skor',

@@ -7,6 +7,7 @@ import { FactorSection } from '@/components/score/FactorSection';
 import { RefreshButton } from '@/components/score/RefreshButton';
 import { ScoreGauge } from '@/components/score/ScoreGauge';
 import { ScoreHistoryRow } from '@/components/score/ScoreHistoryRow';
+import { useRecentStatements } from '@/components/statements/use-recent-statements';
 import { Button } from '@/components/ui/Button';
 import { RowCard } from '@/components/ui/Card';
 import { Hero } from '@/components/ui/Hero';
@@ -38,13 +39,17 @@ function ScoreHero({ creditScore }: { creditScore: CreditScore }): ReactNode {
 
 function StatementsLink(): ReactNode {
   const { t } = useTranslation('score');
+  const lastDate = useRecentStatements()
+    .flatMap(({ summary }) => summary?.lastDate ?? [])
+    .sort()
+    .at(-1);
   return (
     <RowCard>
       <ListRow
-        icon="cloud-upload"
-        tone="info"
+        icon={lastDate ? 'documents' : 'cloud-upload'}
+        tone={lastDate ? 'good' : 'info'}
         title={t('addStatements')}
-        subtitle={t('addStatementsHint')}
+        subtitle={lastDate ? t('statementsRead', { lastDate }) : t('addStatementsHint')}
         onPress={() => openScreen('BankStatements')}
       />
     </RowCard>
@@ -71,20 +76,25 @@ function EarlierScores(): ReactNode {
   );
 }
 
+function ScoreIntro(): ReactNode {
+  const { t } = useTranslation('score');
+  const hasStatements = useRecentStatements().length > 0;
+  return (
+    <>
+      <Hero>
+        <ScoreGauge creditScore={null} />
+      </Hero>
+      <Section title={t('introTitle')}>
+        <Text color="secondaryText">{t(hasStatements ? 'readyMessage' : 'introMessage')}</Text>
+      </Section>
+      <StatementsLink />
+    </>
+  );
+}
+
 function ScoreContent({ current, hasNewStatements, nextRefreshDate }: ScoreStatus): ReactNode {
   const { t } = useTranslation('score');
-  if (!current)
-    return (
-      <>
-        <Hero>
-          <ScoreGauge creditScore={null} />
-        </Hero>
-        <Section title={t('introTitle')}>
-          <Text color="secondaryText">{t('introMessage')}</Text>
-        </Section>
-        <StatementsLink />
-      </>
-    );
+  if (!current) return <ScoreIntro />;
   return (
     <>
       <ScoreHero creditScore={current} />
