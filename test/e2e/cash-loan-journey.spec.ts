@@ -91,7 +91,7 @@ test('a cash loan goes through late, cured, defaulted and recovered', async ({
 
   const page = await openLoanOn(addDays(installments[1].dueDate, 90));
   await expect(findText(page, /^Defaulted$/)).toBeVisible();
-  await tapButton(page, 'Pay in full');
+  await tapButton(page, 'Pay off loan');
   await expect(findText(page, 'Your balance is Rp 310,000 short.')).toBeVisible();
   await tapButton(page, 'Add money');
   await owner.depositMoney(310_000);

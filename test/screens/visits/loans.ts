@@ -80,7 +80,7 @@ export const loansVisits: ScreenVisits = {
     await fillField(page, translate('common:amount'), '20000000');
     await fillField(page, translate('loans:purpose'), 'A delivery motorbike');
     await tapButton(page, translate('common:continue'));
-    await findText(page, /\.csv/).waitFor();
+    await findText(page, /saved statement|berkas tersimpan/).waitFor();
   },
   'loans-application-review': (visit) => openInvoiceApplication(visit, 4),
   async 'loans-withdraw'(visit) {

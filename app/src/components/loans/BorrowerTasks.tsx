@@ -23,7 +23,7 @@ function NextInstallmentRow({ installment }: { installment: UpcomingInstallment 
       tone={tone}
       title={label}
       value={formatRupiah(amount)}
-      subtitle={`${t(`products.${product}`)} · ${t('installmentPosition', { no, tenor })}`}
+      subtitle={`${t(`shortProducts.${product}`)} · ${t('installmentPosition', { no, tenor })}`}
       onPress={() => openScreen('Loan', { id: loanId })}
     />
   );

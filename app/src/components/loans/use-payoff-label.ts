@@ -4,5 +4,5 @@ import { useTranslation } from 'react-i18next';
 /** Paying off a loan in arrears is not "early". */
 export function usePayoffLabel({ daysLate }: LoanDetail): string {
   const { t } = useTranslation('loanPage');
-  return t(daysLate > 0 ? 'payInFull' : 'payOff');
+  return t(daysLate > 0 ? 'payOffOverdue' : 'payOff');
 }

@@ -12,7 +12,7 @@ import type { ApplicationDocument } from '@/services/loan-application';
 import { showError } from '@/services/toast';
 import { StatementCard } from './StatementCard';
 import { StatementUploader } from './StatementUploader';
-import { useRecentStatements } from './use-recent-statements';
+import { findCoveredPeriod, useRecentStatements } from './use-recent-statements';
 
 interface StatementUploadsProps {
   documents: ApplicationDocument[];
@@ -47,7 +47,7 @@ function AttachedStatement({
 }
 
 /** Offers the statements that were uploaded for the score or for another application. */
-function EarlierStatementsCard({
+function SavedStatementsCard({
   documents,
   onAdd,
 }: Omit<StatementUploadsProps, 'onRemove'>): ReactNode {
@@ -55,7 +55,8 @@ function EarlierStatementsCard({
   const statements = useRecentStatements().filter(
     ({ id }) => !documents.some((document) => document.id === id),
   );
-  if (statements.length === 0) return null;
+  const period = findCoveredPeriod(statements);
+  if (!period) return null;
 
   function addStatements(): void {
     for (const { id, fileName } of statements)
@@ -68,7 +69,7 @@ function EarlierStatementsCard({
         icon="documents"
         tone="good"
         title={t('reuse', { count: statements.length })}
-        subtitle={statements.map(({ fileName }) => fileName).join(', ')}
+        subtitle={t('period', period)}
         trailing={<Icon name="add-circle" size={24} color="good" />}
         onPress={addStatements}
       />
@@ -87,7 +88,7 @@ export function StatementUploads({ documents, onAdd, onRemove }: StatementUpload
           onRemoved={() => onRemove(document.id)}
         />
       ))}
-      <EarlierStatementsCard documents={documents} onAdd={onAdd} />
+      <SavedStatementsCard documents={documents} onAdd={onAdd} />
       <StatementUploader onAdded={onAdd} />
     </Column>
   );

@@ -223,7 +223,7 @@ export const employmentText = defineText({
       export: 'Ekspor CSV',
       fileName: 'potongan-gaji-{{month}}.csv',
       empty: {
-        title: 'Tidak ada potongan pada {{month, month}}',
+        title: '{{month, month}} tanpa potongan',
         message: 'Kasbon dicantumkan pada bulan jatuh temponya, sebulan setelah cair.',
         action: 'Lihat {{month, month}}',
       },

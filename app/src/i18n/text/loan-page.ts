@@ -17,7 +17,7 @@ export const loanPageText = defineText({
     nextInstallment: 'Installment {{no}} · {{date}}',
     repay: 'Repay',
     payOff: 'Pay off early',
-    payInFull: 'Pay in full',
+    payOffOverdue: 'Pay off loan',
     hero: {
       paidCount: '{{paidCount}} of {{tenor}} paid',
       ends: 'Ends {{endDate, date}}',
@@ -160,7 +160,7 @@ export const loanPageText = defineText({
     nextInstallment: 'Cicilan ke-{{no}} · {{date}}',
     repay: 'Bayar',
     payOff: 'Lunasi semua',
-    payInFull: 'Lunasi semua',
+    payOffOverdue: 'Lunasi semua',
     hero: {
       paidCount: '{{paidCount}} dari {{tenor}} lunas',
       ends: 'Hingga {{endDate, date}}',

@@ -7,7 +7,10 @@ import { FactorSection } from '@/components/score/FactorSection';
 import { RefreshButton } from '@/components/score/RefreshButton';
 import { ScoreGauge } from '@/components/score/ScoreGauge';
 import { ScoreHistoryRow } from '@/components/score/ScoreHistoryRow';
-import { useRecentStatements } from '@/components/statements/use-recent-statements';
+import {
+  findCoveredPeriod,
+  useRecentStatements,
+} from '@/components/statements/use-recent-statements';
 import { Button } from '@/components/ui/Button';
 import { RowCard } from '@/components/ui/Card';
 import { Hero } from '@/components/ui/Hero';
@@ -39,17 +42,14 @@ function ScoreHero({ creditScore }: { creditScore: CreditScore }): ReactNode {
 
 function StatementsLink(): ReactNode {
   const { t } = useTranslation('score');
-  const lastDate = useRecentStatements()
-    .flatMap(({ summary }) => summary?.lastDate ?? [])
-    .sort()
-    .at(-1);
+  const period = findCoveredPeriod(useRecentStatements());
   return (
     <RowCard>
       <ListRow
-        icon={lastDate ? 'documents' : 'cloud-upload'}
-        tone={lastDate ? 'good' : 'info'}
+        icon={period ? 'documents' : 'cloud-upload'}
+        tone={period ? 'good' : 'info'}
         title={t('addStatements')}
-        subtitle={lastDate ? t('statementsRead', { lastDate }) : t('addStatementsHint')}
+        subtitle={period ? t('statementsRead', period) : t('addStatementsHint')}
         onPress={() => openScreen('BankStatements')}
       />
     </RowCard>
