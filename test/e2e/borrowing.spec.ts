@@ -1,6 +1,8 @@
 import { addDays } from '@bekal/core/dates/calendar';
 import { loanReviewRoutes } from '@bekal/core/loans/review-routes';
+import { createSampleStatement } from '@bekal/dev/samples/statement';
 import { createLoanAtStage } from '@bekal/dev/scenarios/loans';
+import { uploadStatement } from '@bekal/dev/scenarios/statements';
 import { createUser, getDefaultReviewer } from '@bekal/dev/scenarios/users';
 import { getToday } from '@bekal/server/platform/clock';
 import {
@@ -90,6 +92,27 @@ test('a rejection shows its reason and starts again from the old answers', async
   await expect(findText(page, 'We have your application')).toBeVisible();
   await expect(findDetail(page, 'Purpose')).toContainText('A heat press');
   await expect(findDetail(page, 'Amount')).toContainText('Rp 6,000,000');
+});
+
+test('statements from the score and from another loan are attached in one tap', async ({
+  environment,
+  openApp,
+}) => {
+  const owner = await createUser(environment, { role: 'business', businessName: 'Bakso Pak Min' });
+  await createLoanAtStage(environment, 'submitted', { owner });
+  await uploadStatement(
+    owner,
+    createSampleStatement('Bakso Pak Min', getToday(environment.clock), 'fair'),
+  );
+
+  const page = await openApp(owner, 'apply');
+  await fillField(page, 'Amount', '8jt');
+  await fillField(page, 'Purpose', 'A second cart');
+  await tapButton(page, 'Continue');
+  await tapButton(page, /^Use your 2 saved statements/);
+  await tapButton(page, 'Continue');
+  await tapButton(page, 'Submit application');
+  await expect(findButton(page, /^Bank statement, /)).toHaveCount(2);
 });
 
 test('the Loans tab leads to an application under way', async ({ environment, openApp }) => {
