@@ -6,7 +6,14 @@ import { FormAmountField } from '@/components/form/FormAmountField';
 import { FormPercentField } from '@/components/form/FormPercentField';
 import { Column, Row } from '@/components/ui/Layout';
 
-/** The four editable terms, for any form whose values include them. */
+export const RATE_NAMES = ['annualRate', 'originationRate'] as const;
+export const FEE_NAMES = ['adminFee', 'insurance'] as const;
+const MIN_FEE_FIELD_WIDTH = 148;
+
+/**
+ * The four editable terms, for any form whose values include them. They are two to a row, so that
+ * the figures stay in view above a phone's keyboard.
+ */
 export function TermsFields<Values extends Partial<LoanTerms>, Output>({
   control,
 }: {
@@ -15,8 +22,8 @@ export function TermsFields<Values extends Partial<LoanTerms>, Output>({
   const { t } = useTranslation('loans');
   return (
     <>
-      <Row align="flex-start">
-        {(['annualRate', 'originationRate'] as const).map((name) => (
+      <Row gap="small" align="flex-start">
+        {RATE_NAMES.map((name) => (
           <Column key={name} fills>
             <FormPercentField
               control={control}
@@ -26,14 +33,17 @@ export function TermsFields<Values extends Partial<LoanTerms>, Output>({
           </Column>
         ))}
       </Row>
-      {(['adminFee', 'insurance'] as const).map((name) => (
-        <FormAmountField
-          key={name}
-          control={control}
-          name={name as FieldPath<Values>}
-          label={t(`terms.${name}`)}
-        />
-      ))}
+      <Row wraps gap="small" align="flex-start">
+        {FEE_NAMES.map((name) => (
+          <Column key={name} basis={MIN_FEE_FIELD_WIDTH}>
+            <FormAmountField
+              control={control}
+              name={name as FieldPath<Values>}
+              label={t(`terms.${name}`)}
+            />
+          </Column>
+        ))}
+      </Row>
     </>
   );
 }

@@ -6,42 +6,14 @@ import { ExactDecimal } from '@bekal/core/money/decimal';
 import { roundToRupiah } from '@bekal/core/money/rupiah';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormAmountField } from '@/components/form/FormAmountField';
-import { FormPercentField } from '@/components/form/FormPercentField';
+import { FEE_NAMES, RATE_NAMES, TermsFields } from '@/components/loans/TermsFields';
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
-import { Column, Divider, Row } from '@/components/ui/Layout';
+import { Divider } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { useFormat } from '@/hooks/use-format';
 import type { TermsForm } from './use-terms-form';
-
-const RATE_NAMES = ['annualRate', 'originationRate'] as const;
-const FEE_NAMES = ['adminFee', 'insurance'] as const;
-const MIN_FEE_FIELD_WIDTH = 148;
-
-/** Two fields to a row, so that the figures stay in view above a phone's keyboard. */
-function EditableTerms({ form: { control } }: Pick<TermsForm, 'form'>): ReactNode {
-  const { t } = useTranslation('loans');
-  return (
-    <>
-      <Row gap="small" align="flex-start">
-        {RATE_NAMES.map((name) => (
-          <Column key={name} fills>
-            <FormPercentField control={control} name={name} label={t(`terms.${name}`)} />
-          </Column>
-        ))}
-      </Row>
-      <Row wraps gap="small" align="flex-start">
-        {FEE_NAMES.map((name) => (
-          <Column key={name} basis={MIN_FEE_FIELD_WIDTH}>
-            <FormAmountField control={control} name={name} label={t(`terms.${name}`)} />
-          </Column>
-        ))}
-      </Row>
-    </>
-  );
-}
 
 function FixedTerms({ terms }: { terms: LoanTerms }): ReactNode {
   const { t } = useTranslation('loans');
@@ -101,7 +73,7 @@ export function TermsCard({
       <Section
         title={t(loan.approvedBy || isEditable ? 'loan.terms.title' : 'loan.terms.requestedTitle')}
       />
-      {isEditable ? <EditableTerms form={form} /> : <FixedTerms terms={loan} />}
+      {isEditable ? <TermsFields control={form.control} /> : <FixedTerms terms={loan} />}
       <Divider />
       {simulation ? (
         <TermsFigures simulation={simulation} />
