@@ -107,3 +107,14 @@ test('a stale price replaces Buy and Sell with a notice', async () => {
   expect(await screen.findByText('Trading is paused')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^(Buy|Sell)$/ })).not.toBeOnTheScreen();
 });
+
+test("a reviewer's draft does not outlive a colleague's newer prices", async () => {
+  const { api } = await startApp(createFixture({ profile: { role: 'reviewer', business: null } }));
+  await showScreen('GoldOperations');
+  await fillField('Buy price', '1210000');
+  await tapButton('Back');
+  await advanceTime(MINUTE_MS);
+  await publishPrices(api, { buyPrice: 1_260_000, sellPrice: 1_205_000 });
+  await showScreen('GoldOperations');
+  expect(await screen.findByDisplayValue('1,205,000')).toBeOnTheScreen();
+});

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListScreen } from '@/components/layout/ListScreen';
 import { Screen } from '@/components/layout/Screen';
+import { LIVE_QUERY_OPTIONS } from '@/components/reviewer/queue/use-queue-summaries';
 import { Hero } from '@/components/ui/Hero';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
@@ -56,11 +57,11 @@ function LiabilityHeader({ price, grams, value, holderCount }: GoldLiability): R
 export function GoldOperationsScreen(): ReactNode {
   const { t } = useTranslation('gold');
   const { formatDateTime } = useFormat();
-  const liabilityQuery = useApiQuery(goldRoutes.getGoldLiability, {}, { savesOffline: false });
+  const liabilityQuery = useApiQuery(goldRoutes.getGoldLiability, {}, LIVE_QUERY_OPTIONS);
   const priceQuery = usePagedQuery(
     goldRoutes.listPublishedGoldPrices,
     { query: {} },
-    { savesOffline: false },
+    LIVE_QUERY_OPTIONS,
   );
   if (!liabilityQuery.data) return <Screen title={t('operations.title')} query={liabilityQuery} />;
   return (

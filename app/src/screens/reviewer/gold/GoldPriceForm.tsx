@@ -1,6 +1,6 @@
 import { calculateSpreadPercent, type GoldPrices } from '@bekal/core/gold/prices';
 import { goldRoutes } from '@bekal/core/gold/routes';
-import { goldPriceInputSchema } from '@bekal/core/gold/schemas';
+import { goldPriceInputSchema, type CurrentGoldPrice } from '@bekal/core/gold/schemas';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -24,13 +24,18 @@ interface PriceJump {
 }
 
 /** Starts from `currentPrices`, so that unchanged prices are renewed with one press. */
-export function GoldPriceForm({ currentPrices }: { currentPrices: GoldPrices | null }): ReactNode {
+export function GoldPriceForm({
+  currentPrices,
+}: {
+  currentPrices: CurrentGoldPrice | null;
+}): ReactNode {
   const { t } = useTranslation('gold');
   const { formatPercent } = useFormat();
   const [jump, setJump] = useState<PriceJump | null>(null);
   const form = useSchemaForm(goldPriceInputSchema, {
     defaultValues: { buyPrice: currentPrices?.buyPrice, sellPrice: currentPrices?.sellPrice },
-    draftKey: 'gold-prices',
+    // A draft from before the latest publication would silently undo it.
+    draftKey: `gold-prices:${currentPrices?.publishedAt ?? 'first'}`,
   });
   const typedPrices = goldPriceInputSchema.safeParse(useWatch({ control: form.control })).data;
 
@@ -93,16 +98,18 @@ export function GoldPriceForm({ currentPrices }: { currentPrices: GoldPrices | n
       >
         {jump &&
           currentPrices &&
-          PRICE_FIELDS.map((field) => (
-            <DetailRow
-              key={field}
-              label={t(field)}
-              value={t('operations.priceChange', {
-                oldPrice: currentPrices[field],
-                newPrice: jump.prices[field],
-              })}
-            />
-          ))}
+          PRICE_FIELDS.filter((field) => jump.prices[field] !== currentPrices[field]).map(
+            (field) => (
+              <DetailRow
+                key={field}
+                label={t(field)}
+                value={t('operations.priceChange', {
+                  oldPrice: currentPrices[field],
+                  newPrice: jump.prices[field],
+                })}
+              />
+            ),
+          )}
       </ConfirmSheet>
     </Card>
   );
