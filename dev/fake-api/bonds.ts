@@ -23,7 +23,7 @@ import {
 
 const TAX_RATE = '10';
 
-function createOffering(state: FakeState): BondOffering {
+export function createSampleOffering(state: FakeState): BondOffering {
   const today = getJakartaDate(state.getNow());
   return {
     id: SAMPLE_ID,
@@ -79,7 +79,7 @@ function addOrderTotals(
 }
 
 export function createBondRoutes(state: FakeState): FakeRoute[] {
-  const offering = createOffering(state);
+  const offering = createSampleOffering(state);
   const orders = [createOrder(state, offering, SAMPLE_ID, 10_000_000)];
   const getPosition = (): BondPosition => ({
     heldPrincipal: 0,

@@ -11,12 +11,13 @@ import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/use-format';
 import { openScreen } from '@/navigation/actions';
 import { ChangePill } from './ChangePill';
+import { isPriceTradable } from './tradable-price';
 
 export function GoldHoldingHero({ holding, price }: GoldOverview): ReactNode {
   const { t } = useTranslation('gold');
   const { formatRupiah } = useFormat();
   const isEmpty = isHoldingEmpty(holding);
-  const isPaused = !price || price.isStale;
+  const isPaused = !isPriceTradable(price);
   const stats = [
     { label: t('holding.value'), value: formatRupiah(holding.value) },
     { label: t(holding.gain < 0 ? 'loss' : 'gain'), value: formatRupiah(holding.gain) },

@@ -43,6 +43,13 @@ export const reviewText = defineText({
       notPastDue: 'Not past due',
       inArrears: 'In arrears',
       defaulted: 'Defaulted',
+      attention: {
+        title: 'Needs attention',
+        pinTitle: 'Create your PIN',
+        pinMessage: 'You need it to disburse loans, allot bonds and resolve transfers.',
+        goldTitle: 'Publish gold prices',
+        bondTitle: 'Orders for {{series}} have closed',
+      },
       queues: 'Queues',
       oldest: 'Oldest: {{duration}}',
       queueEmpty: 'All clear',
@@ -150,6 +157,14 @@ export const reviewText = defineText({
       notPastDue: 'Lancar',
       inArrears: 'Menunggak',
       defaulted: 'Gagal bayar',
+      attention: {
+        title: 'Perlu perhatian',
+        pinTitle: 'Buat PIN Anda',
+        pinMessage:
+          'PIN diperlukan untuk mencairkan pinjaman, menjatahkan SBN, dan menangani transfer.',
+        goldTitle: 'Terbitkan harga emas',
+        bondTitle: 'Pemesanan {{series}} sudah ditutup',
+      },
       queues: 'Antrean',
       oldest: 'Terlama: {{duration}}',
       queueEmpty: 'Kosong',

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryFallback } from '@/components/layout/QueryFallback';
 import { Screen } from '@/components/layout/Screen';
 import { SplitColumns } from '@/components/reviewer/console/SplitColumns';
+import { AttentionSection } from '@/components/reviewer/overview/AttentionSection';
 import {
   ArrearsCard,
   LoanBookHero,
@@ -22,6 +23,7 @@ export function ReviewOverviewScreen(): ReactNode {
   return (
     <Screen title={t('sections.overview')} query={bookQuery}>
       {book && <LoanBookHero book={book} />}
+      <AttentionSection />
       <Section title={t('overview.queues')}>
         {queuesQuery.data ? (
           <QueueTiles summaries={queuesQuery.data} />

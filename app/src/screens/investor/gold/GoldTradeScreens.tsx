@@ -1,6 +1,7 @@
 import type { GoldSide } from '@bekal/core/gold/trades';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isPriceTradable } from '@/components/gold/tradable-price';
 import { useGoldOverview } from '@/components/gold/use-gold-overview';
 import { Screen } from '@/components/layout/Screen';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -10,7 +11,7 @@ function GoldTradeScreen({ side }: { side: GoldSide }): ReactNode {
   const { t } = useTranslation('gold');
   const query = useGoldOverview();
   const overview = query.data;
-  if (overview?.price && !overview.price.isStale)
+  if (overview && isPriceTradable(overview.price))
     return <GoldTradeForm side={side} prices={overview.price} holding={overview.holding} />;
   return (
     <Screen title={t(`${side}.title`)} query={query}>

@@ -4,6 +4,7 @@ import { goldRoutes } from '@bekal/core/gold/routes';
 import type { GoldLiability } from '@bekal/core/gold/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isPriceTradable } from '@/components/gold/tradable-price';
 import { ListScreen } from '@/components/layout/ListScreen';
 import { Screen } from '@/components/layout/Screen';
 import { LIVE_QUERY_OPTIONS } from '@/components/reviewer/queue/use-queue-summaries';
@@ -19,7 +20,7 @@ import { GoldPriceForm } from './GoldPriceForm';
 function LiabilityHeader({ price, grams, value, holderCount }: GoldLiability): ReactNode {
   const { t } = useTranslation('gold');
   const { formatNumber, formatRupiah } = useFormat();
-  const isTrading = price !== null && !price.isStale;
+  const isTrading = isPriceTradable(price);
   return (
     <>
       <Hero

@@ -3,6 +3,11 @@ import { treasuryRoutes, type BankCheck } from '@bekal/core/treasury/routes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListScreen } from '@/components/layout/ListScreen';
+import {
+  BankCheckRow,
+  CHECK_APPEARANCE,
+  classifyCheck,
+} from '@/components/reviewer/transfers/BankCheckRow';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
@@ -14,7 +19,6 @@ import { useApiAction } from '@/hooks/use-api-action';
 import { usePagedQuery } from '@/hooks/use-api-query';
 import { useFormat } from '@/hooks/use-format';
 import { showConfirmation } from '@/services/toast';
-import { BankCheckRow, CHECK_APPEARANCE, classifyCheck } from './BankCheckRow';
 
 const POLL_INTERVAL_MS = 3 * SECOND_MS;
 

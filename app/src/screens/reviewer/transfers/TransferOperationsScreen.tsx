@@ -1,11 +1,12 @@
-import { SECOND_MS } from '@bekal/core/dates/calendar';
 import type { BlockedTransfers, ReviewedTransfer } from '@bekal/core/transfers/review-routes';
 import { transferRoutes } from '@bekal/core/transfers/routes';
-import { treasuryRoutes } from '@bekal/core/treasury/routes';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListScreen } from '@/components/layout/ListScreen';
 import { QueryFallback } from '@/components/layout/QueryFallback';
+import { LIVE_QUERY_OPTIONS } from '@/components/reviewer/queue/use-queue-summaries';
+import { BankCheckRow } from '@/components/reviewer/transfers/BankCheckRow';
+import { useLatestBankCheck } from '@/components/reviewer/transfers/use-latest-bank-check';
 import { STATUS_APPEARANCE } from '@/components/transfers/appearance';
 import { RowCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
@@ -17,9 +18,7 @@ import { usePagedQuery } from '@/hooks/use-api-query';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useFormat } from '@/hooks/use-format';
 import { openScreen } from '@/navigation/actions';
-import { BankCheckRow } from './BankCheckRow';
 
-const QUERY_OPTIONS = { savesOffline: false, getPollInterval: (): number => 15 * SECOND_MS };
 const CHECK_SKELETON_HEIGHTS = [70];
 
 function BlockedNotice({ bankState, count, total }: BlockedTransfers): ReactNode {
@@ -35,12 +34,8 @@ function BlockedNotice({ bankState, count, total }: BlockedTransfers): ReactNode
 
 function BankCheckSection(): ReactNode {
   const { t } = useTranslation('transferOperations');
-  const query = usePagedQuery(
-    treasuryRoutes.listBankChecks,
-    { query: { limit: 1 } },
-    QUERY_OPTIONS,
-  );
-  const [check] = query.items;
+  const query = useLatestBankCheck();
+  const { check } = query;
   const openChecks = (): void => openScreen('BankChecks');
   return (
     <Section title={t('check.title')}>
@@ -82,7 +77,7 @@ export function TransferOperationsScreen(): ReactNode {
   const query = usePagedQuery(
     transferRoutes.listTransferQueue,
     { query: { search } },
-    QUERY_OPTIONS,
+    LIVE_QUERY_OPTIONS,
   );
   const listHeader = (
     <>
