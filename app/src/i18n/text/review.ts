@@ -83,6 +83,7 @@ export const reviewText = defineText({
         title: 'Nothing selected',
         message: 'What you choose in the list opens here.',
       },
+      upToDate: { title: 'You are up to date', message: 'The list refreshes by itself.' },
       emptyTitle: 'Nothing here',
       empty: {
         verifications: 'New customers appear here once they send their ID.',
@@ -197,6 +198,7 @@ export const reviewText = defineText({
         title: 'Belum ada yang dipilih',
         message: 'Pilihan Anda dari daftar akan terbuka di sini.',
       },
+      upToDate: { title: 'Semua sudah beres', message: 'Daftar diperbarui secara otomatis.' },
       emptyTitle: 'Daftar ini kosong',
       empty: {
         verifications: 'Nasabah baru tampil di sini setelah mengirim KTP.',

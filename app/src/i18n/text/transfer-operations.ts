@@ -46,7 +46,7 @@ export const transferOperationsText = defineText({
     review: {
       title: 'Transfer',
       bankReference: 'Bank’s reference',
-      rail: 'Sent by',
+      rail: 'Sent through',
       rails: { instant: 'BI-FAST', rtgs: 'RTGS' },
       sendCount: 'Requests sent',
       lastAsked: 'Last asked',

@@ -5,6 +5,7 @@ import { ListScreen } from '@/components/layout/ListScreen';
 import { StackHeader } from '@/components/layout/ScreenHeader';
 import { AuditEventRow } from '@/components/reviewer/audit/AuditEventRow';
 import { useIsConsole } from '@/components/reviewer/console/use-console';
+import { WideColumn } from '@/components/reviewer/console/WideColumn';
 import { buildNoMatchState } from '@/components/reviewer/queue/no-match-state';
 import { SearchField } from '@/components/ui/TextField';
 import { usePagedQuery } from '@/hooks/use-api-query';
@@ -28,27 +29,29 @@ export function AuditTrailScreen({ params }: ScreenProps<'AuditTrail'>): ReactNo
     { savesOffline: false },
   );
   return (
-    <ListScreen
-      title={t('review:sections.audit')}
-      header={subjectId ? <StackHeader title={t('loanTitle')} /> : undefined}
-      query={query}
-      variant="rows"
-      listHeader={
-        <SearchField label={t('search')} value={searchText} onChangeText={setSearchText} />
-      }
-      renderItem={(event) => (
-        <AuditEventRow
-          event={event}
-          showsSubject
-          isWide={isConsole}
-          onPress={subjectId ? undefined : findLoanOpener(event)}
-        />
-      )}
-      emptyState={
-        searchText.trim()
-          ? buildNoMatchState(() => setSearchText(''))
-          : { icon: 'list', title: t('empty.title'), message: t('empty.message') }
-      }
-    />
+    <WideColumn>
+      <ListScreen
+        title={t('review:sections.audit')}
+        header={subjectId ? <StackHeader title={t('loanTitle')} /> : undefined}
+        query={query}
+        variant="rows"
+        listHeader={
+          <SearchField label={t('search')} value={searchText} onChangeText={setSearchText} />
+        }
+        renderItem={(event) => (
+          <AuditEventRow
+            event={event}
+            showsSubject
+            isWide={isConsole}
+            onPress={subjectId ? undefined : findLoanOpener(event)}
+          />
+        )}
+        emptyState={
+          searchText.trim()
+            ? buildNoMatchState(() => setSearchText(''))
+            : { icon: 'list', title: t('empty.title'), message: t('empty.message') }
+        }
+      />
+    </WideColumn>
   );
 }

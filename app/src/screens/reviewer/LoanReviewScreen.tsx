@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { RecentAuditCard } from '@/components/reviewer/audit/RecentAuditCard';
+import { WideColumn } from '@/components/reviewer/console/WideColumn';
 import { DecisionBar } from '@/components/reviewer/DecisionBar';
 import { DecisionSheets } from '@/components/reviewer/loan/DecisionSheets';
 import { DisbursementResult } from '@/components/reviewer/loan/DisbursementSheet';
@@ -73,7 +74,13 @@ export function LoanReviewScreen({ params: { id }, ...paneProps }: DetailPanePro
     { params: { id } },
     { savesOffline: false },
   );
-  if (!query.data)
-    return <Screen title={t('loan.title')} query={query} onBack={paneProps.onBack} />;
-  return <LoadedLoan key={id} loan={query.data} query={query} {...paneProps} />;
+  return (
+    <WideColumn>
+      {query.data ? (
+        <LoadedLoan key={id} loan={query.data} query={query} {...paneProps} />
+      ) : (
+        <Screen title={t('loan.title')} query={query} onBack={paneProps.onBack} />
+      )}
+    </WideColumn>
+  );
 }

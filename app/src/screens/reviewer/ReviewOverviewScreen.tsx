@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryFallback } from '@/components/layout/QueryFallback';
 import { Screen } from '@/components/layout/Screen';
 import { SplitColumns } from '@/components/reviewer/console/SplitColumns';
+import { WideColumn } from '@/components/reviewer/console/WideColumn';
 import { AttentionSection } from '@/components/reviewer/overview/AttentionSection';
 import {
   ArrearsCard,
@@ -21,17 +22,21 @@ export function ReviewOverviewScreen(): ReactNode {
   const bookQuery = useApiQuery(reviewOverviewRoutes.getLoanBook, {}, { savesOffline: false });
   const book = bookQuery.data;
   return (
-    <Screen title={t('sections.overview')} query={bookQuery}>
-      {book && <LoanBookHero book={book} />}
-      <AttentionSection />
-      <Section title={t('overview.queues')}>
-        {queuesQuery.data ? (
-          <QueueTiles summaries={queuesQuery.data} />
-        ) : (
-          <QueryFallback query={queuesQuery} skeletonHeights={[112]} />
+    <WideColumn>
+      <Screen title={t('sections.overview')} query={bookQuery}>
+        {book && <LoanBookHero book={book} />}
+        <AttentionSection />
+        <Section title={t('overview.queues')}>
+          {queuesQuery.data ? (
+            <QueueTiles summaries={queuesQuery.data} />
+          ) : (
+            <QueryFallback query={queuesQuery} skeletonHeights={[112]} />
+          )}
+        </Section>
+        {book && (
+          <SplitColumns main={<ArrearsCard book={book} />} side={<Tkb90Card book={book} />} />
         )}
-      </Section>
-      {book && <SplitColumns main={<ArrearsCard book={book} />} side={<Tkb90Card book={book} />} />}
-    </Screen>
+      </Screen>
+    </WideColumn>
   );
 }

@@ -29,8 +29,10 @@ export function VerificationReviewScreen({
 
   function completeDecision(changes: Partial<VerificationDetail>, message: string): void {
     query.updateDetail(changes);
+    // The console stays on the applicant, where a toast would cover the notice of the outcome.
+    if (isConsole) return;
     showConfirmation(message);
-    if (!isConsole) onBack();
+    onBack();
   }
 
   const approval = useApiAction(verificationRoutes.approveVerification, {

@@ -5,7 +5,8 @@ import { SIZES } from '@/constants/theme';
 import { ConsoleSidebar } from './ConsoleSidebar';
 import { useIsConsole } from './use-console';
 
-const CONSOLE_COLUMN_WIDTH = 1040;
+/** Keeps a label near its value and a field near the size of its text. See also `WideColumn`. */
+const CONSOLE_COLUMN_WIDTH = 720;
 
 /** Puts the sidebar beside every screen of a reviewer, when the window is wide enough. */
 export function ConsoleLayout({ children }: { children: ReactNode }): ReactNode {

@@ -22,7 +22,9 @@ function findActiveItem(): SidebarItem | undefined {
   const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
   const queue = parseLoanQueue(route?.params);
   return SIDEBAR_ITEMS.find(
-    ({ screen, loanQueues }) => screen === route?.name && (loanQueues?.includes(queue) ?? true),
+    ({ screen, detailScreens = [], loanQueues }) =>
+      [screen, ...detailScreens].some((name) => name === route?.name) &&
+      (loanQueues?.includes(queue) ?? true),
   );
 }
 

@@ -9,6 +9,8 @@ export interface SidebarItem {
   labelKey: keyof typeof reviewText.en.sections;
   icon: IconName;
   screen: ScreenName;
+  /** The screens under `screen`, on which this item stays marked. */
+  detailScreens?: ScreenName[];
   /** The queues of `LoanQueue` that this item stands for. It opens the first. */
   loanQueues?: LoanQueue[];
   countedQueue?: WorkQueue;
@@ -24,6 +26,7 @@ export const WORK_ITEMS: SidebarItem[] = [
     labelKey: 'verifications',
     icon: 'id-card',
     screen: 'VerificationQueue',
+    detailScreens: ['VerificationReview'],
     countedQueue: 'verifications',
   },
   createLoanQueueItem('applications', 'document-text'),
@@ -34,10 +37,16 @@ export const WORK_ITEMS: SidebarItem[] = [
     labelKey: 'transfers',
     icon: 'swap-horizontal',
     screen: 'TransferOperations',
+    detailScreens: ['TransferReview', 'BankChecks'],
     countedQueue: 'transfers',
   },
   { labelKey: 'gold', icon: 'diamond', screen: 'GoldOperations' },
-  { labelKey: 'bonds', icon: 'ribbon', screen: 'BondOperations' },
+  {
+    labelKey: 'bonds',
+    icon: 'ribbon',
+    screen: 'BondOperations',
+    detailScreens: ['NewBondOffering', 'BondOfferingReview'],
+  },
   { labelKey: 'audit', icon: 'list', screen: 'AuditTrail' },
 ];
 

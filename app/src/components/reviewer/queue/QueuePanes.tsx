@@ -9,6 +9,7 @@ import { SearchField } from '@/components/ui/TextField';
 import type { PagedQuery } from '@/hooks/use-api-query';
 import { createStyles } from '@/hooks/use-palette';
 import { useIsConsole } from '../console/use-console';
+import { WideColumn } from '../console/WideColumn';
 import { buildNoMatchState } from './no-match-state';
 import type { QueueCardProps } from './QueueCard';
 
@@ -61,17 +62,21 @@ export function QueuePanes<Item extends { id: string }>(props: QueuePanesProps<I
       <QueueList {...props} />
     );
   }
+  const isQueueEmpty = query.data?.items.length === 0 && !props.search.value.trim();
+  const placeholderKey = isQueueEmpty ? 'queue.upToDate' : 'queue.noSelection';
   return (
     <View style={styles.panes}>
       <View style={styles.list}>
         <QueueList {...props} onOpen={onSelect} />
       </View>
       <View key={selectedId} style={styles.detail}>
-        {detail ?? (
+        {detail ? (
+          <WideColumn>{detail}</WideColumn>
+        ) : (
           <EmptyState
-            icon="reader"
-            title={t('queue.noSelection.title')}
-            message={t('queue.noSelection.message')}
+            icon={isQueueEmpty ? 'sync' : 'reader'}
+            title={t(`${placeholderKey}.title`)}
+            message={t(`${placeholderKey}.message`)}
             action={nextButton}
           />
         )}

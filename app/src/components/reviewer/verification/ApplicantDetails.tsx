@@ -1,3 +1,4 @@
+import { groupDigits } from '@bekal/core/accounts/format';
 import type { VerificationDetail } from '@bekal/core/verification/routes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +20,7 @@ export function ApplicantDetails({
     <Card>
       <Section title={t('verification.details')} />
       <DetailRow label={t('verification:identity.name')} value={name} />
-      <DetailRow label={t('verification:identity.idNumber')} value={idNumber} />
+      <DetailRow label={t('verification:identity.idNumber')} value={groupDigits(idNumber)} />
       {business && (
         <>
           <Divider />
@@ -28,7 +29,7 @@ export function ApplicantDetails({
             label={t('verification:business.type')}
             value={t(`common:businessTypes.${business.type}`)}
           />
-          <DetailRow label={t('verification:business.taxNo')} value={business.taxNo} />
+          <DetailRow label={t('verification:business.taxNo')} value={groupDigits(business.taxNo)} />
         </>
       )}
       <Divider />
