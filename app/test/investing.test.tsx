@@ -8,6 +8,7 @@ import { screen } from '@testing-library/react-native';
 import { createHttp } from '@/services/api/http';
 import {
   createFixture,
+  enterPin,
   fillField,
   setOnline,
   showScreen,
@@ -108,4 +109,29 @@ test('the Invest hub states late and defaulted principal', async () => {
   expect(
     await screen.findByText(/400,000 of your principal is in late.*700,000 is in defaulted/),
   ).toBeOnTheScreen();
+});
+
+test('a filled loan shows no funding form', async () => {
+  const { api } = await startApp();
+  const listing = createSampleListing(api.state);
+  api.overrideRoute(
+    fakeRoute(fundingRoutes.getListing, () => ({
+      ...listing,
+      status: 'funded',
+      isOpen: false,
+      fundedAmount: listing.amount,
+    })),
+  );
+  await showScreen('FundLoan', { id: SAMPLE_ID });
+  expect(await screen.findByText('This loan is no longer open for funding.')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Amount')).toBeNull();
+});
+
+test('a running plan replaces the form for a second one', async () => {
+  await reviewPlan('500000');
+  await tapButton('Start plan');
+  await enterPin();
+  await tapButton('See my plan');
+  await showScreen('NewPlan');
+  expect(await screen.findByText('Your plan is running')).toBeOnTheScreen();
 });

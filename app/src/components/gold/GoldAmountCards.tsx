@@ -27,6 +27,9 @@ export function GoldAmountCards({ control, estimate, holding }: GoldAmountCardsP
     side === 'sell'
       ? t('form.holdingHint', { grams: holding.grams, value: holding.value })
       : account && t('money:balanceHint', { balance: account.balance });
+  const presets = SUGGESTED_AMOUNTS.filter((value) => side === 'buy' || value <= holding.value).map(
+    (value) => ({ value, label: formatCompactNumber(value) }),
+  );
   return (
     <>
       <Card>
@@ -35,7 +38,7 @@ export function GoldAmountCards({ control, estimate, holding }: GoldAmountCardsP
           name="idr"
           label={t('common:amount')}
           hint={hint}
-          presets={SUGGESTED_AMOUNTS.map((value) => ({ value, label: formatCompactNumber(value) }))}
+          presets={presets.length > 0 ? presets : undefined}
           isLarge
         />
       </Card>

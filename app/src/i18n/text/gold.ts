@@ -21,7 +21,7 @@ export const goldText = defineText({
     },
     paused: {
       title: 'Trading is paused',
-      message: 'You can buy and sell again once a new price is published.',
+      message: 'You can buy and sell once today’s price is published.',
     },
     prices: {
       summary: 'Spread {{spread, percent}} · {{publishedAt, datetime}}',
@@ -117,7 +117,7 @@ export const goldText = defineText({
     },
     paused: {
       title: 'Jual beli sedang dijeda',
-      message: 'Anda dapat bertransaksi lagi setelah harga baru diterbitkan.',
+      message: 'Anda dapat bertransaksi setelah harga hari ini diterbitkan.',
     },
     prices: {
       summary: 'Selisih {{spread, percent}} · {{publishedAt, datetime}}',

@@ -17,6 +17,7 @@ export const portfolioText = defineText({
       earned: 'Earned in {{monthCount}} months',
       balance: 'Balance to invest',
       openPortfolio: 'See portfolio',
+      otherInvestments: 'See other investments',
       closingSoon: 'Closing soon',
       products: { loans: 'Fund a business', plan: 'Auto-funding', gold: 'Gold', bonds: 'Bonds' },
       descriptions: {
@@ -132,6 +133,7 @@ export const portfolioText = defineText({
       earned: 'Hasil {{monthCount}} bulan',
       balance: 'Saldo tersedia',
       openPortfolio: 'Lihat portofolio',
+      otherInvestments: 'Lihat investasi lain',
       closingSoon: 'Segera ditutup',
       products: {
         loans: 'Danai usaha',

@@ -15,10 +15,12 @@ import { PlanForm } from './PlanForm';
 export function NewPlanScreen(): ReactNode {
   const { t } = useTranslation('autoFunding');
   const { formatDateTime, formatRupiah } = useFormat();
-  const [plan, setPlan] = useState<AutoPlan | null>(null);
+  const [startedPlan, setStartedPlan] = useState<AutoPlan | null>(null);
   const query = useApiQuery(autoFundingRoutes.getLatestPlan, {}, { savesOffline: true });
   if (!query.data) return <Screen title={t('form.title')} query={query} />;
-  if (!plan) return <PlanForm isFirstFunding={query.data.isFirstFunding} onStarted={setPlan} />;
+  const plan = startedPlan ?? query.data.plan;
+  if (plan?.status !== 'running')
+    return <PlanForm isFirstFunding={query.data.isFirstFunding} onStarted={setStartedPlan} />;
 
   return (
     <Screen

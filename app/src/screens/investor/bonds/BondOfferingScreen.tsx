@@ -6,12 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { OfferingCancellationNotice } from '@/components/bonds/BondNotices';
 import { OfferingPhasePill } from '@/components/bonds/BondPills';
 import { OfferingTermRows } from '@/components/bonds/OfferingTermRows';
+import { isOrderLimitReached } from '@/components/bonds/order-limit';
 import { useTenorFormat } from '@/components/bonds/use-tenor-format';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { Card, RowCard } from '@/components/ui/Card';
 import { Hero } from '@/components/ui/Hero';
 import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useApiQuery } from '@/hooks/use-api-query';
@@ -58,6 +60,8 @@ export function BondOfferingScreen({ params }: ScreenProps<'BondOffering'>): Rea
   if (!offering) return <Screen title={t('offering.title')} query={query} />;
 
   const { phase, opens, type } = offering;
+  const orderedAmount = offering.maxOrder - offering.availableAmount;
+  const isLimitReached = isOrderLimitReached(offering);
   return (
     <Screen
       title={offering.series}
@@ -65,7 +69,7 @@ export function BondOfferingScreen({ params }: ScreenProps<'BondOffering'>): Rea
       footer={
         <Button
           label={phase === 'upcoming' ? t('offering.opens', { opens }) : t('offering.order')}
-          isDisabled={phase !== 'open'}
+          isDisabled={phase !== 'open' || isLimitReached}
           onPress={() => openScreen('BondPurchase', params)}
         />
       }
@@ -84,6 +88,14 @@ export function BondOfferingScreen({ params }: ScreenProps<'BondOffering'>): Rea
         </Text>
       </Hero>
       <OfferingCancellationNotice offering={offering} />
+      {orderedAmount > 0 && (
+        <Notice
+          tone="good"
+          message={
+            isLimitReached ? t('offering.limitReached') : t('offering.ordered', { orderedAmount })
+          }
+        />
+      )}
       <OfferingSteps offering={offering} />
       <Section title={t('terms.title')}>
         <Card>

@@ -7,6 +7,7 @@ import { BondHeading } from '@/components/bonds/BondHeading';
 import { BondOrderNotice } from '@/components/bonds/BondNotices';
 import { BondOrderPill } from '@/components/bonds/BondPills';
 import { CouponFigures } from '@/components/bonds/CouponFigures';
+import { isOrderLimitReached } from '@/components/bonds/order-limit';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -61,13 +62,14 @@ export function BondPurchaseScreen({ params }: ScreenProps<'BondPurchase'>): Rea
   if (!query.data) return <Screen title={t('purchase.title')} query={query} />;
 
   const refusal = checkWindowOpen(query.data);
-  if (!refusal) return <BondPurchaseForm offering={query.data} onPlaced={setOrder} />;
+  if (!refusal && !isOrderLimitReached(query.data))
+    return <BondPurchaseForm offering={query.data} onPlaced={setOrder} />;
   return (
     <Screen title={t('purchase.title')} query={query}>
       <EmptyState
         icon="calendar"
         title={query.data.series}
-        message={formatRefusal(refusal)}
+        message={refusal ? formatRefusal(refusal) : t('offering.limitReached')}
         action={{ label: t('empty.action'), onPress: () => returnToScreen('Bonds') }}
       />
     </Screen>

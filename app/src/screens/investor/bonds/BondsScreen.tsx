@@ -9,6 +9,7 @@ import { Chips } from '@/components/ui/Chips';
 import { Hero } from '@/components/ui/Hero';
 import { useApiQuery, usePagedQuery } from '@/hooks/use-api-query';
 import { useFormat } from '@/hooks/use-format';
+import { openScreen } from '@/navigation/actions';
 
 const VIEWS = ['offerings', 'active', 'ended'] as const;
 
@@ -30,7 +31,7 @@ function OverviewHero(): ReactNode {
 }
 
 export function BondsScreen(): ReactNode {
-  const { t } = useTranslation(['bonds', 'common']);
+  const { t } = useTranslation(['bonds', 'portfolio', 'common']);
   const [view, setView] = useState<(typeof VIEWS)[number]>('offerings');
   const showsOfferings = view === 'offerings';
   const offeringQuery = usePagedQuery(
@@ -43,10 +44,9 @@ export function BondsScreen(): ReactNode {
     { query: { group: showsOfferings ? 'active' : view } },
     { savesOffline: true },
   );
-  const showOfferingsAction = {
-    label: t('empty.action'),
-    onPress: (): void => setView('offerings'),
-  };
+  const emptyAction = showsOfferings
+    ? { label: t('portfolio:hub.otherInvestments'), onPress: (): void => openScreen('InvestHub') }
+    : { label: t('empty.action'), onPress: (): void => setView('offerings') };
   return (
     <ListScreen<BondOffering | BondOrder>
       title={t('title')}
@@ -71,7 +71,7 @@ export function BondsScreen(): ReactNode {
         icon: 'ribbon',
         title: t(`empty.${view}.title`),
         message: t(`empty.${view}.message`),
-        action: showsOfferings ? undefined : showOfferingsAction,
+        action: emptyAction,
       }}
     />
   );

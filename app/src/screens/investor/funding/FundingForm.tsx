@@ -1,9 +1,5 @@
 import { fundingRoutes } from '@bekal/core/funding/routes';
-import {
-  checkFundable,
-  checkFundingAmount,
-  checkRiskAcknowledgement,
-} from '@bekal/core/funding/rules';
+import { checkFundingAmount, checkRiskAcknowledgement } from '@bekal/core/funding/rules';
 import type { FactSheet, Funding } from '@bekal/core/funding/schemas';
 import { FUNDING_UNIT } from '@bekal/core/loans/limits';
 import type { ReactNode } from 'react';
@@ -17,7 +13,6 @@ import { BusinessHeading } from '@/components/funding/LoanHeading';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Notice } from '@/components/ui/Notice';
 import { StepPills } from '@/components/ui/StepPills';
 import { useFormSteps } from '@/hooks/use-form-steps';
 import { useFormat } from '@/hooks/use-format';
@@ -33,7 +28,7 @@ const AMOUNT_OPTIONS = [100_000, 500_000, 1_000_000, 5_000_000];
 
 export function FundingForm({ listing, onFunded }: FundingFormProps): ReactNode {
   const { t } = useTranslation(['funding', 'common']);
-  const { formatCompactNumber, formatRefusal } = useFormat();
+  const { formatCompactNumber } = useFormat();
   const { id, businessName, grade, investorYield, isFirstFunding } = listing;
   const neededAmount = listing.amount - listing.fundedAmount;
   const draftKey = `funding:${id}`;
@@ -63,10 +58,8 @@ export function FundingForm({ listing, onFunded }: FundingFormProps): ReactNode 
   );
   const amount = useWatch({ control, name: 'amount' });
   const isAmountValid = typeof amount === 'number' && !checkFundingAmount(amount, neededAmount);
-  const refusal = checkFundable(listing);
 
   function renderFooter(): ReactNode {
-    if (refusal) return <Notice tone="waiting" message={formatRefusal(refusal)} />;
     if (!steps.isLastStep)
       return <Button label={t('common:continue')} onPress={steps.goToNextStep} />;
     return (

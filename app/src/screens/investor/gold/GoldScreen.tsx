@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { GoldHoldingHero } from '@/components/gold/GoldHoldingHero';
 import { GoldPriceSection } from '@/components/gold/GoldPriceSection';
 import { GoldTradeRow } from '@/components/gold/GoldTradeRow';
+import { TradingPausedState } from '@/components/gold/TradingPausedState';
 import { useGoldOverview } from '@/components/gold/use-gold-overview';
 import { Screen } from '@/components/layout/Screen';
 import { RowCard } from '@/components/ui/Card';
@@ -40,10 +41,17 @@ export function GoldScreen(): ReactNode {
   const { t } = useTranslation('gold');
   const query = useGoldOverview();
   const overview = query.data;
+  if (!overview?.price) {
+    return (
+      <Screen title={t('title')} query={query}>
+        <TradingPausedState />
+      </Screen>
+    );
+  }
   return (
     <Screen title={t('title')} query={query}>
-      {overview && <GoldHoldingHero {...overview} />}
-      {overview?.price && <GoldPriceSection price={overview.price} />}
+      <GoldHoldingHero {...overview} />
+      <GoldPriceSection price={overview.price} />
       <RecentTrades />
       <Notice message={t('disclosure')} />
     </Screen>

@@ -2,9 +2,9 @@ import type { GoldSide } from '@bekal/core/gold/trades';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isPriceTradable } from '@/components/gold/tradable-price';
+import { TradingPausedState } from '@/components/gold/TradingPausedState';
 import { useGoldOverview } from '@/components/gold/use-gold-overview';
 import { Screen } from '@/components/layout/Screen';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { GoldTradeForm } from './GoldTradeForm';
 
 function GoldTradeScreen({ side }: { side: GoldSide }): ReactNode {
@@ -15,12 +15,7 @@ function GoldTradeScreen({ side }: { side: GoldSide }): ReactNode {
     return <GoldTradeForm side={side} prices={overview.price} holding={overview.holding} />;
   return (
     <Screen title={t(`${side}.title`)} query={query}>
-      <EmptyState
-        icon="pause"
-        tone="waiting"
-        title={t('paused.title')}
-        message={t('paused.message')}
-      />
+      <TradingPausedState />
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { DisclosureNotice } from '@/components/account/LegalSections';
 import { ListingCard } from '@/components/funding/ListingSummary';
 import { Screen } from '@/components/layout/Screen';
 import { ASSET_APPEARANCE } from '@/components/portfolio/asset-appearance';
+import { isPortfolioEmpty } from '@/components/portfolio/empty-portfolio';
 import { OverdueNotice } from '@/components/portfolio/OverdueNotice';
 import { Button } from '@/components/ui/Button';
 import { Hero } from '@/components/ui/Hero';
@@ -45,13 +46,15 @@ function PortfolioHero({ portfolio }: { portfolio: Portfolio }): ReactNode {
           onPress={() => openScreen('AddMoney')}
         />
       )}
-      <Button
-        label={t('hub.openPortfolio')}
-        variant="overlay"
-        icon="pie-chart"
-        isCompact
-        onPress={() => openScreen('Portfolio')}
-      />
+      {!isPortfolioEmpty(portfolio) && (
+        <Button
+          label={t('hub.openPortfolio')}
+          variant="overlay"
+          icon="pie-chart"
+          isCompact
+          onPress={() => openScreen('Portfolio')}
+        />
+      )}
     </Hero>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TrendChart } from '@/components/charts/TrendChart';
 import { Screen } from '@/components/layout/Screen';
+import { isPortfolioEmpty } from '@/components/portfolio/empty-portfolio';
 import { OverdueNotice } from '@/components/portfolio/OverdueNotice';
 import { PrincipalSection } from '@/components/portfolio/PrincipalSection';
 import { ReturnsSection } from '@/components/portfolio/ReturnsSection';
@@ -15,15 +16,6 @@ import { Text } from '@/components/ui/Text';
 import { useApiQuery } from '@/hooks/use-api-query';
 import { useFormat } from '@/hooks/use-format';
 import { openScreen } from '@/navigation/actions';
-
-function isPortfolioEmpty({ history, loanPrincipal, returns }: Portfolio): boolean {
-  const amounts = [
-    ...history.map((point) => point.value),
-    loanPrincipal.defaulted,
-    returns.netEarnings,
-  ];
-  return amounts.every((amount) => amount === 0);
-}
 
 function PortfolioContent({ portfolio }: { portfolio: Portfolio }): ReactNode {
   const { t } = useTranslation('portfolio');
