@@ -30,7 +30,7 @@ test('a bond runs from its order to maturity', async ({ environment, openApp }) 
     await chooseOption(page, '1 year');
     await pickDate(page, 'First day to order', opens);
     await pickDate(page, 'Last day to order', closes);
-    await fillField(page, 'Maximum per person', '50000000');
+    await fillField(page, 'Limit per person', '50000000');
     await tapButton(page, 'Publish offering');
     await expect(findText(page, 'Offering published')).toBeVisible();
   });

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Column, Row } from '@/components/ui/Layout';
 import { Meter } from '@/components/ui/Meter';
 import { Text } from '@/components/ui/Text';
+import { useTextFit } from '@/components/ui/use-text-fit';
 import { useFormat } from '@/hooks/use-format';
 
 interface LabelledAmount {
@@ -19,14 +20,15 @@ export function AmountMeter({
   filled: LabelledAmount;
   remaining: LabelledAmount;
 }): ReactNode {
-  const { formatRupiah } = useFormat();
+  const { formatCompactRupiah, formatRupiah } = useFormat();
+  const formatAmount = useTextFit().isNarrow ? formatCompactRupiah : formatRupiah;
   return (
     <Column gap="small">
       <Meter label={filled.label} fraction={filled.amount / (filled.amount + remaining.amount)} />
       <Row wraps gap="tiny" justify="space-between">
         {[filled, remaining].map(({ amount, label }) => (
           <Text key={label} variant="caption" color="secondaryText">
-            <Text variant="label">{formatRupiah(amount)}</Text> {label}
+            <Text variant="label">{formatAmount(amount)}</Text> {label}
           </Text>
         ))}
       </Row>

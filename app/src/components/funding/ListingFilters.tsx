@@ -77,7 +77,7 @@ export function ListingFilterSheet({
       <Field label={label}>
         <Chips
           label={label}
-          layout="wrap"
+          layout="fill"
           options={options}
           value={filter[name]}
           onChange={(value) => onChange({ ...filter, [name]: value })}

@@ -13,8 +13,8 @@ export function GoldTradeRow({ trade }: { trade: GoldTrade }): ReactNode {
     <ListRow
       icon={isSale ? 'cash' : 'diamond'}
       tone={isSale ? 'good' : 'waiting'}
-      title={t(`${trade.side}.row`, { grams: trade.grams })}
-      subtitle={formatRecentInstant(trade.at)}
+      title={t('grams', { grams: trade.grams })}
+      subtitle={`${t(`${trade.side}.row`)} · ${formatRecentInstant(trade.at)}`}
       value={formatSignedNumber(isSale ? trade.idr : -trade.idr)}
       valueColor={isSale ? 'good' : 'text'}
       onPress={() => openScreen('GoldReceipt', { id: trade.id })}

@@ -19,10 +19,11 @@ const STATE_COLORS: Record<PrincipalState, ColorName> = {
   defaulted: 'bad',
 };
 
-/** Outstanding principal by the state of the loan. */
+/** Outstanding principal by the state of the loan. Renders nothing if there is none. */
 export function PrincipalSection({ principal }: { principal: LoanPrincipal }): ReactNode {
   const { t } = useTranslation(['portfolio', 'common']);
   const { formatRupiah } = useFormat();
+  if (PRINCIPAL_STATES.every((state) => principal[state] === 0)) return null;
   return (
     <Section
       title={t('principal.title')}

@@ -39,12 +39,14 @@ export function ReturnsSection({ portfolio }: { portfolio: Portfolio }): ReactNo
             {t('returns.beforeDefaults', { amount: defaulted })}
           </Text>
         )}
-        <Inset>
-          <DetailRow label={t('returns.principal')} value={formatRupiah(loans.principal)} />
-          <Text variant="caption" color="secondaryText">
-            {t('returns.principalNote')}
-          </Text>
-        </Inset>
+        {loans.principal > 0 && (
+          <Inset>
+            <DetailRow label={t('returns.principal')} value={formatRupiah(loans.principal)} />
+            <Text variant="caption" color="secondaryText">
+              {t('returns.principalNote')}
+            </Text>
+          </Inset>
+        )}
       </Card>
     </Section>
   );

@@ -10,6 +10,11 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/use-format';
 
+const SERIES = [
+  { asset: 'loans', color: 'accent' },
+  { asset: 'bonds', color: 'chartSecondary' },
+] as const;
+
 /** The scheduled payments of the coming months. Pressing a month shows its figures. */
 export function UpcomingSection({ upcoming }: Pick<Portfolio, 'upcoming'>): ReactNode {
   const { t } = useTranslation('portfolio');
@@ -20,10 +25,9 @@ export function UpcomingSection({ upcoming }: Pick<Portfolio, 'upcoming'>): Reac
     upcoming.find(({ loans, bonds }) => loans + bonds > 0);
   if (!selected) return null;
 
-  const series = [
-    { label: t('split.loans'), color: 'accent' as const, amount: selected.loans },
-    { label: t('split.bonds'), color: 'chartSecondary' as const, amount: selected.bonds },
-  ];
+  const series = SERIES.filter(({ asset }) => upcoming.some((payments) => payments[asset] > 0)).map(
+    ({ asset, color }) => ({ asset, color, label: t(`split.${asset}`) }),
+  );
   return (
     <Section title={t('upcoming.title')}>
       <Card>
@@ -33,19 +37,19 @@ export function UpcomingSection({ upcoming }: Pick<Portfolio, 'upcoming'>): Reac
           value={formatRupiah(selected.loans + selected.bonds)}
         />
         <Row wraps justify="space-between">
-          {series.map(({ amount, ...legend }) => (
+          {series.map(({ asset, ...legend }) => (
             <Column key={legend.label} gap="none">
               <LegendItem {...legend} />
-              <Text variant="strong">{formatRupiah(amount)}</Text>
+              <Text variant="strong">{formatRupiah(selected[asset])}</Text>
             </Column>
           ))}
         </Row>
         <ColumnChart
           series={series}
-          groups={upcoming.map(({ month, loans, bonds }) => ({
+          groups={upcoming.map(({ month, ...payments }) => ({
             key: month,
             label: formatShortMonth(month),
-            values: [loans, bonds],
+            values: series.map(({ asset }) => payments[asset]),
           }))}
           selectedKey={selected.month}
           onSelect={setSelectedMonth}

@@ -136,7 +136,7 @@ export const autoFundingText = defineText({
         'Sisihkan mulai {{unit, rupiah}}, dan Bekal mendanai pinjaman yang cocok untuk Anda.',
       choose: {
         title: 'Anda tentukan batasnya',
-        message: 'Jumlah, tingkat risiko, dan imbal hasil yang Anda terima.',
+        message: 'Jumlah, tingkat risiko, dan imbal hasil yang Anda inginkan.',
       },
       spread: {
         title: 'Kami sebar dananya',
@@ -153,7 +153,7 @@ export const autoFundingText = defineText({
       },
     },
     settings: {
-      amount: 'Jumlah rencana',
+      amount: 'Dana rencana',
       risk: 'Risiko',
       band: 'Target hasil',
       bandValue: '{{minYield, number}}–{{maxYield, percent}} per tahun',
@@ -170,7 +170,7 @@ export const autoFundingText = defineText({
     },
     allocation: {
       title: 'Penyaluran',
-      headline: '{{amount, rupiah}} · {{investorYield, percent}} per tahun',
+      headline: '{{amount, rupiah}} · {{investorYield, percent}}/tahun',
       onlyMatch:
         'Satu-satunya yang cocok saat itu: {{yieldAfterLoss, percent}} setelah perkiraan kerugian {{expectedLoss, percent}}.',
       bestMatch:

@@ -5,8 +5,8 @@ export const fundingText = defineText({
     marketplace: {
       title: 'Fund a business',
       search: 'Search business or purpose',
-      count_one: '{{count}} loan open · from {{unit, rupiah}}',
-      count_other: '{{count}} loans open · from {{unit, rupiah}}',
+      count_one: '{{count}} loan open · from\u00a0{{unit, rupiah}}',
+      count_other: '{{count}} loans open · from\u00a0{{unit, rupiah}}',
       empty: {
         title: 'No loans are open right now',
         message:
@@ -87,13 +87,14 @@ export const fundingText = defineText({
       none: 'We have no readable bank statement from this business, so there is no summary.',
     },
     payouts: {
-      parts: 'Principal {{principal, rupiah}}\nInterest {{interest, rupiah}} · tax {{tax, rupiah}}',
+      parts:
+        'Principal {{principal, rupiah}}\nInterest {{interest, rupiah}} · tax\u00a0{{tax, rupiah}}',
       late: '{{dueDate, date}} · late',
     },
     form: {
       title: 'Fund this loan',
       review: 'Review',
-      caption: '{{investorYield, percent}} a year · needs {{neededAmount, rupiah}}',
+      caption: '{{investorYield, percent}} a year · needs\u00a0{{neededAmount, rupiah}}',
       amountHint: 'From {{unit, rupiah}}, in steps of that amount.',
       allNeeded: 'All that is needed',
       principal: 'You fund',
@@ -118,7 +119,7 @@ export const fundingText = defineText({
     marketplace: {
       title: 'Danai usaha',
       search: 'Cari usaha atau tujuan',
-      count_other: '{{count}} pinjaman · mulai {{unit, rupiah}}',
+      count_other: '{{count}} pinjaman · mulai\u00a0{{unit, rupiah}}',
       empty: {
         title: 'Belum ada pinjaman yang dibuka',
         message:
@@ -196,13 +197,13 @@ export const fundingText = defineText({
       none: 'Belum ada rekening koran usaha ini yang terbaca, jadi tidak ada ringkasan.',
     },
     payouts: {
-      parts: 'Pokok {{principal, rupiah}}\nBunga {{interest, rupiah}} · pajak {{tax, rupiah}}',
+      parts: 'Pokok {{principal, rupiah}}\nBunga {{interest, rupiah}} · pajak\u00a0{{tax, rupiah}}',
       late: '{{dueDate, date}} · terlambat',
     },
     form: {
       title: 'Danai pinjaman ini',
       review: 'Periksa',
-      caption: '{{investorYield, percent}} per tahun · butuh {{neededAmount, rupiah}}',
+      caption: '{{investorYield, percent}} per tahun · butuh\u00a0{{neededAmount, rupiah}}',
       amountHint: 'Mulai {{unit, rupiah}} dan kelipatannya.',
       allNeeded: 'Seluruh sisanya',
       principal: 'Dana Anda',
@@ -220,7 +221,7 @@ export const fundingText = defineText({
       title: 'Bukti pendanaan',
       heading: 'Anda mendanai {{businessName}}',
       next: 'Kami akan mengabari Anda saat pinjaman dicairkan. Jika dibatalkan sebelum itu, dana Anda kembali penuh.',
-      open: 'Lihat pendanaan saya',
+      open: 'Lihat pendanaan',
     },
   },
 });

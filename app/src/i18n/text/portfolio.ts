@@ -69,7 +69,7 @@ export const portfolioText = defineText({
     },
     fundings: {
       title: 'My fundings',
-      groups: { active: 'Active', overdue: 'Late or defaulted', closed: 'Closed' },
+      groups: { active: 'Active', overdue: 'Overdue', closed: 'Closed' },
       empty: {
         all: 'You have not funded a loan yet',
         active: 'No active fundings',
@@ -144,7 +144,7 @@ export const portfolioText = defineText({
       descriptions: {
         loans: 'Modali usaha kecil',
         plan: 'Target {{minYield, number}}–{{maxYield, percent}} per tahun',
-        gold: 'Menabung sedikit demi sedikit',
+        gold: 'Mulai dari nominal kecil',
         bonds: 'Kupon bulanan dari negara',
       },
       openLoans_other: '{{count}} pinjaman dibuka',

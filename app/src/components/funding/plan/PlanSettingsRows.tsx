@@ -7,7 +7,7 @@ import { DetailRow } from '@/components/ui/DetailRow';
 import { useFormat } from '@/hooks/use-format';
 
 export function PlanSettingsRows({ settings }: { settings: PlanSettings }): ReactNode {
-  const { t } = useTranslation('autoFunding');
+  const { t } = useTranslation(['autoFunding', 'loans']);
   const { formatRupiah } = useFormat();
   const { amount, risk, minYield, maxYield } = settings;
   return (
@@ -19,7 +19,11 @@ export function PlanSettingsRows({ settings }: { settings: PlanSettings }): Reac
       />
       <DetailRow
         label={t('settings.band')}
-        value={t('settings.bandValue', { minYield, maxYield })}
+        value={
+          minYield === maxYield
+            ? t('loans:figures.perYear', { rate: minYield })
+            : t('settings.bandValue', { minYield, maxYield })
+        }
       />
       <DetailRow label={t('settings.loanCap')} value={formatRupiah(calculateLoanCap(amount))} />
     </>

@@ -10,6 +10,8 @@ import { StopPlanButton } from '@/components/funding/plan/StopPlanButton';
 import { ListScreen } from '@/components/layout/ListScreen';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { DetailRow } from '@/components/ui/DetailRow';
 import { Notice } from '@/components/ui/Notice';
 import { ResultHeader } from '@/components/ui/ResultHeader';
 import { Section } from '@/components/ui/Section';
@@ -27,6 +29,7 @@ function getPollInterval(plan: AutoPlan | null | undefined): number | false {
 function StopResult({ plan, onDone }: { plan: AutoPlan; onDone: () => void }): ReactNode {
   const { t } = useTranslation(['autoFunding', 'common']);
   const { formatRupiah } = useFormat();
+  const placedAmount = plan.amount - plan.returnedAmount;
   return (
     <Screen title={t('title')} footer={<Button label={t('common:done')} onPress={onDone} />}>
       <ResultHeader
@@ -34,7 +37,11 @@ function StopResult({ plan, onDone }: { plan: AutoPlan; onDone: () => void }): R
         amount={formatRupiah(plan.returnedAmount)}
         caption={t('stop.returning')}
       />
-      <Notice message={t('stop.message')} />
+      <Card>
+        <DetailRow label={t('settings.amount')} value={formatRupiah(plan.amount)} />
+        <DetailRow label={t('plan.placed')} value={formatRupiah(placedAmount)} />
+      </Card>
+      {placedAmount > 0 && <Notice message={t('stop.message')} />}
     </Screen>
   );
 }

@@ -14,6 +14,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { DetailRow } from '@/components/ui/DetailRow';
 import { Hero } from '@/components/ui/Hero';
 import { Milestones } from '@/components/ui/Milestones';
 import { useApiQuery } from '@/hooks/use-api-query';
@@ -103,6 +104,7 @@ function OrderMilestones({ order }: { order: BondOrderDetail }): ReactNode {
 
 export function BondOrderScreen({ params }: ScreenProps<'BondOrder'>): ReactNode {
   const { t } = useTranslation('bonds');
+  const { formatDate } = useFormat();
   const query = useApiQuery(bondRoutes.getBondOrder, { params }, { savesOffline: true });
   const order = query.data;
   if (!order) return <Screen title={t('order.title')} query={query} />;
@@ -122,6 +124,9 @@ export function BondOrderScreen({ params }: ScreenProps<'BondOrder'>): ReactNode
         </Card>
       )}
       <Card>
+        {order.status === 'cancelled' && (
+          <DetailRow label={t('order.milestones.placed')} value={formatDate(order.placedAt)} />
+        )}
         <BondRateRows offering={order.offering} />
         {order.endedAt === null && <CouponFigures coupon={order.monthlyCoupon} />}
       </Card>

@@ -8,6 +8,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { ResultHeader } from '@/components/ui/ResultHeader';
 import { useApiQuery } from '@/hooks/use-api-query';
@@ -23,14 +24,15 @@ function FundingResult({ listing, funding }: { listing: FactSheet; funding: Fund
     <Screen
       title={t('result.title')}
       footer={
-        <>
+        <Row>
           <Button
             label={t('result.open')}
             variant="outline"
+            fills
             onPress={() => replaceScreen('Funding', { id: listing.id })}
           />
-          <Button label={t('common:done')} onPress={goBack} />
-        </>
+          <Button label={t('common:done')} fills onPress={goBack} />
+        </Row>
       }
     >
       <ResultHeader

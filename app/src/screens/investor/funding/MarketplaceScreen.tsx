@@ -59,8 +59,7 @@ export function MarketplaceScreen(): ReactNode {
       <QuickFilters filter={filter} onChange={setFilter} />
       <Row justify="space-between">
         <Text variant="caption" color="secondaryText" aria-live="polite">
-          {matchCount !== undefined &&
-            t('marketplace.count', { count: matchCount, unit: FUNDING_UNIT })}
+          {matchCount ? t('marketplace.count', { count: matchCount, unit: FUNDING_UNIT }) : null}
         </Text>
         <Tkb90Button />
       </Row>
