@@ -10,8 +10,8 @@ export const loanReviewText = defineText({
     cannotDisburse: 'You cannot disburse this loan',
     defaultedOn: 'This loan defaulted on {{defaultedAt, date}}.',
     stats: {
-      inflow: 'Average monthly inflow',
-      installmentToInflow: 'Installment to inflow',
+      inflow: 'Monthly inflow',
+      installmentToInflow: 'Installment/inflow',
       unknown: 'Not known',
       none: 'None',
       remaining: 'Left to repay',
@@ -121,9 +121,9 @@ export const loanReviewText = defineText({
     cannotDisburse: 'Anda tidak dapat mencairkan pinjaman ini',
     defaultedOn: 'Pinjaman ini gagal bayar pada {{defaultedAt, date}}.',
     stats: {
-      inflow: 'Pemasukan per bulan',
+      inflow: 'Omzet per bulan',
       installmentToInflow: 'Rasio cicilan',
-      unknown: 'Belum diketahui',
+      unknown: 'Tanpa data',
       none: 'Tidak ada',
       remaining: 'Sisa pembayaran',
       paid: 'Cicilan lunas',

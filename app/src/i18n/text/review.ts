@@ -55,7 +55,7 @@ export const reviewText = defineText({
       queueEmpty: 'All clear',
       arrears: 'Arrears',
       bucket: '{{minDaysLate}}–{{maxDaysLate}} days',
-      lastBucket: 'Over {{dayCount}} days',
+      lastBucket: '{{minDaysLate}}+ days',
       arrearsNote:
         'Unpaid principal, by the age of each loan’s oldest unpaid installment. Bars show the share of the book.',
       tkb90: 'TKB90',
@@ -171,7 +171,7 @@ export const reviewText = defineText({
       queueEmpty: 'Kosong',
       arrears: 'Tunggakan',
       bucket: '{{minDaysLate}}–{{maxDaysLate}} hari',
-      lastBucket: 'Di atas {{dayCount}} hari',
+      lastBucket: '{{minDaysLate}}+ hari',
       arrearsNote:
         'Sisa pokok menurut umur cicilan tertunggak paling lama. Batang menunjukkan porsinya dari seluruh pinjaman.',
       tkb90: 'TKB90',

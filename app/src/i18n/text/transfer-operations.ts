@@ -10,7 +10,7 @@ export const transferOperationsText = defineText({
       results: 'Search results',
       explanation:
         'Transfers that the bank has not confirmed for an hour. Search to find any other, such as one that was returned.',
-      search: 'Reference or account number',
+      search: 'Reference or account no.',
       empty: {
         title: 'Nothing needs you',
         message: 'No transfer has been waiting on the bank for an hour.',
@@ -89,7 +89,7 @@ export const transferOperationsText = defineText({
         unanswered: 'The bank did not answer',
       },
       explanations: {
-        agrees: 'The bank holds what the ledger says, allowing for transfers under way.',
+        agrees: 'Any gap is within the transfers under way, which the bank may already have paid.',
         differs:
           'Look in the bank’s statement for a returned transfer, or for a payment that the operator has not recorded.',
         unanswered: 'Bekal asks again every hour.',
@@ -204,7 +204,7 @@ export const transferOperationsText = defineText({
         unanswered: 'Bank tidak menjawab',
       },
       explanations: {
-        agrees: 'Saldo bank sesuai buku besar, setelah memperhitungkan transfer dalam proses.',
+        agrees: 'Selisihnya tidak melebihi transfer dalam proses, yang mungkin sudah dibayar bank.',
         differs:
           'Cari di rekening koran: transfer yang diretur, atau pembayaran yang belum dicatat operator.',
         unanswered: 'Bekal menanyakan lagi setiap jam.',

@@ -53,7 +53,7 @@ export function AuditEventRow({
   const details = describeAuditDetails(event);
   const summary = (showsSubject ? [event.subjectName, ...details] : details).join(' · ');
   const actor = event.actorEmail ?? t('operatorCommand');
-  const time = formatDateTime(event.at);
+  const time = formatDateTime(event.at).replaceAll(' ', '\u00a0');
   const rowProps = {
     ...ACTION_APPEARANCE[event.action],
     title: t(`actions.${event.action}`),

@@ -47,7 +47,7 @@ export function ArrearsCard({ book }: { book: LoanBook }): ReactNode {
       {book.arrears.map(({ minDaysLate, maxDaysLate, loanCount, principal }) => {
         const range =
           maxDaysLate === null
-            ? t('overview.lastBucket', { dayCount: minDaysLate - 1 })
+            ? t('overview.lastBucket', { minDaysLate })
             : t('overview.bucket', { minDaysLate, maxDaysLate });
         return (
           <Column key={minDaysLate} gap="tiny">

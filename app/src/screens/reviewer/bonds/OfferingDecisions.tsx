@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReasonSheet } from '@/components/form/ReasonSheet';
 import { Button } from '@/components/ui/Button';
+import { Inset } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { useFormat } from '@/hooks/use-format';
@@ -41,12 +42,14 @@ export function AllotOfferingButton({ offering }: { offering: ReviewedBondOfferi
         subtitle={t('operations.allotMessage')}
         confirmButton={{ label: t('operations.allotConfirm'), onPress: confirmAllotment }}
       >
-        <DetailRow label={t('operations.ordered')} value={formatRupiah(orderedAmount)} />
-        <DetailRow label={t('operations.orders')} value={formatNumber(offering.orderCount)} />
-        <DetailRow
-          label={t('terms.maturityDate')}
-          value={formatDate(getCouponDate(getServerToday(), offering.tenorMonths))}
-        />
+        <Inset>
+          <DetailRow label={t('operations.ordered')} value={formatRupiah(orderedAmount)} />
+          <DetailRow label={t('operations.orders')} value={formatNumber(offering.orderCount)} />
+          <DetailRow
+            label={t('terms.maturityDate')}
+            value={formatDate(getCouponDate(getServerToday(), offering.tenorMonths))}
+          />
+        </Inset>
       </ConfirmSheet>
     </>
   );
