@@ -1,6 +1,15 @@
 import { loanReviewRoutes } from '@bekal/core/loans/review-routes';
-import { screen } from '@testing-library/react-native';
-import { createFixture, fillField, startApp, tapButton, tapControl } from './support/app';
+import { fakeRoute, SAMPLE_ID } from '@bekal/dev/fake-api/fake-route';
+import { fireEvent, screen } from '@testing-library/react-native';
+import axios from 'axios';
+import {
+  createFixture,
+  fillField,
+  showScreen,
+  startApp,
+  tapButton,
+  tapControl,
+} from './support/app';
 
 const REASON = 'The shop has closed';
 
@@ -51,4 +60,22 @@ test("the reason sheet shows a colleague's earlier action", async () => {
   });
   await decideWithReason('Mark late');
   expect(await screen.findByText(/^ayu@bekal.test already acted/)).toBeOnTheScreen();
+});
+
+test('a double tap on Start review cannot approve', async () => {
+  const { api } = await startApp(createFixture({ profile: { role: 'reviewer', business: null } }));
+  const path = loanReviewRoutes.getReviewedLoan.path.replace(':id', SAMPLE_ID);
+  const loan = { ...(await axios.get(path, { adapter: api.adapter })).data, status: 'submitted' };
+  api.overrideRoute(fakeRoute(loanReviewRoutes.getReviewedLoan, () => loan));
+  api.overrideRoute(
+    fakeRoute(loanReviewRoutes.startLoanReview, () => Object.assign(loan, { status: 'review' })),
+  );
+  await showScreen('LoanReview', { id: SAMPLE_ID });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Start review' }));
+
+  expect(await screen.findByRole('button', { name: 'Approve with terms' })).toBeDisabled();
+  expect(
+    await screen.findByRole('button', { name: 'Approve with terms', disabled: false }),
+  ).toBeOnTheScreen();
 });

@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ButtonProps } from '@/components/ui/Button';
 import { useApiAction } from '@/hooks/use-api-action';
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { getQueryKey } from '@/services/api/query-cache';
 import { useServices } from '@/services/services';
 import { showConfirmation } from '@/services/toast';
@@ -58,6 +59,8 @@ export function useLoanDecisions(loan: ReviewedLoan, { form }: TermsForm): LoanD
   const { t } = useTranslation('review');
   const { queryClient } = useServices();
   const blocker = useBlocker(loan);
+  // On a phone, Approve appears where Start was, under the second tap of a double tap.
+  const hasStatusJustChanged = useDebouncedValue(loan.status) !== loan.status;
   const [error, setError] = useState<Error | null>(null);
   const [lastDecision, setLastDecision] = useState<Decision | null>(null);
   const [openSheet, setOpenSheet] = useState<SheetDecision | null>(null);
@@ -91,7 +94,7 @@ export function useLoanDecisions(loan: ReviewedLoan, { form }: TermsForm): LoanD
 
   function buildButton(decision: Decision): ButtonProps {
     const label = t(`loan.decisions.${decision}.button`);
-    const isDisabled = blocker !== null;
+    const isDisabled = blocker !== null || hasStatusJustChanged;
     switch (decision) {
       case 'start':
         return { label, isLoading: start.isPending, onPress: () => start.run({ params }) };
