@@ -46,7 +46,7 @@ test('a closed offering leads to its allotment', async () => {
     items: [{ ...createSampleOffering(state), phase: 'closed', orderedAmount: 0, orderCount: 0 }],
     nextCursor: null,
   }));
-  await tapButton(/^Orders for CONTOH-R01 have closed/);
+  await tapButton(/^Allot CONTOH-R01/);
   expect(await screen.findByRole('heading', { name: 'CONTOH-R01' })).toBeOnTheScreen();
 });
 

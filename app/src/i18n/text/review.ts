@@ -48,7 +48,7 @@ export const reviewText = defineText({
         pinTitle: 'Create your PIN',
         pinMessage: 'You need it to disburse loans, allot bonds and resolve transfers.',
         goldTitle: 'Publish gold prices',
-        bondTitle: 'Orders for {{series}} have closed',
+        bondTitle: 'Allot {{series}}',
       },
       queues: 'Queues',
       oldest: 'Oldest: {{duration}}',
@@ -164,7 +164,7 @@ export const reviewText = defineText({
         pinMessage:
           'PIN diperlukan untuk mencairkan pinjaman, menjatahkan SBN, dan menangani transfer.',
         goldTitle: 'Terbitkan harga emas',
-        bondTitle: 'Pemesanan {{series}} sudah ditutup',
+        bondTitle: 'Jatahkan {{series}}',
       },
       queues: 'Antrean',
       oldest: 'Terlama: {{duration}}',
