@@ -107,3 +107,10 @@ test('after the due date the page says that the link has expired', async () => {
   await environment.clock.advanceTo(createJakartaInstant('2027-01-15'));
   expect(await fetchHtml(link.url)).toContain('This link has expired');
 });
+
+test("the page has its own content security policy in place of the API's", async () => {
+  const { link } = await createOwnerWithLink(environment);
+  const fetchPolicy = async (url) => (await fetch(url)).headers.get('content-security-policy');
+  expect(await fetchPolicy(link.url)).toContain("frame-ancestors 'none'");
+  expect(await fetchPolicy(`${environment.apiUrl}/health`)).toContain("frame-ancestors 'self'");
+});
