@@ -20,8 +20,8 @@ function buildBundle() {
     minifyWhitespace: true,
     // Node prints the source line of an uncaught error.
     lineLimit: 200,
-    // pdfkit reads its own directory, and graphile-worker loads typescript only for a config file.
-    external: ['pdfkit', 'typescript'],
+    // pdfkit and fontkit read their own files; graphile-worker loads typescript only for a config file.
+    external: ['pdfkit', 'fontkit', 'typescript'],
     banner: { js: "const require = (await import('node:module')).createRequire(import.meta.url);" },
     logLevel: 'error',
   });
