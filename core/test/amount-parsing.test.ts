@@ -29,6 +29,7 @@ describe('parseAmount', () => {
     ['1.500,000', 'amount_ambiguous'],
     ['0.500', 'amount_ambiguous'],
     ['1.500,50', 'amount_fractional'],
+    ['1.250jt', 'amount_unreadable'],
     ['5M', 'amount_unreadable'],
     ['-5000', 'amount_unreadable'],
     ['9'.repeat(20), 'amount_unreadable'],
@@ -72,6 +73,10 @@ describe('applyAmountEdit', () => {
 
   test.each(['en', 'id'])('keeps the value of typed separators in %s', (language) => {
     expect(parseAmount(typeCharacters('1.500.000', language)).amount).toBe(1_500_000);
+  });
+
+  test.each(['1500rb', '1500 RIBU'])('keeps the value of %s, typed key by key', (text) => {
+    expect(parseAmount(typeCharacters(text, 'id')).amount).toBe(1_500_000);
   });
 
   test('normalizes a pasted amount', () => {

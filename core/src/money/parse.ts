@@ -11,6 +11,8 @@ const CURRENCY_AFFIXES = /^(rp\.?|idr)|[.,]-+$/g;
 const GROUPED_AMOUNT = /^([1-9]\d{0,2}([.,])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d{1,2}))?$/;
 const UNGROUPED_AMOUNT = /^(\d+)(?:[.,](\d{1,2}))?$/;
 const ABBREVIATED_AMOUNT = /^(\d+(?:[.,]\d{1,2})?)(k|rb|ribu|jt|juta)$/;
+/** An amount field turns a typed `1500rb` into this. `1.250jt` is not read: it may mean 1.25 million. */
+const GROUPED_THOUSANDS = /^[1-9]\d{0,2}[.,]\d{3}(k|rb|ribu)$/;
 const GROUP_LENGTH = 3;
 
 function createParseResult(value: DecimalString): AmountParseResult {
@@ -38,6 +40,9 @@ export function parseAmount(text: string): AmountParseResult {
   if (multiplier && unit) {
     return createParseResult(`${multiplier.replace(',', '.')}e${unit.startsWith('j') ? 6 : 3}`);
   }
+
+  if (GROUPED_THOUSANDS.test(compactText))
+    return createParseResult(`${compactText.replace(/\D/g, '')}e3`);
 
   const isNumeric = /^\d[\d.,]*$/.test(compactText);
   return { amount: null, errorCode: isNumeric ? 'amount_ambiguous' : 'amount_unreadable' };
