@@ -195,3 +195,13 @@ test("a reviewer refunds an unresolved transfer with the bank's reference", asyn
   await expect(findText(page, 'Rp 200,000 was refunded in full')).toBeVisible();
   expect(await sender.getBalance()).toBe(1_000_000);
 });
+
+test("the browser's Back closes the PIN prompt", async ({ environment, openApp }) => {
+  const page = await openApp(await createSenderWithPayee(environment), 'send');
+  await tapButton(page, LANDLORD_ROW);
+  await fillField(page, 'Amount', '200000');
+  await tapButton(page, 'Send Rp 200,000');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});

@@ -1,11 +1,14 @@
 import type { Route, RouteInput, RouteResponse } from '@bekal/core/api/route';
 import type { Target } from '@bekal/core/api/targets';
 import type { RefusalBody } from '@bekal/core/refusals/refusal';
+import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 import { openScreen } from '@/navigation/actions';
 import { startMoneyFlow } from '@/services/money/money-flow';
+import { dismissPinPrompt } from '@/services/money/pin-prompt';
 import { useServices } from '@/services/services';
 import { useProfile } from './use-profile';
+import { useIsScreenFocused } from './use-screen-focus';
 
 interface MoneyActionOptions<Response> {
   onSuccess: (response: Response) => void;
@@ -27,6 +30,13 @@ export function useMoneyAction<R extends Route & { kind: 'money' | 'pin' }>(
 ): (input: RouteInput<R>, summary: string) => void {
   const services = useServices();
   const profile = useProfile().data;
+  const isFocused = useIsScreenFocused();
+  // A browser's Back leaves the screen without closing the prompt above it.
+  useEffect(
+    () => (isFocused ? (): void => dismissPinPrompt(route) : undefined),
+    [isFocused, route],
+  );
+
   return (input, summary) => {
     Keyboard.dismiss();
     if (profile?.hasPin === false) {
