@@ -24,7 +24,8 @@ export async function startApp(fixture = createFixture()) {
   const http = createHttp('https://api.bekal.test');
   http.defaults.adapter = fixture.api.adapter;
   const App = createApp({ device: fixture.device, http });
-  render(<App />);
+  // Text outside a `Text` throws on a phone, and renders in a browser.
+  render(<App />, { unstable_validateStringsRenderedWithinText: true });
   await screen.findAllByRole('heading');
   await advanceTime();
   return fixture;

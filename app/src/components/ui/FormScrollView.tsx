@@ -44,8 +44,11 @@ export function FormScrollView(props: Omit<ScrollViewProps, 'onScroll'>): ReactN
   );
 }
 
-/** Returns the ref for a field that the nearest `FormScrollView` keeps above the keyboard while `isFocused`. */
-export function useVisibleFieldRef(isFocused: boolean): RefObject<View | null> {
+/**
+ * Returns the ref for a field that the nearest `FormScrollView` keeps in view while `isFocused`:
+ * above the keyboard, and with the error that appears under it.
+ */
+export function useVisibleFieldRef(isFocused: boolean, hasError: boolean): RefObject<View | null> {
   const fieldRef = useRef<View>(null);
   const scrollIntoView = use(ScrollIntoViewContext);
   useEffect(() => {
@@ -53,9 +56,9 @@ export function useVisibleFieldRef(isFocused: boolean): RefObject<View | null> {
     const scrollToField = (): void => {
       if (fieldRef.current) scrollIntoView(fieldRef.current);
     };
-    if (Keyboard.isVisible()) scrollToField();
+    if (hasError || Keyboard.isVisible()) scrollToField();
     const subscription = Keyboard.addListener('keyboardDidShow', scrollToField);
     return (): void => subscription.remove();
-  }, [isFocused, scrollIntoView]);
+  }, [isFocused, hasError, scrollIntoView]);
   return fieldRef;
 }

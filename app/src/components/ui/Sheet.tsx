@@ -53,8 +53,12 @@ export interface SheetProps {
 }
 
 const ANIMATION_DURATION_MS = 240;
+const MIN_DIALOG_WINDOW_WIDTH = 900;
 
-/** A bottom sheet. It hides while a newer sheet is open or its screen is not focused. */
+/**
+ * A bottom sheet, or a centred dialog in a wide window. It hides while a newer sheet is open or its
+ * screen is not focused.
+ */
 export function Sheet({
   isOpen,
   onClose,
@@ -73,6 +77,7 @@ export function Sheet({
   const { t } = useTranslation();
   const isVisible = useIsSheetVisible(id, useIsScreenFocused() && isOpen);
   const durationMs = useIsMotionReduced() ? 1 : ANIMATION_DURATION_MS;
+  const isDialog = windowSize.width >= MIN_DIALOG_WINDOW_WIDTH;
   const content = (
     <>
       {Boolean(subtitle) && <Text color="secondaryText">{subtitle}</Text>}
@@ -88,6 +93,8 @@ export function Sheet({
       onModalHide={() => releasePresentation(id)}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
+      animationIn={isDialog ? 'fadeIn' : 'slideInUp'}
+      animationOut={isDialog ? 'fadeOut' : 'slideOutDown'}
       animationInTiming={durationMs}
       animationOutTiming={durationMs}
       backdropTransitionInTiming={durationMs}
@@ -97,14 +104,14 @@ export function Sheet({
       deviceWidth={Math.max(frame.width, windowSize.width)}
       deviceHeight={Math.max(frame.height, windowSize.height)}
       statusBarTranslucent
-      style={styles.modal}
+      style={[styles.modal, isDialog && styles.centered]}
     >
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { marginTop: insets.top + SPACING.large }]}
       >
-        <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+        <View style={[styles.sheet, isDialog && styles.dialog, { paddingBottom: insets.bottom }]}>
           <Row align="flex-start" style={styles.header}>
             <Column fills style={styles.heading}>
               <Text variant="title" role="heading">
@@ -126,6 +133,8 @@ export function Sheet({
 
 const useStyles = createStyles((palette) => ({
   modal: { margin: 0, justifyContent: 'flex-end', alignItems: 'center' },
+  centered: { justifyContent: 'center', paddingBottom: SPACING.large },
+  dialog: { borderRadius: RADII.hero },
   container: { flexShrink: 1, width: '100%', maxWidth: SIZES.contentWidth },
   sheet: {
     flexShrink: 1,

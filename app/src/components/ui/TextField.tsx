@@ -68,7 +68,7 @@ export function TextField({
   const styles = useStyles();
   const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
-  const fieldRef = useVisibleFieldRef(isFocused);
+  const fieldRef = useVisibleFieldRef(isFocused, Boolean(errorMessage));
   const affixVariant = isLarge ? 'title' : 'button';
 
   function handleBlur(): void {

@@ -9,6 +9,7 @@ export const inboxText = defineText({
     empty: {
       title: 'No messages yet',
       message: 'News about your money, loans and investments will arrive here.',
+      reviewerMessage: 'Alerts about the bank link and the ledger will arrive here.',
     },
     reminders: {
       channel: 'Due-date reminders',
@@ -25,6 +26,7 @@ export const inboxText = defineText({
     empty: {
       title: 'Belum ada pesan',
       message: 'Kabar tentang uang, pinjaman, dan investasi Anda akan tiba di sini.',
+      reviewerMessage: 'Peringatan tentang koneksi bank dan buku besar akan tiba di sini.',
     },
     reminders: {
       channel: 'Pengingat jatuh tempo',

@@ -121,7 +121,7 @@ export const loanReviewText = defineText({
     cannotDisburse: 'Anda tidak dapat mencairkan pinjaman ini',
     defaultedOn: 'Pinjaman ini gagal bayar pada {{defaultedAt, date}}.',
     stats: {
-      inflow: 'Omzet per bulan',
+      inflow: 'Masuk per bulan',
       installmentToInflow: 'Rasio cicilan',
       unknown: 'Tanpa data',
       none: 'Tidak ada',

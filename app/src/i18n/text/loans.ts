@@ -144,7 +144,7 @@ export const loansText = defineText({
       origination: 'Provisi, {{originationRate, percent}}',
       netReceived: 'Dana diterima',
       yearlyCost: 'Dengan semua biaya, beban pinjaman ini {{yearlyCost, percent}} per tahun.',
-      investorYield: 'Imbal hasil pendana',
+      investorYield: 'Hasil pendana',
       perYear: '{{rate, percent}} per tahun',
     },
   },

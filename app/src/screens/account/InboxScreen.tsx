@@ -15,6 +15,7 @@ import { usePagedQuery } from '@/hooks/use-api-query';
 import { useFormat } from '@/hooks/use-format';
 import { createStyles } from '@/hooks/use-palette';
 import { openTarget } from '@/navigation/targets';
+import { useRole } from '@/store/session';
 
 function InboxRow({ item, onPress }: { item: InboxItem; onPress: () => void }): ReactNode {
   const styles = useStyles();
@@ -40,6 +41,7 @@ function InboxRow({ item, onPress }: { item: InboxItem; onPress: () => void }): 
 }
 
 export function InboxScreen(): ReactNode {
+  const role = useRole();
   const { t } = useTranslation('inbox');
   const query = usePagedQuery(notificationRoutes.listInbox, { query: {} }, { savesOffline: true });
   const markAllRead = useApiAction(notificationRoutes.markInboxRead);
@@ -67,7 +69,11 @@ export function InboxScreen(): ReactNode {
       query={query}
       variant="rows"
       renderItem={(item) => <InboxRow item={item} onPress={() => openItem(item)} />}
-      emptyState={{ icon: 'notifications', title: t('empty.title'), message: t('empty.message') }}
+      emptyState={{
+        icon: 'notifications',
+        title: t('empty.title'),
+        message: t(role === 'reviewer' ? 'empty.reviewerMessage' : 'empty.message'),
+      }}
     />
   );
 }

@@ -85,7 +85,7 @@ export async function publishGoldPrice(
     action: 'gold_price_published',
     actorId: reviewerId,
     subjectId: id,
-    subjectName: 'XAU/IDR',
+    subjectName: '',
     details: prices,
   });
 }

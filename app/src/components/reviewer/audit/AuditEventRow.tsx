@@ -51,7 +51,7 @@ export function AuditEventRow({
   const { t } = useTranslation(['audit', 'common']);
   const { formatDateTime } = useFormat();
   const details = describeAuditDetails(event);
-  const summary = (showsSubject ? [event.subjectName, ...details] : details).join(' · ');
+  const summary = [showsSubject && event.subjectName, ...details].filter(Boolean).join(' · ');
   const actor = event.actorEmail ?? t('operatorCommand');
   const time = formatDateTime(event.at).replaceAll(' ', '\u00a0');
   const rowProps = {
