@@ -42,7 +42,15 @@ function recordErrors(api) {
   return errors;
 }
 
+/** A browser shows text that is outside a `Text`, but on a phone it is an error. */
+function listBareTexts() {
+  return screen.UNSAFE_root.findAll(({ type }) => type === 'View').flatMap(({ children }) =>
+    children.filter((child) => typeof child === 'string'),
+  );
+}
+
 function expectLoadedScreen() {
+  expect(listBareTexts()).toEqual([]);
   expect(screen.queryByText(i18n.t('crash.title'))).not.toBeOnTheScreen();
   expect(screen.queryByText(i18n.t('loadFailed'))).not.toBeOnTheScreen();
   expect(screen.queryByLabelText(i18n.t('loading'))).not.toBeOnTheScreen();

@@ -24,8 +24,7 @@ export async function startApp(fixture = createFixture()) {
   const http = createHttp('https://api.bekal.test');
   http.defaults.adapter = fixture.api.adapter;
   const App = createApp({ device: fixture.device, http });
-  // Text outside a `Text` throws on a phone, and renders in a browser.
-  render(<App />, { unstable_validateStringsRenderedWithinText: true });
+  render(<App />);
   await screen.findAllByRole('heading');
   await advanceTime();
   return fixture;
