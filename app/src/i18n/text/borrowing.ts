@@ -71,7 +71,7 @@ export const borrowingText = defineText({
       useTenor: 'Use it',
       adjustedTerms: 'Terms you simulated',
       purposeHint: 'Investors will read this.',
-      purposePlaceholder: 'Stock for the holiday season',
+      purposePlaceholder: 'Such as stock for the holiday season',
       documentPrivacy:
         'Your documents are stored encrypted. Our reviewers see them; investors never do.',
       edit: 'Edit',
@@ -163,7 +163,7 @@ export const borrowingText = defineText({
       useTenor: 'Pakai',
       adjustedTerms: 'Ketentuan simulasi',
       purposeHint: 'Pendana akan membacanya.',
-      purposePlaceholder: 'Stok menjelang Lebaran',
+      purposePlaceholder: 'Misalnya stok menjelang Lebaran',
       documentPrivacy:
         'Dokumen Anda disimpan terenkripsi. Hanya peninjau kami yang melihatnya, bukan pendana.',
       edit: 'Ubah',
