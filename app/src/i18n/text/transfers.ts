@@ -59,7 +59,7 @@ export const transfersText = defineText({
       noMatch: 'Try the name of the bank’s app, or its three-digit code.',
     },
     newPayee: {
-      title: 'New account',
+      title: 'New payee',
       hint: 'We ask the bank whose account it is before you send.',
       check: 'Check the name',
       verifyName: 'Is this who you mean to pay? A sent transfer cannot be taken back.',
