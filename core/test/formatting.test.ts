@@ -13,6 +13,10 @@ test.each([
 test.each([
   [12_400_000, 'en', 'Rp\u00a012.4m'],
   [12_400_000, 'id', 'Rp\u00a012,4\u00a0jt'],
+  [999, 'en', 'Rp\u00a0999'],
+  [999_949, 'en', 'Rp\u00a0999.9k'],
+  [999_950, 'en', 'Rp\u00a01m'],
+  [999_999_999, 'id', 'Rp\u00a01\u00a0M'],
   [2_000_000_000, 'id', 'Rp\u00a02\u00a0M'],
 ])('abbreviates %i in %s', (amount, language, expected) => {
   expect(formatCompactRupiah(amount, language)).toBe(expected);

@@ -39,7 +39,8 @@ function formatMagnitude(value: number | DecimalString, language: Language): str
 }
 
 function formatCompactMagnitude(amount: Rupiah, language: Language): string {
-  const unit = COMPACT_UNITS.find(({ size }) => Math.abs(amount) >= size);
+  // 999,950 rounds to 1,000k, so it belongs to the next unit.
+  const unit = COMPACT_UNITS.find(({ size }) => Math.abs(amount) >= size - size / 20_000);
   if (!unit) return formatMagnitude(amount, language);
   const scaled = new ExactDecimal(amount).dividedBy(unit.size).toDecimalPlaces(1).toString();
   return formatMagnitude(scaled, language) + unit[language];
