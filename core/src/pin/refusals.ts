@@ -24,7 +24,7 @@ export const pinRefusals = {
   payments_blocked: {
     status: 403,
     en: 'Your PIN was reset, so outgoing payments are paused until {{blockedUntil, datetime}}.',
-    id: 'PIN Anda baru diatur ulang, jadi pembayaran keluar ditunda hingga {{blockedUntil, datetime}}.',
+    id: 'PIN Anda baru diatur ulang, jadi pembayaran keluar diblokir sementara hingga {{blockedUntil, datetime}}.',
   },
   idempotency_key_required: {
     status: 400,

@@ -30,8 +30,8 @@ const REFUND_NOTIFICATION: NotificationTemplate = {
 };
 
 const OVERFLOW_REFUND_BODY: LocalizedText = {
-  en: '{{overflowAmount, rupiah}} went to your balance, because your {{label}} card could not hold it.',
-  id: '{{overflowAmount, rupiah}} masuk ke saldo Anda karena kartu {{label}} tidak dapat menampungnya.',
+  en: '{{overflowAmount, rupiah}} went to your balance, because your {{label}} card is full or was deleted.',
+  id: '{{overflowAmount, rupiah}} masuk ke saldo Anda karena kartu {{label}} sudah penuh atau dihapus.',
 };
 
 const DECLINE_TITLE: LocalizedText = {

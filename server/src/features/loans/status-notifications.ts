@@ -38,16 +38,16 @@ export const borrowerNotifications: TemplatesByAction = {
     ...inboxAndMail,
     title: { en: 'Your application was not approved', id: 'Pengajuan Anda belum disetujui' },
     body: {
-      en: 'We could not approve {{amount, rupiah}}.',
-      id: 'Kami belum dapat menyetujui {{amount, rupiah}}.',
+      en: 'We could not approve your application for {{amount, rupiah}}.',
+      id: 'Kami belum dapat menyetujui pengajuan {{amount, rupiah}} Anda.',
     },
   },
   list: {
     ...inboxOnly,
     title: { en: 'Your loan is open to investors', id: 'Pinjaman Anda dibuka untuk pendana' },
     body: {
-      en: 'Investors can fund your {{amount, rupiah}} until {{expiresAt, date}}.',
-      id: 'Pendana dapat mendanai {{amount, rupiah}} Anda hingga {{expiresAt, date}}.',
+      en: 'Investors can fund your {{amount, rupiah}} loan until {{expiresAt, date}}.',
+      id: 'Pinjaman {{amount, rupiah}} Anda dapat didanai hingga {{expiresAt, date}}.',
     },
   },
   fill: {
@@ -55,7 +55,7 @@ export const borrowerNotifications: TemplatesByAction = {
     title: { en: 'Your loan is fully funded', id: 'Pinjaman Anda terdanai penuh' },
     body: {
       en: 'Investors have funded all {{amount, rupiah}}. We will disburse it next.',
-      id: 'Pendana telah mendanai seluruh {{amount, rupiah}}. Selanjutnya kami cairkan.',
+      id: 'Dana {{amount, rupiah}} telah terkumpul. Selanjutnya kami cairkan.',
     },
   },
   disburse: {
@@ -135,21 +135,21 @@ export const cancellationNotifications: Record<CancelCause, NotificationTemplate
     ...cancellation,
     body: {
       en: 'The offer was not accepted in time. You can apply again.',
-      id: 'Penawaran tidak diterima tepat waktu. Anda dapat mengajukan lagi.',
+      id: 'Penawaran tidak Anda setujui hingga batas waktunya. Anda dapat mengajukan lagi.',
     },
   },
   listing_expired: {
     ...cancellation,
     body: {
-      en: 'It was not fully funded in time. You can apply again.',
-      id: 'Pendanaan tidak terpenuhi tepat waktu. Anda dapat mengajukan lagi.',
+      en: 'It was not fully funded in time. You owe nothing.',
+      id: 'Pendanaan tidak terpenuhi tepat waktu. Tidak ada kewajiban apa pun.',
     },
   },
   disbursement_expired: {
     ...cancellation,
     body: {
-      en: 'It could not be disbursed in time. You can apply again.',
-      id: 'Pinjaman tidak dapat dicairkan tepat waktu. Anda dapat mengajukan lagi.',
+      en: 'It could not be disbursed in time. You owe nothing.',
+      id: 'Pinjaman tidak dapat dicairkan tepat waktu. Tidak ada kewajiban apa pun.',
     },
   },
   stopped_by_reviewer: {
@@ -182,8 +182,8 @@ export const beneficiaryNotifications: TemplatesByAction = {
     ...inboxAndMail,
     title: { en: 'Your advance was not approved', id: 'Kasbon Anda belum disetujui' },
     body: {
-      en: 'Bekal could not approve {{amount, rupiah}}. Nothing will be taken from your salary.',
-      id: 'Bekal belum dapat menyetujui {{amount, rupiah}}. Gaji Anda tidak akan dipotong.',
+      en: 'Bekal could not approve your advance of {{amount, rupiah}}. Nothing will be taken from your salary.',
+      id: 'Bekal belum dapat menyetujui kasbon {{amount, rupiah}} Anda. Gaji Anda tidak akan dipotong.',
     },
   },
   list: {

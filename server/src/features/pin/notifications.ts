@@ -25,7 +25,7 @@ export const pinNotifications = {
     title: { en: 'Your PIN was reset', id: 'PIN Anda telah diatur ulang' },
     body: {
       en: 'Other devices are signed out, and new outgoing payments are paused until {{blockedUntil, datetime}}. If that was not you, contact us at once.',
-      id: 'Perangkat lain telah dikeluarkan dan pembayaran keluar baru ditunda hingga {{blockedUntil, datetime}}. Jika itu bukan Anda, segera hubungi kami.',
+      id: 'Perangkat lain telah dikeluarkan dan pembayaran keluar baru diblokir sementara hingga {{blockedUntil, datetime}}. Jika itu bukan Anda, segera hubungi kami.',
     },
   },
 } satisfies Record<string, NotificationTemplate>;
