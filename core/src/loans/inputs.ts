@@ -8,11 +8,9 @@ import {
   idSchema,
   percentSchema,
 } from '../api/schemas';
-import type { Refusal } from '../refusals/refusal';
 import { applyRule, refuseWith } from '../refusals/schema-issues';
 import { LOAN_PRODUCTS, MAX_LOAN_DOCUMENTS, MAX_TENOR, MIN_TENOR } from './limits';
-import { checkAmountLimits, checkApplicationAmount, checkTerms } from './rules';
-import { resolveTerms } from './simulation';
+import { checkAmountLimits, checkApplicationAmount, checkRequestedTerms } from './rules';
 
 const tenorSchema = z
   .int()
@@ -32,10 +30,6 @@ const loanRequestSchema = termsSchema
   .extend({ product: z.enum(LOAN_PRODUCTS), amount: amountSchema, tenor: tenorSchema });
 const LOAN_REQUEST_FIELDS = loanRequestSchema.keyof().options;
 export const INVOICE_FIELDS = ['invoiceNo', 'clientName', 'invoiceValue', 'invoiceDue'] as const;
-
-function checkRequestedTerms(request: z.output<typeof loanRequestSchema>): Refusal | null {
-  return checkTerms({ ...request, ...resolveTerms(request) });
-}
 
 export const simulationInputSchema = loanRequestSchema.check(
   applyRule(

@@ -16,7 +16,7 @@ import {
   MIN_TENOR,
   type LoanProduct,
 } from './limits';
-import { simulateLoan, type LoanParameters } from './simulation';
+import { resolveTerms, simulateLoan, type LoanParameters, type LoanTerms } from './simulation';
 
 interface RequestedAmount {
   product: LoanProduct;
@@ -82,6 +82,13 @@ export function checkTerms(parameters: LoanParameters): Refusal | null {
     return { code: 'yield_too_high', figures: { investorYield }, field: 'annualRate' };
   }
   return yearlyCost === null ? { code: 'fees_exceed_amount', field: 'amount' } : null;
+}
+
+/** The defaults stand in for the terms that `request` omits. */
+export function checkRequestedTerms(
+  request: RequestedAmount & Partial<LoanTerms> & { tenor: number },
+): Refusal | null {
+  return checkTerms({ ...request, ...resolveTerms(request) });
 }
 
 export function checkApplicationDocuments(

@@ -3,12 +3,11 @@ import type { ApplicationInput } from '../loans/inputs';
 import {
   checkApplicationAmount,
   checkInvoiceDue,
-  checkTerms,
+  checkRequestedTerms,
   getMaxAmount,
   roundDownToFundingUnit,
   suggestInvoiceTenor,
 } from '../loans/rules';
-import { resolveTerms } from '../loans/simulation';
 import { checkLinkOpen, getAmountDue } from './rules';
 import type { PaymentLink } from './schemas';
 
@@ -33,6 +32,6 @@ export function buildFinancingRequest(
     checkLinkOpen(link) ??
     checkInvoiceDue(link.dueDate, today) ??
     checkApplicationAmount(request) ??
-    checkTerms({ ...request, ...resolveTerms(request) });
+    checkRequestedTerms(request);
   return refusal ? null : request;
 }
