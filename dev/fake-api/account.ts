@@ -1,7 +1,7 @@
 import { accountRoutes } from '@bekal/core/accounts/routes';
 import { operatorRoutes } from '@bekal/core/operator/routes';
 import { getDisplayName } from '@bekal/core/users/display-name';
-import { fakeRoute, type FakeRoute, type FakeState } from './fake-route';
+import { createPage, fakeRoute, type FakeRoute, type FakeState } from './fake-route';
 
 export function createAccountRoutes(state: FakeState): FakeRoute[] {
   return [
@@ -12,7 +12,7 @@ export function createAccountRoutes(state: FakeState): FakeRoute[] {
       virtualAccountNo: '8808121000000016',
       bankName: 'Bank Contoh',
     })),
-    fakeRoute(accountRoutes.listActivity, () => ({ items: [], nextCursor: null })),
+    fakeRoute(accountRoutes.listActivity, () => createPage([])),
     fakeRoute(operatorRoutes.getOperator, () => ({
       name: 'PT Bekal Contoh Nusantara',
       registrations: ['CONTOH-000'],

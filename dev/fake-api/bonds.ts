@@ -12,6 +12,7 @@ import type {
 import { addDays, getJakartaDate } from '@bekal/core/dates/calendar';
 import { sumRupiah, type Rupiah } from '@bekal/core/money/rupiah';
 import {
+  createPage,
   debitBalance,
   enforceRule,
   fakeRoute,
@@ -87,12 +88,13 @@ export function createBondRoutes(state: FakeState): FakeRoute[] {
   });
   return [
     fakeRoute(bondRoutes.getBondOverview, () => ({ ...getPosition(), monthlyIncome: 0 })),
-    fakeRoute(bondRoutes.listBondOfferings, () => ({ items: [offering], nextCursor: null })),
+    fakeRoute(bondRoutes.listBondOfferings, () => createPage([offering])),
     fakeRoute(bondRoutes.getBondOffering, () => addOrderTotals(offering, orders)),
-    fakeRoute(bondRoutes.listBondOrders, ({ query: { group } }) => ({
-      items: orders.filter((order) => !group || group === (order.endedAt ? 'ended' : 'active')),
-      nextCursor: null,
-    })),
+    fakeRoute(bondRoutes.listBondOrders, ({ query: { group } }) =>
+      createPage(
+        orders.filter((order) => !group || group === (order.endedAt ? 'ended' : 'active')),
+      ),
+    ),
     fakeRoute(bondRoutes.getBondOrder, ({ params }) => ({
       ...requireRecord(orders, params.id),
       coupons: [],
@@ -113,10 +115,9 @@ export function createBondRoutes(state: FakeState): FakeRoute[] {
       return order;
     }),
     fakeRoute(bondRoutes.getBondLiability, getPosition),
-    fakeRoute(bondRoutes.listReviewedBondOfferings, () => ({
-      items: [addOrderTotals(offering, orders)],
-      nextCursor: null,
-    })),
+    fakeRoute(bondRoutes.listReviewedBondOfferings, () =>
+      createPage([addOrderTotals(offering, orders)]),
+    ),
     fakeRoute(bondRoutes.getReviewedBondOffering, () => addOrderTotals(offering, orders)),
   ];
 }

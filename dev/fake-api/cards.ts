@@ -7,6 +7,7 @@ import { sumRupiah, type Rupiah } from '@bekal/core/money/rupiah';
 import { findNextStatus } from '@bekal/core/status/transitions';
 import { getDisplayName } from '@bekal/core/users/display-name';
 import {
+  createPage,
   debitBalance,
   enforceRule,
   FakeRefusalError,
@@ -75,7 +76,7 @@ export function createCardRoutes(state: FakeState): FakeRoute[] {
     fakeRoute(cardRoutes.listCards, () => {
       const items = cards.filter(({ status }) => status !== 'deleted');
       const totalBalance = sumRupiah(items.map(({ balance }) => balance));
-      return { items, nextCursor: null, cardCount: items.length, totalBalance, isAvailable: true };
+      return { ...createPage(items), cardCount: items.length, totalBalance, isAvailable: true };
     }),
     fakeRoute(cardRoutes.createCard, ({ body: { requestId: id = randomUUID(), ...input } }) => {
       if (!cards.some((card) => card.id === id))
@@ -83,10 +84,9 @@ export function createCardRoutes(state: FakeState): FakeRoute[] {
       return getCard({ id });
     }),
     fakeRoute(cardRoutes.getCard, ({ params }) => getCard(params)),
-    fakeRoute(cardRoutes.listCardTransactions, ({ params }) => ({
-      items: params.id === SAMPLE_ID ? [{ ...SAMPLE_PURCHASE, at: state.getNow() }] : [],
-      nextCursor: null,
-    })),
+    fakeRoute(cardRoutes.listCardTransactions, ({ params }) =>
+      createPage(params.id === SAMPLE_ID ? [{ ...SAMPLE_PURCHASE, at: state.getNow() }] : []),
+    ),
     fakeRoute(cardRoutes.topUpCard, ({ params, body }) =>
       changeCardBalance(state, getCard(params), body.amount),
     ),

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import type { Page } from '@bekal/core/api/schemas';
 import { addMilliseconds, DAY_MS } from '@bekal/core/dates/calendar';
 import { ADVANCE_REQUEST_TIMEOUT_DAYS } from '@bekal/core/employment/limits';
 import { employmentRoutes as routes, type AdvanceInput } from '@bekal/core/employment/routes';
@@ -11,6 +10,7 @@ import type {
 } from '@bekal/core/employment/schemas';
 import { sumRupiah } from '@bekal/core/money/rupiah';
 import {
+  createPage,
   enforceRule,
   fakeRoute,
   requireRecord,
@@ -21,10 +21,6 @@ import {
 
 const EMPLOYEE = { id: SAMPLE_ID, name: 'Dewi Lestari', email: 'dewi@example.test' };
 const EMPLOYMENT = { id: SAMPLE_ID, businessName: 'Toko Kenari', monthlySalary: 6_000_000 };
-
-function createPage<Item>(items: Item[]): Page<Item> {
-  return { items, nextCursor: null };
-}
 
 /** A business user sees the advance as its employer, and any other user as its employee. */
 function createAdvance(

@@ -54,10 +54,13 @@ function createRefusalOutcome(refusal: Refusal): Outcome {
   return { statusCode: getRefusalStatus(refusal), body: createRefusalBody(refusal, 'en') };
 }
 
+function checkPin({ body }: UntypedRouteInput): Refusal | null {
+  return body && 'pinHash' in body && body.pinHash !== FAKE_PIN
+    ? { code: 'pin_incorrect', figures: { remainingAttempts: 2 } }
+    : null;
+}
+
 function runHandler(handler: FakeRoute, input: UntypedRouteInput): Outcome {
-  if (input.body && 'pinHash' in input.body && input.body.pinHash !== FAKE_PIN) {
-    return createRefusalOutcome({ code: 'pin_incorrect', figures: { remainingAttempts: 2 } });
-  }
   const parsedInput: UntypedRouteInput = {};
   for (const part of ['params', 'query', 'body'] as const) {
     const schema = handler.route[part];
@@ -102,12 +105,16 @@ export function createFakeApi(initialState: Partial<FakeState> = {}): FakeApi {
   const outcomesByKey = new Map<unknown, Outcome>();
   const handlers = [
     ...FAKE_MODULES.flatMap((createRoutes) => createRoutes(state)),
-    fakeRoute(
-      pinRoutes.resolveMoneyRequest,
-      ({ params }) =>
-        outcomesByKey.get(params.key) ?? createRefusalOutcome({ code: 'request_abandoned' }),
+    fakeRoute(pinRoutes.resolveMoneyRequest, ({ params }) =>
+      runOncePerKey(params.key, () => createRefusalOutcome({ code: 'request_abandoned' })),
     ),
   ];
+
+  function runOncePerKey(idempotencyKey: unknown, createOutcome: () => Outcome): Outcome {
+    const outcome = outcomesByKey.get(idempotencyKey) ?? createOutcome();
+    if (idempotencyKey) outcomesByKey.set(idempotencyKey, outcome);
+    return outcome;
+  }
 
   async function processRequest(config: InternalAxiosRequestConfig): Promise<Outcome> {
     if (api.availability === 'offline')
@@ -122,9 +129,11 @@ export function createFakeApi(initialState: Partial<FakeState> = {}): FakeApi {
     const timeoutError = new AxiosError('timeout exceeded', AxiosError.ECONNABORTED, config);
     if (fault?.type === 'refusal') return createRefusalOutcome(fault.refusal);
     if (fault?.type === 'timeout' && !fault.isProcessed) throw timeoutError;
-    const idempotencyKey = config.headers.get(IDEMPOTENCY_KEY_HEADER);
-    const outcome = outcomesByKey.get(idempotencyKey) ?? runHandler(handler, input);
-    if (idempotencyKey) outcomesByKey.set(idempotencyKey, outcome);
+    // As on the server, a wrong PIN does not use up the key.
+    const pinRefusal = checkPin(input);
+    const outcome = pinRefusal
+      ? createRefusalOutcome(pinRefusal)
+      : runOncePerKey(config.headers.get(IDEMPOTENCY_KEY_HEADER), () => runHandler(handler, input));
     if (fault?.type === 'timeout') throw timeoutError;
     await fault?.until;
     return outcome;

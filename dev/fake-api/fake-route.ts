@@ -1,4 +1,5 @@
 import type { ParsedRouteInput, Route, RouteResponse } from '@bekal/core/api/route';
+import type { Page } from '@bekal/core/api/schemas';
 import type { Instant } from '@bekal/core/dates/calendar';
 import type { Rupiah } from '@bekal/core/money/rupiah';
 import type { Refusal } from '@bekal/core/refusals/refusal';
@@ -40,6 +41,11 @@ export function fakeRoute<R extends Route>(
 /** Enforces the result of a `check…` rule from core. */
 export function enforceRule(refusal: Refusal | null): void {
   if (refusal) throw new FakeRefusalError(refusal);
+}
+
+/** The fake returns every list as a single page. */
+export function createPage<Item>(items: Item[]): Page<Item> {
+  return { items, nextCursor: null };
 }
 
 export function requireRecord<Item extends { id: string }>(records: Item[], id: string): Item {

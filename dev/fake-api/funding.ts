@@ -8,6 +8,7 @@ import { checkFundingAmount } from '@bekal/core/funding/rules';
 import type { FactSheet } from '@bekal/core/funding/schemas';
 import { sumRupiah } from '@bekal/core/money/rupiah';
 import {
+  createPage,
   debitBalance,
   enforceRule,
   fakeRoute,
@@ -63,7 +64,7 @@ function createPlanRoutes(state: FakeState, listing: FactSheet): FakeRoute[] {
       plan: plans.at(-1) ?? null,
       isFirstFunding: false,
     })),
-    fakeRoute(autoFundingRoutes.listAllocations, () => ({ items: [], nextCursor: null })),
+    fakeRoute(autoFundingRoutes.listAllocations, () => createPage([])),
     fakeRoute(autoFundingRoutes.getExpectedLosses, () => ASSUMED_LOSSES),
     fakeRoute(autoFundingRoutes.previewPlan, ({ query: { amount, minYield } }) => {
       const candidates = Number(minYield) <= Number(listing.investorYield) ? [listing] : [];
@@ -114,8 +115,7 @@ export function createFundingRoutes(state: FakeState): FakeRoute[] {
     ...createPlanRoutes(state, listing),
     fakeRoute(fundingRoutes.getTkb90, () => ({ tkb90: '98.40' })),
     fakeRoute(fundingRoutes.listListings, () => ({
-      items: [listing],
-      nextCursor: null,
+      ...createPage([listing]),
       matchCount: 1,
     })),
     fakeRoute(fundingRoutes.getListing, () => listing),

@@ -13,6 +13,7 @@ import {
   type GoldOrder,
 } from '@bekal/core/gold/trades';
 import {
+  createPage,
   debitBalance,
   enforceRule,
   fakeRoute,
@@ -96,17 +97,16 @@ export function createGoldRoutes(state: FakeState): FakeRoute[] {
       return quote;
     }),
     fakeRoute(goldRoutes.tradeGold, ({ body }) => executeTrade(state, records, body)),
-    fakeRoute(goldRoutes.listGoldTrades, () => ({ items: trades, nextCursor: null })),
+    fakeRoute(goldRoutes.listGoldTrades, () => createPage(trades)),
     fakeRoute(goldRoutes.getGoldTrade, ({ params }) => requireRecord(trades, params.id)),
     fakeRoute(goldRoutes.getGoldLiability, () => ({
       ...valueGoldHolding(records.holding, price.sellPrice),
       price,
       holderCount: 1,
     })),
-    fakeRoute(goldRoutes.listPublishedGoldPrices, () => ({
-      items: [{ ...price, id: SAMPLE_ID, publisherEmail: 'reviewer@bekal.test' }],
-      nextCursor: null,
-    })),
+    fakeRoute(goldRoutes.listPublishedGoldPrices, () =>
+      createPage([{ ...price, id: SAMPLE_ID, publisherEmail: 'reviewer@bekal.test' }]),
+    ),
     fakeRoute(goldRoutes.publishGoldPrice, ({ body: { confirmsJump, ...prices } }) => {
       if (!confirmsJump) enforceRule(checkGoldPriceJump(price, prices));
       Object.assign(price, prices, { publishedAt: state.getNow() });

@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { addMonths, getJakartaDate } from '@bekal/core/dates/calendar';
+import { getJakartaDate } from '@bekal/core/dates/calendar';
 import type { ApplicationInput } from '@bekal/core/loans/inputs';
 import { calculateRepaidPrincipal } from '@bekal/core/funding/payout-shares';
 import { loanRoutes } from '@bekal/core/loans/routes';
+import { isFastTrack } from '@bekal/core/loans/rules';
 import type { LoanDetail, LoanPayment, UpcomingInstallment } from '@bekal/core/loans/schemas';
-import { resolveTerms, simulateLoan } from '@bekal/core/loans/simulation';
+import { getInstallmentDueDate, resolveTerms, simulateLoan } from '@bekal/core/loans/simulation';
 import { roundToRupiah, sumRupiah } from '@bekal/core/money/rupiah';
 import {
+  createPage,
   debitBalance,
   fakeRoute,
   requireRecord,
@@ -38,7 +40,7 @@ function createSubmittedLoan(state: FakeState, application: ApplicationInput): L
     totalAmount: roundToRupiah(simulateLoan({ ...application, ...terms }).total),
     beneficiaryName: null,
     grade: 'B',
-    isFastTrack: false,
+    isFastTrack: isFastTrack(application.product, 'B'),
     fundedAmount: 0,
     repaidAmount: 0,
     paidInstallmentCount: 0,
@@ -69,10 +71,10 @@ export function createDisbursedLoan(state: FakeState): LoanDetail {
     status: 'disbursed',
     agreementId: SAMPLE_ID,
     fundedAmount: loan.amount,
-    nextDueDate: addMonths(today, 1),
+    nextDueDate: getInstallmentDueDate(today, 1),
     installments: simulateLoan(loan).schedule.map((installment) => ({
       ...installment,
-      dueDate: addMonths(today, installment.no),
+      dueDate: getInstallmentDueDate(today, installment.no),
       status: 'due',
       paidAt: null,
       repaymentId: null,
@@ -120,7 +122,7 @@ export function createLoanRoutes(state: FakeState): FakeRoute[] {
   const changeLoan = (id: string, changes: Partial<LoanDetail>): LoanDetail =>
     Object.assign(requireRecord(loans, id), changes);
   return [
-    fakeRoute(loanRoutes.listLoans, () => ({ items: loans, nextCursor: null })),
+    fakeRoute(loanRoutes.listLoans, () => createPage(loans)),
     fakeRoute(loanRoutes.getLoan, ({ params }) => requireRecord(loans, params.id)),
     fakeRoute(loanRoutes.listUpcomingInstallments, () => ({
       items: listUnpaidInstallments(activeLoan),

@@ -10,6 +10,7 @@ import { LINK_TRANSITIONS, type LinkAction } from '@bekal/core/payment-links/sta
 import { findNextStatus } from '@bekal/core/status/transitions';
 import { getDisplayName } from '@bekal/core/users/display-name';
 import {
+  createPage,
   FakeRefusalError,
   fakeRoute,
   requireRecord,
@@ -73,10 +74,9 @@ export function createPaymentLinkRoutes(state: FakeState): FakeRoute[] {
       if (!links.some(({ id }) => id === link.id)) links.unshift(link);
       return getLink(link);
     }),
-    fakeRoute(paymentLinkRoutes.listPaymentLinks, ({ query }) => ({
-      items: links.filter(({ status }) => !query.status || status === query.status),
-      nextCursor: null,
-    })),
+    fakeRoute(paymentLinkRoutes.listPaymentLinks, ({ query }) =>
+      createPage(links.filter(({ status }) => !query.status || status === query.status)),
+    ),
     fakeRoute(paymentLinkRoutes.getPaymentLinkTotals, () => {
       const openLinks = links.filter(({ status }) => status === 'open');
       return {

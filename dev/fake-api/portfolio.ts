@@ -10,7 +10,7 @@ import { projectFunding, sumShares } from '@bekal/core/funding/projection';
 import { fundingRoutes } from '@bekal/core/funding/routes';
 import type { PositionDetail } from '@bekal/core/funding/schemas';
 import { portfolioRoutes, type Portfolio } from '@bekal/core/portfolio/routes';
-import { fakeRoute, type FakeRoute, type FakeState } from './fake-route';
+import { createPage, fakeRoute, type FakeRoute, type FakeState } from './fake-route';
 import { createSampleListing } from './funding';
 
 const STAKE = 3_000_000;
@@ -59,7 +59,7 @@ export function createPortfolioRoutes(state: FakeState): FakeRoute[] {
   const position = createSamplePosition(state);
   return [
     fakeRoute(portfolioRoutes.getPortfolio, () => createSamplePortfolio(state)),
-    fakeRoute(fundingRoutes.listPositions, () => ({ items: [position], nextCursor: null })),
+    fakeRoute(fundingRoutes.listPositions, () => createPage([position])),
     fakeRoute(fundingRoutes.getPosition, () => position),
   ];
 }

@@ -2,7 +2,7 @@ import { addDays, getJakartaDate } from '@bekal/core/dates/calendar';
 import { homeRoutes } from '@bekal/core/home/routes';
 import { OUTLOOK_DAY_COUNT, projectBalance } from '@bekal/core/reports/outlook';
 import { reportRoutes } from '@bekal/core/reports/routes';
-import { fakeRoute, SAMPLE_ID, type FakeRoute, type FakeState } from './fake-route';
+import { createPage, fakeRoute, SAMPLE_ID, type FakeRoute, type FakeState } from './fake-route';
 
 export function createReportRoutes(state: FakeState): FakeRoute[] {
   const today = getJakartaDate(state.getNow());
@@ -40,7 +40,7 @@ export function createReportRoutes(state: FakeState): FakeRoute[] {
     fakeRoute(reportRoutes.getReportTrend, ({ params: { month } }) => ({
       months: [{ month, cashIn: state.balance, cashOut: 0 }],
     })),
-    fakeRoute(reportRoutes.listReportEntries, () => ({ items: [], nextCursor: null })),
+    fakeRoute(reportRoutes.listReportEntries, () => createPage([])),
     fakeRoute(reportRoutes.exportReport, () => new ArrayBuffer(1)),
     fakeRoute(reportRoutes.getOutlook, () => ({
       ...projectBalance(state.balance, [installment]),

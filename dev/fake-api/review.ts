@@ -12,6 +12,7 @@ import { reviewOverviewRoutes, type QueueSummary } from '@bekal/core/review-over
 import { findNextStatus } from '@bekal/core/status/transitions';
 import { verificationRoutes, type VerificationDetail } from '@bekal/core/verification/routes';
 import {
+  createPage,
   FakeRefusalError,
   fakeRoute,
   requireRecord,
@@ -116,17 +117,15 @@ export function createReviewRoutes(state: FakeState): FakeRoute[] {
       arrears: ARREARS_BUCKETS.map((bucket) => ({ ...bucket, ...noExposure })),
       tkb90: '100.00',
     })),
-    fakeRoute(verificationRoutes.listVerifications, () => ({
-      items: verifications,
-      nextCursor: null,
-    })),
+    fakeRoute(verificationRoutes.listVerifications, () => createPage(verifications)),
     fakeRoute(verificationRoutes.getVerification, ({ params }) =>
       requireRecord(verifications, params.id),
     ),
-    fakeRoute(loanReviewRoutes.listLoanQueue, ({ query }) => ({
-      items: listLoans(query.queue).map((item) => ({ ...item, businessName: item.business.name })),
-      nextCursor: null,
-    })),
+    fakeRoute(loanReviewRoutes.listLoanQueue, ({ query }) =>
+      createPage(
+        listLoans(query.queue).map((item) => ({ ...item, businessName: item.business.name })),
+      ),
+    ),
     fakeRoute(loanReviewRoutes.getReviewedLoan, ({ params }) => getLoan(params.id)),
     fakeRoute(loanReviewRoutes.markLoanLate, ({ params, body }) =>
       transitionLoan(getLoan(params.id), 'mark_late', { ...body, isMarkedLate: true }),
@@ -137,9 +136,6 @@ export function createReviewRoutes(state: FakeState): FakeRoute[] {
     fakeRoute(loanReviewRoutes.markLoanDefaulted, ({ params, body }) =>
       transitionLoan(getLoan(params.id), 'mark_defaulted', body),
     ),
-    fakeRoute(auditRoutes.listAuditEvents, () => ({
-      items: [createDisbursementEvent(loan)],
-      nextCursor: null,
-    })),
+    fakeRoute(auditRoutes.listAuditEvents, () => createPage([createDisbursementEvent(loan)])),
   ];
 }

@@ -4,7 +4,14 @@ import { scoreRoutes, type CreditScore, type ScoreStatus } from '@bekal/core/sco
 import { checkScoreRefresh, getNextRefreshDate } from '@bekal/core/score/rules';
 import { statementRoutes } from '@bekal/core/statements/routes';
 import type { CashFlow, Statement, StatementRow } from '@bekal/core/statements/schemas';
-import { enforceRule, fakeRoute, SAMPLE_ID, type FakeRoute, type FakeState } from './fake-route';
+import {
+  createPage,
+  enforceRule,
+  fakeRoute,
+  SAMPLE_ID,
+  type FakeRoute,
+  type FakeState,
+} from './fake-route';
 
 const PERIOD = { firstDate: '2026-07-01', lastDate: '2026-12-31', rowCount: 412 };
 
@@ -48,10 +55,7 @@ const CASH_FLOW: CashFlow = {
 function createStatementRoutes(): FakeRoute[] {
   const statements = new Map([[SAMPLE_ID, STATEMENT]]);
   return [
-    fakeRoute(statementRoutes.listStatements, () => ({
-      items: [...statements.values()].reverse(),
-      nextCursor: null,
-    })),
+    fakeRoute(statementRoutes.listStatements, () => createPage([...statements.values()].reverse())),
     fakeRoute(statementRoutes.getStatement, ({ params }) => ({ ...STATEMENT, ...params })),
     fakeRoute(statementRoutes.readStatement, ({ params }) => {
       const statement = { ...STATEMENT, ...params };
@@ -69,8 +73,7 @@ function createStatementRoutes(): FakeRoute[] {
     })),
     fakeRoute(statementRoutes.listStatementRows, () => ({
       statement: STATEMENT,
-      items: [STATEMENT_ROW],
-      nextCursor: null,
+      ...createPage([STATEMENT_ROW]),
     })),
   ];
 }
@@ -114,7 +117,7 @@ export function createScoreRoutes(state: FakeState): FakeRoute[] {
   return [
     ...createStatementRoutes(),
     fakeRoute(scoreRoutes.getScore, getStatus),
-    fakeRoute(scoreRoutes.listScores, () => ({ items: scores, nextCursor: null })),
+    fakeRoute(scoreRoutes.listScores, () => createPage(scores)),
     fakeRoute(scoreRoutes.getApplicationScore, () => firstScore),
     fakeRoute(scoreRoutes.refreshScore, () => {
       enforceRule(checkScoreRefresh(getStatus().nextRefreshDate));

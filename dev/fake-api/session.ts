@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { CODE_LIFETIME_MS } from '@bekal/core/auth/limits';
 import { authRoutes, type AccessTokenClaims, type TokenPair } from '@bekal/core/auth/routes';
 import { addMilliseconds, MINUTE_MS, SECOND_MS } from '@bekal/core/dates/calendar';
 import { documentRoutes } from '@bekal/core/documents/routes';
@@ -54,7 +55,7 @@ export function createSessionRoutes(state: FakeState): FakeRoute[] {
   return [
     fakeRoute(authRoutes.requestSignInCode, ({ body }) => ({
       sentTo: body.email ?? body.phone ?? '',
-      expiresAt: addMilliseconds(state.getNow(), 5 * MINUTE_MS),
+      expiresAt: addMilliseconds(state.getNow(), CODE_LIFETIME_MS),
     })),
     fakeRoute(authRoutes.verifySignInCode, () => ({
       ...issueFakeTokens(state),

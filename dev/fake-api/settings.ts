@@ -1,7 +1,7 @@
 import { authRoutes } from '@bekal/core/auth/routes';
 import { notificationRoutes, type InboxItem } from '@bekal/core/notifications/routes';
 import { pinRoutes } from '@bekal/core/pin/routes';
-import { fakeRoute, SAMPLE_ID, type FakeRoute, type FakeState } from './fake-route';
+import { createPage, fakeRoute, SAMPLE_ID, type FakeRoute, type FakeState } from './fake-route';
 
 export function createSettingsRoutes(state: FakeState): FakeRoute[] {
   const item: InboxItem = {
@@ -21,8 +21,7 @@ export function createSettingsRoutes(state: FakeState): FakeRoute[] {
 
   return [
     fakeRoute(notificationRoutes.listInbox, () => ({
-      items: [item],
-      nextCursor: null,
+      ...createPage([item]),
       unreadCount: item.isRead ? 0 : 1,
     })),
     fakeRoute(notificationRoutes.markInboxItemRead, markAsRead),

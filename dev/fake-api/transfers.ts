@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import type { Page } from '@bekal/core/api/schemas';
 import { addMilliseconds, DAY_MS, type Instant } from '@bekal/core/dates/calendar';
 import { sumRupiah } from '@bekal/core/money/rupiah';
 import type { TransferTerms } from '@bekal/core/transfers/inputs';
@@ -12,6 +11,7 @@ import { TREASURY_ACCOUNTS } from '@bekal/core/treasury/accounts';
 import { treasuryRoutes, type BankCheck } from '@bekal/core/treasury/routes';
 import { findAccountName, SAMPLE_PAYEES } from '../stand-ins/bank/account-directory';
 import {
+  createPage,
   debitBalance,
   enforceRule,
   FakeRefusalError,
@@ -21,10 +21,6 @@ import {
   type FakeRoute,
   type FakeState,
 } from './fake-route';
-
-function createPage<Item>(items: Item[]): Page<Item> {
-  return { items, nextCursor: null };
-}
 
 function buildTransfer(id: string, payee: Payee, terms: TransferTerms, now: Instant): Transfer {
   enforceRule(checkScheduledTime(terms.scheduledAt, now));
