@@ -16,6 +16,7 @@ const APP_PORT = Number(process.env.DEV_APP_PORT ?? 8081);
 const APP_URL = `http://localhost:${APP_PORT}`;
 /** This computer's address on the local network, at which a phone reaches the API and the pay pages. */
 const API_HOST = process.env.DEV_API_HOST;
+/** Seeding ends with the clock at the real time, so a larger lag means that it was interrupted. */
 const MAX_CLOCK_LAG_MS = 60_000;
 const GOLD_PRICE_CHECK_INTERVAL_MS = 60_000;
 

@@ -6,16 +6,21 @@ import { z } from 'zod';
 import type { Environment } from '../environment';
 import { refreshGoldPrices } from '../scenarios/gold';
 import { createUser, TEST_PIN } from '../scenarios/users';
-import { createOptions, defineDeskAction, type DeskSection, type FieldOption } from './action';
-
-const MAX_LISTED_ACCOUNTS = 100;
+import {
+  amountFieldSchema,
+  createOptions,
+  defineDeskAction,
+  MAX_OPTION_COUNT,
+  type DeskSection,
+  type FieldOption,
+} from './action';
 
 async function listAccountOptions({ context }: Environment): Promise<FieldOption[]> {
   const accounts = await context.db
     .selectFrom('accounts')
     .selectAll()
     .orderBy('id', 'desc')
-    .limit(MAX_LISTED_ACCOUNTS)
+    .limit(MAX_OPTION_COUNT)
     .execute();
   return accounts.map(({ customerNo, holderName }) => {
     const value = buildVirtualAccountNo(context, customerNo) ?? '';
@@ -48,7 +53,7 @@ const depositAction = defineDeskAction({
     { name: 'virtualAccountNo', label: 'Account', listOptions: listAccountOptions },
     { name: 'amount', label: 'Amount', defaultValue: '5000000' },
   ],
-  schema: z.object({ virtualAccountNo: digitStringSchema, amount: z.coerce.number().int().min(1) }),
+  schema: z.object({ virtualAccountNo: digitStringSchema, amount: amountFieldSchema }),
   runAction: ({ bank }, { virtualAccountNo, amount }) =>
     bank.payVirtualAccount(virtualAccountNo, amount),
 });

@@ -1,5 +1,10 @@
-import type { z } from 'zod';
+import { amountSchema } from '@bekal/core/api/schemas';
+import { z } from 'zod';
 import type { Environment } from '../environment';
+
+export const MAX_OPTION_COUNT = 100;
+
+export const amountFieldSchema = z.coerce.number().pipe(amountSchema);
 
 export interface FieldOption {
   value: string;

@@ -3,17 +3,20 @@ import { formatRupiah } from '@bekal/core/money/format';
 import { z } from 'zod';
 import type { Environment } from '../environment';
 import { chargeCard, refundPurchase } from '../scenarios/cards';
-import { defineDeskAction, type DeskSection, type FieldOption } from './action';
-
-const MAX_LISTED_OPTIONS = 100;
-const amountSchema = z.coerce.number().int().min(1);
+import {
+  amountFieldSchema,
+  defineDeskAction,
+  MAX_OPTION_COUNT,
+  type DeskSection,
+  type FieldOption,
+} from './action';
 
 async function listCardOptions({ context }: Environment): Promise<FieldOption[]> {
   const cards = await context.db
     .selectFrom('cards')
     .select(['id', 'label', 'last4', 'status'])
     .orderBy('id', 'desc')
-    .limit(MAX_LISTED_OPTIONS)
+    .limit(MAX_OPTION_COUNT)
     .execute();
   return cards.map(({ id, label, last4, status }) => ({
     value: id,
@@ -28,7 +31,7 @@ async function listPurchaseOptions({ context }: Environment): Promise<FieldOptio
     .where('kind', '=', 'purchase')
     .where('declineReason', 'is', null)
     .orderBy('id', 'desc')
-    .limit(MAX_LISTED_OPTIONS)
+    .limit(MAX_OPTION_COUNT)
     .execute();
   return purchases.map(({ processorReference, merchant, amount }) => ({
     value: processorReference ?? '',
@@ -49,7 +52,7 @@ const purchaseAction = defineDeskAction({
   ],
   schema: z.object({
     cardId: idSchema,
-    amount: amountSchema,
+    amount: amountFieldSchema,
     merchant: z.string(),
     country: z.string().trim().toUpperCase().default('ID'),
     securityCode: z.string().trim().default(''),
@@ -65,7 +68,7 @@ const refundAction = defineDeskAction({
     { name: 'purchaseReference', label: 'Purchase', listOptions: listPurchaseOptions },
     { name: 'amount', label: 'Amount', defaultValue: '50000' },
   ],
-  schema: z.object({ purchaseReference: z.string(), amount: amountSchema }),
+  schema: z.object({ purchaseReference: z.string(), amount: amountFieldSchema }),
   runAction: (environment, { purchaseReference, amount }) =>
     refundPurchase(environment, purchaseReference, amount),
 });

@@ -5,9 +5,7 @@ import { z } from 'zod';
 import type { Environment } from '../environment';
 import { advanceLoan } from '../scenarios/loans';
 import { loadTestUser } from '../scenarios/users';
-import { defineDeskAction, type DeskSection, type FieldOption } from './action';
-
-const MAX_LISTED_LOANS = 100;
+import { defineDeskAction, MAX_OPTION_COUNT, type DeskSection, type FieldOption } from './action';
 
 async function listLoanOptions({ context }: Environment): Promise<FieldOption[]> {
   const loans = await context.db
@@ -16,7 +14,7 @@ async function listLoanOptions({ context }: Environment): Promise<FieldOption[]>
     .select(['loans.id', 'name', 'amount', 'fundedAmount'])
     .where('status', '=', 'listed')
     .orderBy('statusChangedAt', 'desc')
-    .limit(MAX_LISTED_LOANS)
+    .limit(MAX_OPTION_COUNT)
     .execute();
   return loans.map((loan) => ({
     value: loan.id,

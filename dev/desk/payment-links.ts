@@ -5,9 +5,13 @@ import { z } from 'zod';
 import type { Environment } from '../environment';
 import { payLink } from '../scenarios/payment-links';
 import { CHECKOUT_OUTCOMES } from '../stand-ins/bank/collections';
-import { createOptions, defineDeskAction, type DeskSection, type FieldOption } from './action';
-
-const MAX_LISTED_OPTIONS = 100;
+import {
+  createOptions,
+  defineDeskAction,
+  MAX_OPTION_COUNT,
+  type DeskSection,
+  type FieldOption,
+} from './action';
 
 async function listLinkOptions({ context }: Environment): Promise<FieldOption[]> {
   const links = await context.db
@@ -15,7 +19,7 @@ async function listLinkOptions({ context }: Environment): Promise<FieldOption[]>
     .select(['id', 'customerName', 'amount'])
     .where('status', '=', 'open')
     .orderBy('id', 'desc')
-    .limit(MAX_LISTED_OPTIONS)
+    .limit(MAX_OPTION_COUNT)
     .execute();
   return links.map(({ id, customerName, amount }) => ({
     value: id,
@@ -29,7 +33,7 @@ async function listCheckoutOptions({ context }: Environment): Promise<FieldOptio
     .innerJoin('paymentLinks', 'paymentLinks.id', 'linkCheckouts.linkId')
     .select(['reference', 'channel', 'customerName', 'status'])
     .orderBy('expiresAt', 'desc')
-    .limit(MAX_LISTED_OPTIONS)
+    .limit(MAX_OPTION_COUNT)
     .execute();
   return checkouts.map(({ reference, channel, customerName, status }) => ({
     value: reference,

@@ -1,13 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { amountSchema, digitStringSchema } from '@bekal/core/api/schemas';
+import { digitStringSchema } from '@bekal/core/api/schemas';
 import { formatRupiah } from '@bekal/core/money/format';
 import { z } from 'zod';
 import type { Environment } from '../environment';
 import { UNKNOWN_ACCOUNT_NUMBERS } from '../stand-ins/bank/account-directory';
 import { PAYOUT_FAULTS } from '../stand-ins/bank/payout-faults';
-import { createOptions, defineDeskAction, type DeskSection, type FieldOption } from './action';
+import {
+  amountFieldSchema,
+  createOptions,
+  defineDeskAction,
+  MAX_OPTION_COUNT,
+  type DeskSection,
+  type FieldOption,
+} from './action';
 
-const MAX_LISTED_PAYOUTS = 30;
 const FAULT_CHOICES = [...PAYOUT_FAULTS, 'none'] as const;
 const CONCLUSIONS = ['paid', 'failed', 'returned'] as const;
 const DIRECTIONS = ['paid', 'received'] as const;
@@ -16,7 +22,7 @@ async function listPayoutOptions({ bank }: Environment): Promise<FieldOption[]> 
   const payouts = await bank.listPayouts();
   return payouts
     .filter(({ status }) => status === 'pending' || status === 'paid')
-    .slice(-MAX_LISTED_PAYOUTS)
+    .slice(-MAX_OPTION_COUNT)
     .reverse()
     .map(({ reference, amount, status }) => ({
       value: reference,
@@ -65,7 +71,7 @@ const outsideMovementAction = defineDeskAction({
     { name: 'direction', label: 'The operator', listOptions: () => createOptions(DIRECTIONS) },
     { name: 'amount', label: 'Amount', defaultValue: '500000' },
   ],
-  schema: z.object({ direction: z.enum(DIRECTIONS), amount: z.coerce.number().pipe(amountSchema) }),
+  schema: z.object({ direction: z.enum(DIRECTIONS), amount: amountFieldSchema }),
   async runAction({ bank: { operatorAccount } }, { direction, amount }) {
     const bankReference = `OP-${randomUUID().slice(0, 8).toUpperCase()}`;
     await operatorAccount.recordMovement(bankReference, direction === 'paid' ? -amount : amount);

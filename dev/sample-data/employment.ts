@@ -141,7 +141,7 @@ function schedulePendingAdvances(timeline: Timeline): void {
     const employment = await createOtherEmployment(
       timeline,
       { name: 'Maya Kusuma', businessName: 'Penatu Melati', businessType: 'services' },
-      'Fitri Handayani',
+      'Wulan Permata',
     );
     await createAdvance(timeline, 'funded', employment, { amount: 1_500_000 });
     await createAdvance(timeline, 'review', employment, { amount: 700_000 });

@@ -1,8 +1,12 @@
 import { autoFundingRoutes } from '@bekal/core/auto-funding/routes';
-import { fundingRoutes } from '@bekal/core/funding/routes';
 import { loanRoutes } from '@bekal/core/loans/routes';
 import type { Rupiah } from '@bekal/core/money/rupiah';
-import { advanceLoan, createLoanAtStage, type ApplicationOptions } from '../scenarios/loans';
+import {
+  advanceLoan,
+  createLoanAtStage,
+  fundLoan,
+  type ApplicationOptions,
+} from '../scenarios/loans';
 import { createUser, type TestUser, type UserOptions } from '../scenarios/users';
 import type { Timeline } from './timeline';
 
@@ -164,13 +168,6 @@ const OPEN_LOANS: OpenSampleLoan[] = [
     otherInvestorStake: 900_000,
   },
 ];
-
-function fundLoan(investor: TestUser, id: string, amount: Rupiah): Promise<unknown> {
-  return investor.callRoute(fundingRoutes.fundLoan, {
-    params: { id },
-    body: { amount, acknowledgesRisk: true },
-  });
-}
 
 export function scheduleFundingSamples({ environment, users, scheduleStep }: Timeline): void {
   const usersByOptions = new Map<UserOptions, TestUser>();

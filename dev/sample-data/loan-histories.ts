@@ -8,7 +8,6 @@ export type LoanStepName =
   | 'approve'
   | 'reject'
   | 'accept'
-  | 'withdraw'
   | 'stake'
   | 'fill'
   | 'disburse'
@@ -29,7 +28,7 @@ export interface LoanHistory {
   daysAgoByStep: Partial<Record<LoanStepName, number | number[]>>;
 }
 
-/** One loan for each status. The comment above each is the status that it has today. */
+/** Every status has a loan. The comment above each is the status that it has today. */
 export const LOAN_HISTORIES: LoanHistory[] = [
   // paid
   {

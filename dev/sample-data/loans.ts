@@ -1,11 +1,10 @@
 import { addDays } from '@bekal/core/dates/calendar';
-import { fundingRoutes } from '@bekal/core/funding/routes';
 import { loanReviewRoutes } from '@bekal/core/loans/review-routes';
 import { loanRoutes } from '@bekal/core/loans/routes';
 import type { LoanDetail } from '@bekal/core/loans/schemas';
 import type { Rupiah } from '@bekal/core/money/rupiah';
 import { getToday } from '@bekal/server/platform/clock';
-import { prepareApplication, repayNextInstallment } from '../scenarios/loans';
+import { fundLoan, prepareApplication, repayNextInstallment } from '../scenarios/loans';
 import { createUser, type TestUser } from '../scenarios/users';
 import { LOAN_HISTORIES, type LoanHistory, type LoanStepName } from './loan-histories';
 import { HISTORY_DAY_COUNT, type Timeline } from './timeline';
@@ -23,18 +22,14 @@ interface StepContext {
   params: { id: string };
 }
 
-async function fundLoan(
+async function fundUpTo(
   investor: TestUser,
-  { loan, params }: StepContext,
+  { loan }: StepContext,
   maxAmount: Rupiah,
 ): Promise<void> {
   // An auto-funding plan may already have taken part of the loan.
   const amount = Math.min(maxAmount, loan.amount - loan.fundedAmount);
-  if (amount > 0)
-    await investor.callRoute(fundingRoutes.fundLoan, {
-      params,
-      body: { amount, acknowledgesRisk: true },
-    });
+  if (amount > 0) await fundLoan(investor, loan.id, amount);
 }
 
 const STEP_FUNCTIONS: Record<LoanStepName, (context: StepContext) => Promise<unknown>> = {
@@ -51,9 +46,8 @@ const STEP_FUNCTIONS: Record<LoanStepName, (context: StepContext) => Promise<unk
       body: { reason: history.reason ?? '' },
     }),
   accept: ({ owner, params }) => owner.callRoute(loanRoutes.acceptLoanOffer, { params }),
-  withdraw: ({ owner, params }) => owner.callRoute(loanRoutes.withdrawLoan, { params }),
-  stake: (context) => fundLoan(context.users.investor, context, context.history.stake ?? 0),
-  fill: (context) => fundLoan(context.coInvestor, context, context.loan.amount),
+  stake: (context) => fundUpTo(context.users.investor, context, context.history.stake ?? 0),
+  fill: (context) => fundUpTo(context.coInvestor, context, context.loan.amount),
   disburse: ({ users, params }) =>
     users.secondReviewer.callRoute(loanReviewRoutes.disburseLoan, { params }),
   enableAutoPay: ({ owner, params }) => owner.callRoute(loanRoutes.enableAutoPay, { params }),

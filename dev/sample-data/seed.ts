@@ -63,7 +63,9 @@ export async function seedSampleData(
   };
   const steps: { daysAgo: number; step: () => Promise<unknown> }[] = [];
   for (const scriptName of scriptNames) {
-    SAMPLE_SCRIPTS[scriptName]?.({
+    const scheduleSamples = SAMPLE_SCRIPTS[scriptName];
+    if (!scheduleSamples) throw new Error(`SAMPLE_SCRIPTS has no script named ${scriptName}`);
+    scheduleSamples({
       environment,
       users,
       scheduleStep: (daysAgo, step) => steps.push({ daysAgo, step }),

@@ -128,7 +128,7 @@ function scheduleUnresolvedTransfers({ environment, scheduleStep }: Timeline): v
     const sender = await createUser(environment, {
       role: 'business',
       name: 'Wahyu Nugroho',
-      businessName: 'Mebel Jati Indah',
+      businessName: 'Anyaman Bambu Lestari',
       businessType: 'manufacturing',
       balance: 9_000_000,
     });

@@ -3,6 +3,7 @@ import { accountRoutes } from '@bekal/core/accounts/routes';
 import { addDays } from '@bekal/core/dates/calendar';
 import { documentRoutes } from '@bekal/core/documents/routes';
 import { fundingRoutes } from '@bekal/core/funding/routes';
+import type { Funding } from '@bekal/core/funding/schemas';
 import type { ApplicationInput } from '@bekal/core/loans/inputs';
 import { SECOND_REVIEWER_THRESHOLD } from '@bekal/core/loans/limits';
 import { loanReviewRoutes } from '@bekal/core/loans/review-routes';
@@ -65,6 +66,13 @@ export async function prepareApplication(
   };
 }
 
+export function fundLoan(investor: TestUser, loanId: string, amount: Rupiah): Promise<Funding> {
+  return investor.callRoute(fundingRoutes.fundLoan, {
+    params: { id: loanId },
+    body: { amount, acknowledgesRisk: true },
+  });
+}
+
 async function fundRemainder(
   environment: Environment,
   loan: LoanDetail,
@@ -81,12 +89,7 @@ async function fundRemainder(
       amount,
     },
   ];
-  for (const stake of stakes) {
-    await stake.investor.callRoute(fundingRoutes.fundLoan, {
-      params: { id: loan.id },
-      body: { amount: stake.amount, acknowledgesRisk: true },
-    });
-  }
+  for (const stake of stakes) await fundLoan(stake.investor, loan.id, stake.amount);
 }
 
 async function applyNextStep(

@@ -1,11 +1,11 @@
 import type { Rupiah } from '@bekal/core/money/rupiah';
 import { formatSnapAmount, snapAmountSchema } from '@bekal/server/gateways/bank/amounts';
-import { SUCCESS_REPLY } from '@bekal/server/gateways/bank/notices';
 import formbody from '@fastify/formbody';
 import { z } from 'zod';
 import type { BankContext, NoticeResponse } from './bank-context';
 import { renderCheckoutPage } from './checkout-page';
 import { BANK_VARIABLES } from './credentials';
+import { createSuccessReply } from './snap-server';
 
 export const CHECKOUT_OUTCOMES = ['paid', 'pending', 'expired', 'failed', 'refunded'] as const;
 type CheckoutOutcome = (typeof CHECKOUT_OUTCOMES)[number];
@@ -95,12 +95,9 @@ function registerOrderServices(bank: BankContext): void {
     async handleCall({ partnerReferenceNo, amount }) {
       await saveOrder(bank, partnerReferenceNo, { amount, payMethod: 'QRIS', returnUrl: null });
       // Not a valid EMV payload, so that no real wallet can pay it.
-      return {
-        ...SUCCESS_REPLY,
-        fields: {
-          qrContent: `STAND-IN-QRIS:${BANK_VARIABLES.BANK_MERCHANT_ID}:${partnerReferenceNo}:${amount}`,
-        },
-      };
+      return createSuccessReply({
+        qrContent: `STAND-IN-QRIS:${BANK_VARIABLES.BANK_MERCHANT_ID}:${partnerReferenceNo}:${amount}`,
+      });
     },
   });
   bank.snap.registerService({
@@ -114,7 +111,7 @@ function registerOrderServices(bank: BankContext): void {
         returnUrl: urlParams[0].url,
       });
       const webRedirectUrl = `${bank.snap.http.listeningOrigin}/checkout/${partnerReferenceNo}`;
-      return { ...SUCCESS_REPLY, fields: { partnerReferenceNo, webRedirectUrl } };
+      return createSuccessReply({ partnerReferenceNo, webRedirectUrl });
     },
   });
 }

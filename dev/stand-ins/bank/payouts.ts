@@ -8,7 +8,7 @@ import type { BankContext } from './bank-context';
 import { BANK_VARIABLES } from './credentials';
 import { loseReply, takeFaultBehavior, type PayoutFaults } from './payout-faults';
 import { openPayoutStore, type PayoutStatus, type PayoutStore } from './payout-store';
-import type { ServiceReply } from './snap-server';
+import { createSuccessReply, type ServiceReply } from './snap-server';
 
 export interface PayoutService extends PayoutStore {
   payoutFaults: PayoutFaults;
@@ -49,10 +49,6 @@ const rtgsSchema = payoutSchema.extend({
   beneficiaryCustomerType: z.enum(['1', '2']),
   beneficiaryCustomerResidence: z.enum(['1', '2']),
 });
-
-function createSuccessReply(fields: object): ServiceReply {
-  return { statusCode: 200, caseCode: '00', message: 'Successful', fields };
-}
 
 async function handlePayout(
   bank: PayoutContext,

@@ -43,6 +43,10 @@ const INVALID_FORMAT_REPLY: ServiceReply = {
   message: 'Invalid Field Format',
 };
 
+export function createSuccessReply(fields: object): ServiceReply {
+  return { statusCode: 200, caseCode: '00', message: 'Successful', fields };
+}
+
 function hasValidHeaders({ headers }: RawRequest): boolean {
   return (
     headers['x-partner-id'] === BANK_VARIABLES.BANK_PARTNER_ID &&

@@ -3,7 +3,8 @@
 const BASIS = 10_000;
 const LOAN_TAX_RATE = 1500;
 const COUPON_TAX_RATE = 1000;
-const BOND_UNIT = 1_000_000;
+export const FUNDING_UNIT = 100_000;
+export const BOND_UNIT = 1_000_000;
 /** Gold is counted in units of 0.0001 g. */
 const GOLD_UNITS_PER_GRAM = 10_000n;
 

@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
 import { autoFundingRoutes } from '@bekal/core/auto-funding/routes';
+import { FUNDING_UNIT } from '../model/arithmetic';
 import { assertAgreement, callApi } from '../requests';
-
-const FUNDING_UNIT = 100_000;
 
 async function startPlan(step, investor) {
   const amount = step.random.drawAmount(500_000, 20_000_000, FUNDING_UNIT);

@@ -1,10 +1,9 @@
 import { bondRoutes } from '@bekal/core/bonds/routes';
 import { publishBondOffering } from '@bekal/dev/scenarios/bonds';
-import { calculateCoupon, formatRate } from '../model/arithmetic';
+import { BOND_UNIT, calculateCoupon, formatRate } from '../model/arithmetic';
 import { addDays, addMonths } from '../model/calendar';
 import { callApi } from '../requests';
 
-const BOND_UNIT = 1_000_000;
 const ALLOTMENT_TIMEOUT_DAYS = 14;
 const OPEN_OFFERING_COUNT = 2;
 

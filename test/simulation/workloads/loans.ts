@@ -10,13 +10,13 @@ import {
   calculateInstallments,
   calculateLoanFees,
   formatRate,
+  FUNDING_UNIT,
   sumValues,
 } from '../model/arithmetic';
 import { addDays } from '../model/calendar';
 import { assertAgreement, callApi, sendWithDuplicates } from '../requests';
 import { getFundedAmount, getInstallmentDueDate, reconcileLoans } from './loan-reconciliation';
 
-const FUNDING_UNIT = 100_000;
 const MAX_PENDING_LOANS = 12;
 const PENDING_STATUSES = ['submitted', 'review', 'approved', 'listed', 'funded'];
 const ADVANCE_TERMS = { tenor: 1, annualRate: 900, originationRate: 75, adminFee: 5000 };
