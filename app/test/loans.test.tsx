@@ -105,7 +105,9 @@ test('a submitted application leaves no draft', async () => {
   await tapButton('Continue');
   await tapButton('Submit application');
   await showScreen('LoanApplication');
-  expect(screen.getByPlaceholderText('Stock for the holiday season')).toHaveDisplayValue('');
+  expect(screen.getByPlaceholderText('Such as stock for the holiday season')).toHaveDisplayValue(
+    '',
+  );
 });
 
 test('the nearest valid amount is offered', async () => {

@@ -78,7 +78,7 @@ export const moneyText = defineText({
       heading: 'Lupa PIN?',
       message: 'Kami akan mengirimkan kode. Siapkan juga NIK pada KTP Anda.',
       warning:
-        'Perangkat lain akan dikeluarkan dan pembayaran keluar baru ditunda {{hourCount}} jam. Cicilan tetap dapat dibayar.',
+        'Perangkat lain akan dikeluarkan dan pembayaran keluar baru diblokir selama {{hourCount}} jam. Cicilan tetap dapat dibayar.',
       sendCode: 'Kirim kode',
       done: 'PIN Anda telah diatur ulang',
     },
