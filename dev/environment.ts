@@ -6,9 +6,9 @@ import { createGateways } from '@bekal/server/gateways/gateways';
 import { createPool, openDatabase } from '@bekal/server/platform/database/connection';
 import { createLogger } from '@bekal/server/platform/logger';
 import { readSettings } from '@bekal/server/platform/settings';
-import getPort from 'get-port';
 import { openAdjustableClock, type AdjustableClock } from './clock';
 import { createTemporaryDatabase, dropDatabase } from './database';
+import { findFreePort } from './ports';
 import { startStandInBank, type StandInBank } from './stand-ins/bank/bank';
 import { startStandInInbox, type ReceivedMessage, type StandInInbox } from './stand-ins/inbox';
 
@@ -60,7 +60,7 @@ export async function startEnvironment(
   options: EnvironmentOptions = {},
 ): Promise<Environment> {
   const { logger = createLogger('error'), webAppDirectory } = options;
-  const apiPort = options.apiPort ?? (await getPort({ host: '127.0.0.1' }));
+  const apiPort = options.apiPort ?? (await findFreePort());
   const apiUrl = `http://127.0.0.1:${apiPort}`;
 
   const standInPool = createPool(

@@ -1,8 +1,8 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import type { Settings } from '@bekal/server/platform/settings';
-import getPort from 'get-port';
 import type { Environment } from '../environment';
+import { findFreePort } from '../ports';
 
 export type ProcessCommand = 'reload_clock' | 'run_due_work';
 
@@ -28,7 +28,7 @@ export async function startServerProcess(
   role: Settings['processRole'],
   bundlePath?: string,
 ): Promise<ServerProcess> {
-  const port = await getPort({ host: '127.0.0.1' });
+  const port = await findFreePort();
   const child = fork(bundlePath ?? new URL('main.ts', import.meta.url), {
     execArgv: bundlePath ? [] : ['--import', 'tsx'],
     env: {
