@@ -65,7 +65,7 @@ export async function createHttpServer({
   });
   http.decorateRequest('user', null);
   http.setValidatorCompiler(compileValidator);
-  // `registerRoute` has already parsed the response with its schema.
+  // `implementRoute` has already parsed the response with its schema.
   http.setSerializerCompiler(() => JSON.stringify);
   http.setErrorHandler(handleRequestError);
   http.setNotFoundHandler((request, reply) => sendRefusal(request, reply, { code: 'not_found' }));
