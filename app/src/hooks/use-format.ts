@@ -9,12 +9,9 @@ import type { Language } from '@bekal/core/i18n/language';
 import * as numberFormats from '@bekal/core/money/format';
 import { formatRefusal } from '@bekal/core/refusals/refusal';
 import { i18n } from '@/i18n/i18n';
+import { preventWrapping } from '@/i18n/wrapping';
 import { getServerToday } from '@/store/connection';
 import { usePreferences } from '@/store/preferences';
-
-function preventWrapping(text: string): string {
-  return text.replaceAll(' ', '\u00a0');
-}
 
 function formatShortDate(value: Instant | CalendarDate, language: Language): string {
   return preventWrapping(dateFormats.formatShortDate(value, language));

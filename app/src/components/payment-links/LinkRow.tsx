@@ -4,6 +4,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/ListRow';
 import { useFormat } from '@/hooks/use-format';
+import { preventWrapping } from '@/i18n/wrapping';
 import { openScreen } from '@/navigation/actions';
 import { LINK_STATUS_APPEARANCE } from './appearance';
 
@@ -24,7 +25,7 @@ export const LinkRow = memo(function LinkRow({ link }: { link: PaymentLink }): R
     <ListRow
       {...LINK_STATUS_APPEARANCE[link.status]}
       title={link.customerName}
-      subtitle={`${link.invoiceNo} · ${statusText.replaceAll(' ', '\u00a0')}`}
+      subtitle={`${link.invoiceNo} · ${preventWrapping(statusText)}`}
       value={formatNumber(link.status === 'open' ? getAmountDue(link) : link.amount)}
       valueColor={AMOUNT_COLORS[link.status]}
       onPress={() => openScreen('PaymentLink', { id: link.id })}

@@ -4,6 +4,7 @@ import type { BankAccount } from '@bekal/core/transfers/inputs';
 import type { TransferStatus } from '@bekal/core/transfers/status';
 import type { IconName } from '@/components/ui/Icon';
 import type { Tone } from '@/constants/theme';
+import { preventWrapping } from '@/i18n/wrapping';
 
 export const STATUS_APPEARANCE: Record<TransferStatus, { icon: IconName; tone: Tone }> = {
   scheduled: { icon: 'calendar', tone: 'purple' },
@@ -15,5 +16,5 @@ export const STATUS_APPEARANCE: Record<TransferStatus, { icon: IconName; tone: T
 
 /** `BCA · 0012 3456 78`. The number never wraps. */
 export function formatBankAccount({ bankCode, accountNo }: BankAccount): string {
-  return `${getBank(bankCode).name} · ${groupDigits(accountNo).replaceAll(' ', '\u00a0')}`;
+  return `${getBank(bankCode).name} · ${preventWrapping(groupDigits(accountNo))}`;
 }

@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
+import { preventWrapping } from '@/i18n/wrapping';
 import { describeAuditDetails } from './audit-details';
 
 const ACTION_APPEARANCE: Record<AuditAction, { icon: IconName; tone: Tone }> = {
@@ -53,7 +54,7 @@ export function AuditEventRow({
   const details = describeAuditDetails(event);
   const summary = [showsSubject && event.subjectName, ...details].filter(Boolean).join(' · ');
   const actor = event.actorEmail ?? t('operatorCommand');
-  const time = formatDateTime(event.at).replaceAll(' ', '\u00a0');
+  const time = preventWrapping(formatDateTime(event.at));
   const rowProps = {
     ...ACTION_APPEARANCE[event.action],
     title: t(`actions.${event.action}`),

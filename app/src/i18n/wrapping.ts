@@ -1,0 +1,3 @@
+export function preventWrapping(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}
